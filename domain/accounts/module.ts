@@ -1,0 +1,4 @@
+import type { DomainModule } from "../sync/module";
+import { accountRoutes } from "./routes";
+
+export const accountModule: DomainModule = { routes: accountRoutes };

@@ -1,0 +1,41 @@
+/** Applies a partial update in which `undefined` means "leave unchanged" and `null` clears. */
+export function applyPatch<Value extends object>(value: Value, patch: Partial<Value>): Value {
+  const definedEntries = Object.entries(patch).filter(([, fieldValue]) => fieldValue !== undefined);
+  return { ...value, ...Object.fromEntries(definedEntries) };
+}
+
+/** Keeps the first item for each key. */
+export function deduplicateBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const itemsByKey = new Map<string, Item>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) itemsByKey.set(key, item);
+  }
+  return [...itemsByKey.values()];
+}
+
+/** `Map.groupBy`, which Node 20 and Hermes lack. */
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) getOrInsert(groups, getKey(item), () => []).push(item);
+  return groups;
+}
+
+export function getOrInsert<Key, Value>(
+  map: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
+  key: Key,
+  createValue: () => NoInfer<Value>,
+): Value {
+  let value = map.get(key);
+  if (value === undefined) {
+    value = createValue();
+    map.set(key, value);
+  }
+  return value;
+}

@@ -1,0 +1,55 @@
+import { type Contact, contactCollection } from "../contacts/contact";
+import { followCard } from "../contacts/linking";
+import { deriveId } from "../ids";
+import type { Card } from "../profile/card";
+import type { RecordTransaction } from "../sync/record-transaction";
+import { joinNonEmpty } from "../text";
+import { timelineCollection } from "./entry";
+
+const ROLE_SEPARATOR = " → ";
+// A second edit within this window corrects the first instead of adding an entry.
+const CORRECTION_WINDOW_MS = 60 * 60 * 1000;
+
+function formatRole(role: Contact["cardRole"]): string {
+  return joinNonEmpty([role?.title, role?.company], ", ");
+}
+
+/** Filling in a blank title or company is not a change of role. */
+function isValueReplaced(before: Contact["cardRole"], after: Contact["cardRole"]): boolean {
+  return (["title", "company"] as const).some(
+    (field) => before?.[field] && after?.[field] && before[field] !== after[field],
+  );
+}
+
+/** Updates a linked contact from the member's changed card, and logs a new title or company. */
+export async function applyCardUpdate(
+  records: RecordTransaction,
+  contact: Contact,
+  card: Card,
+): Promise<void> {
+  const updatedContact = followCard(contact, card);
+  records.put(contactCollection, updatedContact);
+
+  const newRole = formatRole(updatedContact.cardRole);
+  if (newRole === formatRole(contact.cardRole)) return;
+
+  const entries = await records.findBy(timelineCollection, "contactId", contact.id);
+  const recentEntry = entries.find(
+    ({ kind, at }) =>
+      kind === "role_change" && Date.parse(records.now) - Date.parse(at) < CORRECTION_WINDOW_MS,
+  );
+  if (!recentEntry && !isValueReplaced(contact.cardRole, updatedContact.cardRole)) return;
+
+  const oldRole = recentEntry?.summary.split(ROLE_SEPARATOR)[0] ?? formatRole(contact.cardRole);
+  if (recentEntry) records.remove(timelineCollection, recentEntry);
+  if (!newRole || oldRole === newRole) return;
+  records.put(timelineCollection, {
+    id: recentEntry?.id ?? deriveId(contact.id, `role-change/${records.now}`),
+    ownerId: records.ownerId,
+    contactId: contact.id,
+    kind: "role_change",
+    at: records.now,
+    summary: oldRole + ROLE_SEPARATOR + newRole,
+    place: null,
+  });
+}
