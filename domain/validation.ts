@@ -56,7 +56,8 @@ export const instantSchema = z.iso
 
 export const nameSchema = createTextSchema("Name", LIMITS.nameLength).min(1, "Enter a name.");
 
-const EMAIL_PATTERN = /^[^\s@<>()[\]\\,;:"]+@(?:[^\s@<>()[\]\\,;:"./?#&]+\.)+[^\s@<>()[\]\\,;:"./?#&]{2,}$/;
+const EMAIL_PATTERN =
+  /^[^\s@<>()[\]\\,;:"]+@(?:[^\s@<>()[\]\\,;:"./?#&]+\.)+[^\s@<>()[\]\\,;:"./?#&]{2,}$/;
 const INVALID_EMAIL_MESSAGE = "Enter an email address like name@example.com.";
 
 export function isValidEmail(text: string): boolean {

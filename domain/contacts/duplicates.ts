@@ -112,7 +112,9 @@ export class DuplicateIndex<Person extends MatchablePerson> {
 }
 
 function areDifferentMembers(first: MatchablePerson, second: MatchablePerson): boolean {
-  return !!first.linkedUserId && !!second.linkedUserId && first.linkedUserId !== second.linkedUserId;
+  return (
+    !!first.linkedUserId && !!second.linkedUserId && first.linkedUserId !== second.linkedUserId
+  );
 }
 
 function scoreMatch({ reasons, isCertain }: DuplicateMatch<unknown>): number {

@@ -70,7 +70,9 @@ function assertMergeWithinLimits({ notes, otherPhones, otherEmails, socialLinks 
       `Together their notes are over ${formatLimit(LIMITS.notesLength)} characters. Shorten one first.`,
     );
   }
-  if ([otherPhones, otherEmails, socialLinks].some(({ length }) => length > LIMITS.valuesPerField)) {
+  if (
+    [otherPhones, otherEmails, socialLinks].some(({ length }) => length > LIMITS.valuesPerField)
+  ) {
     throw createValidationError(
       `Together they have over ${LIMITS.valuesPerField} phones, emails or links. Remove some first.`,
     );

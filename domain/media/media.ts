@@ -20,7 +20,11 @@ export function assertMediaWithinLimits(media: MediaMeasurements): void {
   const [label, maxBytes] =
     media.mediaType === "image" ? ["Images", LIMITS.imageBytes] : ["Videos", LIMITS.videoBytes];
   if (media.byteCount > maxBytes) {
-    throw new DomainError(413, "too_large", `${label} can be at most ${formatMegabytes(maxBytes)}.`);
+    throw new DomainError(
+      413,
+      "too_large",
+      `${label} can be at most ${formatMegabytes(maxBytes)}.`,
+    );
   }
   // A camera that stops at the limit overshoots by a few frames.
   if (Math.round(media.durationSeconds ?? 0) > LIMITS.videoSeconds) {

@@ -1,0 +1,174 @@
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"subject_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "contact_aliases" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"contact_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "contacts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"linked_user_id" uuid,
+	"name" text NOT NULL,
+	"title" text,
+	"company" text,
+	"phone" text,
+	"other_phones" text[] NOT NULL,
+	"email" text,
+	"other_emails" text[] NOT NULL,
+	"bio" text,
+	"photo_media_id" uuid,
+	"social_links" jsonb NOT NULL,
+	"notes" text NOT NULL,
+	"connected_at" timestamp with time zone NOT NULL,
+	"source" text NOT NULL,
+	"place" text,
+	"event_id" uuid,
+	"introduced_by_id" uuid,
+	"origin_entry_id" uuid,
+	"circle_ids" uuid[] NOT NULL,
+	"last_interaction_at" timestamp with time zone,
+	"last_spoke_at" timestamp with time zone,
+	"edited_fields" text[] NOT NULL,
+	"card_role" jsonb,
+	"deleted_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"media_type" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "card_grants" (
+	"viewer_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "card_grants_viewer_id_member_id_pk" PRIMARY KEY("viewer_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sign_in_email" text,
+	"apple_subject" text,
+	"apple_refresh_token" text,
+	"name" text DEFAULT '' NOT NULL,
+	"title" text,
+	"company" text,
+	"phone" text,
+	"email" text,
+	"bio" text,
+	"photo_media_id" uuid,
+	"social_links" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"share_token" text NOT NULL,
+	"shared_fields" text[] DEFAULT '{"title","company","phone","email","bio","photoUrl","socialLinks"}' NOT NULL,
+	"discoverable" boolean DEFAULT true NOT NULL,
+	"search_text" text,
+	"theme_pref" text DEFAULT 'system' NOT NULL,
+	"region" text,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_sign_in_email_unique" UNIQUE("sign_in_email"),
+	CONSTRAINT "users_apple_subject_unique" UNIQUE("apple_subject"),
+	CONSTRAINT "users_share_token_unique" UNIQUE("share_token")
+);
+--> statement-breakpoint
+CREATE TABLE "timeline_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"summary" text NOT NULL,
+	"place" text
+);
+--> statement-breakpoint
+CREATE TABLE "applied_writes" (
+	"user_id" uuid NOT NULL,
+	"key" uuid NOT NULL,
+	"command" text NOT NULL,
+	"result" jsonb NOT NULL,
+	CONSTRAINT "applied_writes_user_id_key_command_pk" PRIMARY KEY("user_id","key","command")
+);
+--> statement-breakpoint
+CREATE TABLE "feed_changes" (
+	"user_id" uuid NOT NULL,
+	"collection" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "feed_changes_record_id_user_id_collection_pk" PRIMARY KEY("record_id","user_id","collection")
+);
+--> statement-breakpoint
+CREATE TABLE "feed_versions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "record_counts" (
+	"user_id" uuid NOT NULL,
+	"collection" text NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "record_counts_user_id_collection_pk" PRIMARY KEY("user_id","collection")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_aliases" ADD CONSTRAINT "contact_aliases_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_linked_user_id_users_id_fk" FOREIGN KEY ("linked_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_grants" ADD CONSTRAINT "card_grants_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_grants" ADD CONSTRAINT "card_grants_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timeline_entries" ADD CONSTRAINT "timeline_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_writes" ADD CONSTRAINT "applied_writes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_versions" ADD CONSTRAINT "feed_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_counts" ADD CONSTRAINT "record_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "contact_aliases_owner_id_contact_id_index" ON "contact_aliases" USING btree ("owner_id","contact_id");--> statement-breakpoint
+CREATE INDEX "contacts_owner_id_id_index" ON "contacts" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "contacts_linked_user_id_owner_id_index" ON "contacts" USING btree ("linked_user_id","owner_id") WHERE "contacts"."linked_user_id" is not null;--> statement-breakpoint
+CREATE INDEX "contacts_introduced_by_id_index" ON "contacts" USING btree ("introduced_by_id") WHERE "contacts"."introduced_by_id" is not null;--> statement-breakpoint
+CREATE INDEX "contacts_photo_media_id_index" ON "contacts" USING btree ("photo_media_id") WHERE "contacts"."photo_media_id" is not null;--> statement-breakpoint
+CREATE INDEX "contacts_deleted_at_index" ON "contacts" USING btree ("deleted_at") WHERE "contacts"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "card_grants_member_id_index" ON "card_grants" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "users_search_text_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "users_photo_media_id_index" ON "users" USING btree ("photo_media_id");--> statement-breakpoint
+CREATE INDEX "timeline_entries_owner_id_contact_id_index" ON "timeline_entries" USING btree ("owner_id","contact_id");--> statement-breakpoint
+CREATE INDEX "timeline_entries_owner_id_id_index" ON "timeline_entries" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE INDEX "feed_changes_user_id_version_index" ON "feed_changes" USING btree ("user_id","version");

@@ -1,0 +1,40 @@
+import { accountRoutes } from "@kithline/domain/accounts/routes";
+import type { ServerFeature } from "../../feature";
+import { handleRoute } from "../../http/route-handler";
+import type { Job } from "../../jobs/jobs";
+import { deleteExpiredRateLimits } from "../../security/rate-limits";
+import { deleteAccount, revokeAppleTokenJob } from "./account-deletion";
+import { deleteExpiredEmailCodes, redeemEmailCode, sendEmailCode } from "./email-codes";
+import { revokeSession } from "./sessions";
+import { signInWithApple, signInWithVerifiedEmail } from "./sign-in";
+
+const SIGN_IN_PURPOSE = "sign-in";
+
+const deleteExpiredRowsJob: Job = {
+  name: "deleteExpiredRows",
+  schedule: "7 * * * *",
+  async run(context) {
+    await deleteExpiredEmailCodes(context);
+    await deleteExpiredRateLimits(context);
+  },
+};
+
+export const accountFeature: ServerFeature = {
+  jobs: [revokeAppleTokenJob, deleteExpiredRowsJob],
+  handlers: [
+    handleRoute(accountRoutes.requestSignInCode, (request) => {
+      const subject = { purpose: SIGN_IN_PURPOSE, email: request.input.email };
+      return sendEmailCode(request, subject, request.ipAddress);
+    }),
+    handleRoute(accountRoutes.signInWithEmail, async (request) => {
+      const { email, code } = request.input;
+      await redeemEmailCode(request, { purpose: SIGN_IN_PURPOSE, email }, code);
+      return signInWithVerifiedEmail(request, email);
+    }),
+    handleRoute(accountRoutes.signInWithApple, (request) =>
+      signInWithApple(request, request.input),
+    ),
+    handleRoute(accountRoutes.signOut, (request) => revokeSession(request, request.sessionId)),
+    handleRoute(accountRoutes.deleteAccount, deleteAccount),
+  ],
+};

@@ -1,0 +1,4 @@
+import type { ServerFeature } from "../../feature";
+import { scanHandler } from "./scans";
+
+export const exchangeFeature: ServerFeature = { handlers: [scanHandler] };

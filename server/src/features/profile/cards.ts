@@ -1,0 +1,108 @@
+import { createCodeExpiredError } from "@kithline/domain/errors";
+import { buildCard, type Card } from "@kithline/domain/profile/card";
+import { and, eq, type Placeholder, type SQL, sql } from "drizzle-orm";
+import type { AnyPgColumn } from "drizzle-orm/pg-core";
+import type { MemberContext, ServerContext } from "../../context";
+import { equalsAny } from "../../db/columns";
+import { definePreparedQuery } from "../../db/database";
+import { signMediaUrl } from "../media/media-urls";
+import { blocksTable, cardGrantsTable, type UserRow, usersTable } from "./tables";
+
+type UserIdExpression = string | AnyPgColumn | Placeholder;
+
+/** True when neither member has blocked the other. */
+export function buildNotBlockedCondition(first: UserIdExpression, second: UserIdExpression): SQL {
+  const { blockerId, blockedId } = blocksTable;
+  return sql`NOT EXISTS (SELECT 1 FROM ${blocksTable}
+    WHERE (${blockerId} = ${first} AND ${blockedId} = ${second})
+       OR (${blockerId} = ${second} AND ${blockedId} = ${first}))`;
+}
+
+const viewerIdParameter = sql.placeholder("viewerId");
+const isVisibleToViewer = and(
+  sql`${usersTable.name} <> ''`,
+  buildNotBlockedCondition(usersTable.id, viewerIdParameter),
+);
+
+const getMemberByShareTokenQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(usersTable)
+    .where(and(eq(usersTable.shareToken, sql.placeholder("shareToken")), isVisibleToViewer))
+    .prepare("select_member_by_share_token"),
+);
+
+const getMembersWithGrantsQuery = definePreparedQuery((db) =>
+  db
+    .select({ member: usersTable, grantedViewerId: cardGrantsTable.viewerId })
+    .from(usersTable)
+    .leftJoin(
+      cardGrantsTable,
+      and(
+        eq(cardGrantsTable.memberId, usersTable.id),
+        eq(cardGrantsTable.viewerId, viewerIdParameter),
+      ),
+    )
+    .where(and(equalsAny(usersTable.id, sql.placeholder("memberIds")), isVisibleToViewer))
+    .prepare("select_members_with_grants"),
+);
+
+const getInsertGrantsQuery = definePreparedQuery((db) =>
+  db
+    .insert(cardGrantsTable)
+    .select(sql`SELECT ${viewerIdParameter}::uuid, unnest(${sql.placeholder("memberIds")}::uuid[])`)
+    .onConflictDoNothing()
+    .prepare("insert_card_grants"),
+);
+
+/** The only place where one member's profile becomes something that another member sees. */
+function presentCard(viewer: MemberContext, member: UserRow, hasFullAccess: boolean): Card {
+  const photoUrl = member.photoMediaId && signMediaUrl(viewer, member.photoMediaId);
+  return buildCard({ ...member, photoUrl }, hasFullAccess ? "full" : "public");
+}
+
+/** Holding a member's current code gives the whole card. A block looks like an expired code. */
+export async function getCardByShareToken(
+  viewer: MemberContext,
+  shareToken: string,
+): Promise<Card> {
+  const query = getMemberByShareTokenQuery(viewer.db);
+  const [member] = await query.execute({ viewerId: viewer.userId, shareToken });
+  if (!member) throw createCodeExpiredError();
+  return presentCard(viewer, member, true);
+}
+
+/**
+ * - `public`: name, title, company and photo at most.
+ * - `granted`: the whole card where the viewer holds a grant, else the public one.
+ * - `full`: the whole card. The caller has checked that each member chose to give it.
+ */
+type CardScope = "public" | "granted" | "full";
+
+/** Loads cards by member id, in the order of `memberIds`. Blocked members are left out. */
+export async function loadCards(
+  viewer: MemberContext,
+  memberIds: readonly string[],
+  scope: CardScope,
+): Promise<Map<string, Card>> {
+  const query = getMembersWithGrantsQuery(viewer.db);
+  const rows = await query.execute({ viewerId: viewer.userId, memberIds });
+  const rowsById = new Map(rows.map((row) => [row.member.id, row]));
+
+  const cards = new Map<string, Card>();
+  for (const memberId of memberIds) {
+    const row = rowsById.get(memberId);
+    if (!row) continue;
+    const hasFullAccess = scope === "full" || (scope === "granted" && row.grantedViewerId !== null);
+    cards.set(memberId, presentCard(viewer, row.member, hasFullAccess));
+  }
+  return cards;
+}
+
+export async function grantCardAccess(
+  { db }: ServerContext,
+  viewerId: string,
+  memberIds: readonly string[],
+): Promise<void> {
+  await getInsertGrantsQuery(db).execute({ viewerId, memberIds });
+}

@@ -1,0 +1,31 @@
+import { createTransport } from "nodemailer";
+import type { Config } from "../config";
+
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(message: MailMessage): Promise<void>;
+}
+
+const SMTP_TIMEOUT_MS = 5_000;
+
+export function createSmtpMailer(config: Config): Mailer {
+  const transport = createTransport(
+    {
+      url: config.SMTP_URL,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    },
+    { from: config.MAIL_FROM },
+  );
+  return {
+    async sendMail(message) {
+      await transport.sendMail(message);
+    },
+  };
+}

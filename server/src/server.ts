@@ -1,0 +1,60 @@
+import { mkdir } from "node:fs/promises";
+import type { FastifyInstance } from "fastify";
+import { createApp, registerAppRoutes } from "./app";
+import type { Config } from "./config";
+import type { ServerContext, ServerServices } from "./context";
+import { connectPool, getDatabase } from "./db/database";
+import { migrateDatabase } from "./db/migrate";
+import { serverFeatures } from "./features";
+import { startJobRunner } from "./jobs/jobs";
+import { acceptSocketConnections, createSocketServer } from "./sockets/socket-server";
+
+export interface RunningServer {
+  app: FastifyInstance;
+  context: ServerContext;
+  /** Finishes the requests and jobs in progress, then releases every connection. */
+  close(): Promise<void>;
+}
+
+export async function startServer(
+  config: Config,
+  services: ServerServices,
+): Promise<RunningServer> {
+  const app = createApp(config);
+  const pool = await connectPool(config.DATABASE_URL, app.log);
+  await migrateDatabase(pool);
+  await mkdir(config.MEDIA_DIR, { recursive: true });
+
+  const context: ServerContext = {
+    ...services,
+    config,
+    pool,
+    db: getDatabase(pool),
+    sockets: createSocketServer(app, pool),
+    logger: app.log,
+    features: serverFeatures,
+  };
+  acceptSocketConnections(context);
+  await registerAppRoutes(app, context);
+  const jobRunner = await startJobRunner(context);
+  await app.listen({ host: config.HOST, port: config.PORT });
+
+  async function close(): Promise<void> {
+    // Closing the transports, unlike disconnecting, makes clients reconnect to another process.
+    context.sockets.engine.close();
+    await app.close();
+    await jobRunner.stop();
+    await context.sockets.close();
+    await pool.end();
+  }
+  return { app, context, close };
+}
+
+export function closeOnSignal(server: RunningServer): void {
+  let closing: Promise<void> | undefined;
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.on(signal, () => {
+      closing ??= server.close().then(() => process.exit(0));
+    });
+  }
+}

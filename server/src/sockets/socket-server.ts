@@ -1,0 +1,73 @@
+import { parseRouteInput } from "@kithline/domain/api/route";
+import { LIMITS } from "@kithline/domain/limits";
+import { SOCKET_UNAUTHORIZED_MESSAGE, type SocketAck } from "@kithline/domain/sync/socket";
+import { createAdapter } from "@socket.io/postgres-adapter";
+import { getTableName } from "drizzle-orm";
+import type { FastifyInstance } from "fastify";
+import type { Pool } from "pg";
+import { Server as SocketServer, type Socket } from "socket.io";
+import type { ServerContext } from "../context";
+import { socketAttachmentsTable } from "../db/tables";
+import { findSession, type SessionIdentity } from "../features/accounts/sessions";
+import { convertToDomainError } from "../http/error-responses";
+import type { RouteHandler } from "../http/route-handler";
+import { getSessionRoom, getUserRoom } from "./rooms";
+
+export function createSocketServer(app: FastifyInstance, pool: Pool): SocketServer {
+  return new SocketServer(app.server, {
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.jsonBodyBytes,
+    adapter: createAdapter(pool, {
+      tableName: getTableName(socketAttachmentsTable),
+      errorHandler: (error) => app.log.warn({ err: error }, "socket fan-out failed"),
+    }),
+  });
+}
+
+export function acceptSocketConnections(context: ServerContext): void {
+  const handlers = context.features.flatMap((feature) => feature.handlers ?? []);
+
+  context.sockets.use((socket, next) => {
+    findSession(context, socket.handshake.auth.token).then(
+      (identity) => {
+        socket.data = identity;
+        next(identity ? undefined : new Error(SOCKET_UNAUTHORIZED_MESSAGE));
+      },
+      (error: unknown) => next(convertToDomainError(error, context.logger)),
+    );
+  });
+
+  context.sockets.on("connection", (socket) => {
+    const { userId, sessionId } = socket.data as SessionIdentity;
+    void socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
+
+    for (const handler of handlers) {
+      if (!handler.socketEvent) continue;
+      socket.on(handler.socketEvent, async (payload: unknown, acknowledge: unknown) => {
+        const ack = await handleSocketEvent(context, socket, handler, payload);
+        if (typeof acknowledge === "function") (acknowledge as (ack: SocketAck) => void)(ack);
+      });
+    }
+  });
+}
+
+async function handleSocketEvent(
+  context: ServerContext,
+  socket: Socket,
+  handler: RouteHandler,
+  payload: unknown,
+): Promise<SocketAck> {
+  try {
+    const response = await handler.handle({
+      ...context,
+      ...(socket.data as SessionIdentity),
+      input: parseRouteInput(handler.route, payload),
+      ipAddress: socket.handshake.address,
+      idempotencyKey: undefined,
+    });
+    return response ?? {};
+  } catch (error) {
+    const { status, code, message } = convertToDomainError(error, context.logger);
+    return { error: { status, code, message } };
+  }
+}

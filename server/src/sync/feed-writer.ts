@@ -1,0 +1,58 @@
+import type { Collection } from "@kithline/domain/sync/collection";
+import type { PoolClient } from "pg";
+
+// Each member's counter row stays locked until commit, so versions become visible in order and a
+// reader never skips a transaction that commits late. Rows are locked in id order, as the last
+// statement of the write, so counters cannot deadlock.
+const APPEND_CHANGES_SQL = `
+  WITH changed AS (
+    SELECT * FROM unnest($1::uuid[], $2::text[], $3::uuid[]) AS c(user_id, collection, record_id)
+  ), advanced AS (
+    INSERT INTO feed_versions (user_id, version)
+    SELECT user_id, count(*) FROM changed
+    WHERE (SELECT true FROM users WHERE users.id = changed.user_id)
+    GROUP BY user_id ORDER BY user_id
+    ON CONFLICT (user_id) DO UPDATE SET version = feed_versions.version + excluded.version
+    RETURNING user_id, version
+  )
+  INSERT INTO feed_changes (user_id, collection, record_id, version)
+  SELECT user_id, collection, record_id, version + 1 - row_number() OVER (PARTITION BY user_id)
+  FROM changed JOIN advanced USING (user_id)
+  ON CONFLICT (record_id, user_id, collection) DO UPDATE SET version = excluded.version`;
+
+interface FeedChange {
+  userId: string;
+  collectionName: string;
+  recordId: string;
+}
+
+/** Collects the change-feed entries of one write. */
+export class PendingFeedChanges {
+  private readonly changesByKey = new Map<string, FeedChange>();
+
+  add(userIds: readonly string[], { name }: Collection, recordIds: readonly string[]): void {
+    for (const userId of userIds) {
+      for (const recordId of recordIds) {
+        this.changesByKey.set(userId + recordId + name, { userId, collectionName: name, recordId });
+      }
+    }
+  }
+
+  listUserIds(): string[] {
+    return [...new Set(Array.from(this.changesByKey.values(), (change) => change.userId))];
+  }
+
+  async save(client: PoolClient): Promise<void> {
+    const changes = [...this.changesByKey.values()];
+    if (changes.length === 0) return;
+    await client.query({
+      name: "append_feed_changes",
+      text: APPEND_CHANGES_SQL,
+      values: [
+        changes.map((change) => change.userId),
+        changes.map((change) => change.collectionName),
+        changes.map((change) => change.recordId),
+      ],
+    });
+  }
+}

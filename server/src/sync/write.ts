@@ -1,0 +1,99 @@
+import type { Collection } from "@kithline/domain/sync/collection";
+import type { RecordTransaction } from "@kithline/domain/sync/record-transaction";
+import { SYNC_NUDGE_EVENT } from "@kithline/domain/sync/routes";
+import type { PoolClient } from "pg";
+import type { ServerContext } from "../context";
+import { getDatabase } from "../db/database";
+import { getSqlState, SQL_STATES } from "../db/errors";
+import { getUserRoom } from "../sockets/rooms";
+import { PendingFeedChanges } from "./feed-writer";
+import { openRecords, saveRecords } from "./member-records";
+
+const MAX_DEADLOCK_RETRIES = 3;
+
+type AfterCommitCallback = (context: ServerContext) => unknown;
+
+/** One database transaction. Its `db` is that transaction. */
+export interface Write extends ServerContext {
+  now: string;
+  /** Locks a member's records and opens them. Their changes are saved at commit. */
+  lockRecords(userId: string): Promise<RecordTransaction>;
+  /** Puts records that were changed with plain SQL into these members' change feeds. */
+  markChanged(userIds: readonly string[], collection: Collection, ids: readonly string[]): void;
+  afterCommit(callback: AfterCommitCallback): void;
+}
+
+/** The lock key is the low 48 bits of the user id. A number is safe to inline in SQL. */
+function buildLockSql(userId: string): string {
+  return `SELECT pg_advisory_xact_lock(${Number.parseInt(userId.slice(-12), 16)})`;
+}
+
+/**
+ * Runs `work` in a transaction, appends its changes to the change feeds and nudges their devices.
+ *
+ * `lockedUserIds` are locked up front in a fixed order. Locking another member later is allowed
+ * but can deadlock, in which case `work` runs again.
+ */
+export async function runWrite<Result>(
+  context: ServerContext,
+  lockedUserIds: readonly string[],
+  work: (write: Write) => Promise<Result>,
+): Promise<Result> {
+  for (let retryCount = 0; ; retryCount += 1) {
+    const callbacks: AfterCommitCallback[] = [];
+    const client = await context.pool.connect();
+    let result: Result;
+    try {
+      result = await runTransaction(context, client, lockedUserIds, callbacks, work);
+    } catch (error) {
+      await client.query("ROLLBACK");
+      const isDeadlock = getSqlState(error) === SQL_STATES.deadlockDetected;
+      if (isDeadlock && retryCount < MAX_DEADLOCK_RETRIES) continue;
+      throw error;
+    } finally {
+      client.release();
+    }
+    for (const callback of callbacks) await callback(context);
+    return result;
+  }
+}
+
+async function runTransaction<Result>(
+  context: ServerContext,
+  client: PoolClient,
+  lockedUserIds: readonly string[],
+  callbacks: AfterCommitCallback[],
+  work: (write: Write) => Promise<Result>,
+): Promise<Result> {
+  await client.query(["BEGIN", ...lockedUserIds.toSorted().map(buildLockSql)].join(";"));
+
+  const recordsByUserId = new Map<string, RecordTransaction>();
+  const feedChanges = new PendingFeedChanges();
+  const write: Write = {
+    ...context,
+    db: getDatabase(client),
+    now: new Date().toISOString(),
+    markChanged: (userIds, collection, ids) => feedChanges.add(userIds, collection, ids),
+    afterCommit: (callback) => callbacks.push(callback),
+    async lockRecords(userId) {
+      let records = recordsByUserId.get(userId);
+      if (records) return records;
+      if (!lockedUserIds.includes(userId)) await client.query(buildLockSql(userId));
+      records = openRecords({ ...write, userId }, write.now);
+      recordsByUserId.set(userId, records);
+      return records;
+    },
+  };
+
+  const result = await work(write);
+  for (const [userId, records] of recordsByUserId) {
+    await saveRecords({ ...write, userId }, records, feedChanges);
+  }
+  await feedChanges.save(client);
+  await client.query("COMMIT");
+
+  const rooms = feedChanges.listUserIds().map(getUserRoom);
+  // An empty room list would broadcast to every socket.
+  if (rooms.length > 0) context.sockets.to(rooms).emit(SYNC_NUDGE_EVENT);
+  return result;
+}
