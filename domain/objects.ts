@@ -39,3 +39,9 @@ export function getOrInsert<Key, Value>(
   }
   return value;
 }
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_unused, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

@@ -1,0 +1,59 @@
+import type { MediaType } from "@kithline/domain/media/media";
+import type { ThemePreference } from "@kithline/domain/profile/user";
+import type { DataServices, PickedMedia } from "./data-services";
+
+export interface TextFile {
+  fileName: string;
+  mimeType: string;
+  content: string;
+}
+
+export interface Sharing {
+  copyText(text: string): Promise<void>;
+  /** Resolves to `"copied"` where there is no share sheet and the text went to the clipboard. */
+  shareText(text: string): Promise<"shared" | "copied">;
+  shareTextFile(file: TextFile): Promise<void>;
+  sharePng(uri: string, fileName: string): Promise<void>;
+}
+
+export interface ExternalApps {
+  /** Resolves to `false` when no app handles `url`. */
+  openUrl(url: string): Promise<boolean>;
+  /** Resolves to `false` where an app cannot open its own settings, as in a browser. */
+  openSystemSettings(): Promise<boolean>;
+}
+
+export interface MediaPicker {
+  /** Resolves to `null` on cancel. Images come back as JPEG. Throws past a media limit. */
+  pickMedia(options: { mediaTypes: MediaType[]; isSquare?: boolean }): Promise<PickedMedia | null>;
+}
+
+export interface Display {
+  setFullBrightness(isEnabled: boolean): Promise<void>;
+  /** Applies the theme to what the system draws: keyboards, pickers and the window background. */
+  applyTheme(preference: ThemePreference, backgroundColor: string): void;
+  hideSplashScreen(): void;
+}
+
+export interface AppleCredential {
+  identityToken: string;
+  nonce: string;
+  authorizationCode?: string;
+  name?: string;
+}
+
+export type HapticKind = "success" | "warning" | "error";
+
+/** Everything that an entry point hands to the app. */
+export interface AppServices extends DataServices {
+  appVersion: string;
+  sharing: Sharing;
+  externalApps: ExternalApps;
+  mediaPicker: MediaPicker;
+  display: Display;
+  playHaptic(kind: HapticKind): void;
+  /** Resolves when the camera can decode QR codes. */
+  prepareCodeDecoder(): Promise<void>;
+  /** `null` where Sign in with Apple is unavailable. It resolves to `null` on cancel. */
+  requestAppleCredential: (() => Promise<AppleCredential | null>) | null;
+}

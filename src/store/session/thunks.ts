@@ -1,0 +1,66 @@
+import { accountRoutes, type Session } from "@kithline/domain/accounts/routes";
+import { reachabilityChanged, uploadProgressed } from "store/network/slice";
+import { snapshotPublished } from "store/sync/slice";
+import { SyncEngine } from "store/sync/sync-engine";
+import type { AppThunk } from "store/types";
+import { sessionEnded, sessionStarted } from "./actions";
+import { selectUser } from "./slice";
+
+function activateSession(session: Session): AppThunk {
+  return (dispatch, _getState, dependencies) => {
+    dependencies.api.setToken(session.token);
+    dependencies.engine = new SyncEngine(dependencies.services, dependencies.api, session, {
+      onChange: (snapshot) => dispatch(snapshotPublished(snapshot)),
+      onUploadProgress: (entryId, fraction) => dispatch(uploadProgressed({ entryId, fraction })),
+      onConnectionLost: () => dispatch(reachabilityChanged(false)),
+    });
+    dispatch(sessionStarted(session.user));
+  };
+}
+
+function endSession(dataToDelete: "replica" | "all"): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, dependencies) => {
+    const stopping = dependencies.engine?.stop(dataToDelete);
+    dependencies.engine = null;
+    dependencies.api.setToken(null);
+    dispatch(sessionEnded());
+    await Promise.all([stopping, dependencies.services.tokenVault.clearToken()]);
+  };
+}
+
+export function startSession(session: Session): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    await services.tokenVault.saveToken(session.token);
+    dispatch(activateSession(session));
+  };
+}
+
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const token = await services.tokenVault.readToken();
+    const user = selectUser(getState());
+    if (token && user) dispatch(activateSession({ token, user }));
+    else dispatch(sessionEnded());
+  };
+}
+
+/** Handles a 401. Unsent writes stay on the device for this account's next sign-in. */
+export function expireSession(): AppThunk<Promise<void>> {
+  return endSession("replica");
+}
+
+export function signOut(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { api }) => {
+    // Sign-out works offline. The token is erased from the device whether or not this arrives.
+    api.call(accountRoutes.signOut, {}).catch(() => undefined);
+    return dispatch(endSession("all"));
+  };
+}
+
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, engine }) => {
+    await api.call(accountRoutes.deleteAccount, {});
+    // The closed socket may already have expired the session, which leaves the outbox behind.
+    await Promise.all([dispatch(endSession("all")), engine?.stop("all")]);
+  };
+}

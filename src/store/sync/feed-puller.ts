@@ -1,0 +1,82 @@
+import { allCollections } from "@kithline/domain/registry";
+import { type SyncPage, syncRoutes } from "@kithline/domain/sync/routes";
+import type { ApiClient } from "shared/api/api-client";
+import { updateTable } from "store/records/record-tables";
+import { getRetryDelayMs } from "./backoff";
+import type { LocalStore } from "./local-store";
+import type { Replica } from "./replica-storage";
+
+const PULL_TIMEOUT_MS = 30_000;
+
+function applySyncPage(replica: Replica, page: SyncPage): Replica {
+  const isFromStart = page.isReset || !replica.cursor;
+  let tables = isFromStart ? {} : replica.tables;
+  for (const { collection: name, records, removedIds } of page.changes) {
+    // A newer server can have collections that this version of the app does not know.
+    const collection = allCollections.find((candidate) => candidate.name === name);
+    if (collection) tables = updateTable(tables, collection, records, removedIds);
+  }
+  return { tables, cursor: page.cursor };
+}
+
+/** Reads the change feed into the local store, one pull at a time. */
+export class FeedPuller {
+  /** The pages read so far, so that a long download resumes after a failure. */
+  private partialReplica: Replica | undefined;
+  private lastPull: Promise<void> = Promise.resolve();
+  private queuedPull: Promise<void> | undefined;
+  private failureCount = 0;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly controller = new AbortController();
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly localStore: LocalStore,
+  ) {}
+
+  /** Resolves after a pull that started after this call. A failed pull retries by itself. */
+  pull(): Promise<void> {
+    this.queuedPull ??= this.lastPull.then(() => {
+      this.queuedPull = undefined;
+      return this.attemptPull();
+    });
+    this.lastPull = this.queuedPull;
+    return this.queuedPull;
+  }
+
+  stop(): void {
+    clearTimeout(this.retryTimer);
+    this.controller.abort();
+  }
+
+  private async attemptPull(): Promise<void> {
+    const { signal } = this.controller;
+    if (signal.aborted) return;
+    clearTimeout(this.retryTimer);
+    try {
+      await this.readAllPages(signal);
+      this.failureCount = 0;
+    } catch {
+      if (signal.aborted) return;
+      this.localStore.stopAwaitingFirstPull();
+      this.failureCount += 1;
+      this.retryTimer = setTimeout(() => void this.pull(), getRetryDelayMs(this.failureCount));
+    }
+  }
+
+  private async readAllPages(signal: AbortSignal): Promise<void> {
+    let replica = this.partialReplica ?? (await this.localStore.getReplica());
+    // The server committed these before this pull began, so the pull includes their effects.
+    const confirmedEntryIds = this.localStore.listAcknowledgedIds();
+    let page: SyncPage;
+    do {
+      const options = { timeoutMs: PULL_TIMEOUT_MS, signal };
+      page = await this.api.call(syncRoutes.pullChanges, { cursor: replica.cursor }, options);
+      replica = applySyncPage(replica, page);
+      this.partialReplica = replica;
+    } while (page.hasMore);
+
+    this.partialReplica = undefined;
+    await this.localStore.replaceReplica(replica, confirmedEntryIds);
+  }
+}

@@ -1,0 +1,185 @@
+import { parseRouteInput } from "@kithline/domain/api/route";
+import { createId } from "@kithline/domain/ids";
+import { type User, userCollection } from "@kithline/domain/profile/user";
+import type { DataServices } from "core/services/data-services";
+import { getTable, type RecordTables, updateTable } from "store/records/record-tables";
+import type { CommandCall } from "./command-call";
+import { Outbox } from "./outbox";
+import { applyEntry, type OutboxEntry, replayEntries } from "./outbox-entry";
+import { EMPTY_REPLICA, type Replica, ReplicaStorage } from "./replica-storage";
+
+export interface LocalSnapshot {
+  /** The server's records with the unconfirmed writes on top. */
+  tables: RecordTables;
+  /** The writes that the server has not accepted yet, refused ones included. */
+  outboxEntries: readonly OutboxEntry[];
+  loadedCollectionNames: readonly string[];
+  /** Every collection and the outbox have been read from disk. */
+  isLoaded: boolean;
+  /** This device has no copy yet, and its first download has neither finished nor failed. */
+  isAwaitingFirstPull: boolean;
+}
+
+export const EMPTY_SNAPSHOT: LocalSnapshot = {
+  tables: {},
+  outboxEntries: [],
+  loadedCollectionNames: [],
+  isLoaded: false,
+  isAwaitingFirstPull: false,
+};
+
+/** One member's replica and outbox on this device. It does no networking. */
+export class LocalStore {
+  private readonly outbox: Outbox;
+  private readonly replicaStorage: ReplicaStorage;
+  private replica = EMPTY_REPLICA;
+  private snapshot = EMPTY_SNAPSHOT;
+  readonly loading: Promise<void>;
+  private lastOperation: Promise<unknown> = Promise.resolve();
+  private isClosed = false;
+
+  constructor(
+    services: DataServices,
+    private readonly user: User,
+    private readonly onChange: (snapshot: LocalSnapshot) => void,
+  ) {
+    this.outbox = new Outbox(services, user.id);
+    this.replicaStorage = new ReplicaStorage(services.storage, user.id);
+    this.loading = this.load();
+  }
+
+  getReplica(): Promise<Replica> {
+    return this.runExclusively(async () => this.replica);
+  }
+
+  listUnacknowledgedEntries(): readonly OutboxEntry[] {
+    return this.snapshot.outboxEntries;
+  }
+
+  listAcknowledgedIds(): string[] {
+    return [...this.outbox.acknowledgedIds];
+  }
+
+  /** Applies `calls` in order and queues them, all or none. Resolves once they are on disk. */
+  addEntries(calls: readonly CommandCall[], createdAt: string): Promise<unknown[]> {
+    return this.runExclusively(async () => {
+      let { tables } = this.snapshot;
+      const entries: OutboxEntry[] = [];
+      const results: unknown[] = [];
+      for (const call of calls) {
+        const draft = await this.buildEntry(call, entries.length, createdAt);
+        const applied = await applyEntry(tables, draft, this.user.id);
+        entries.push({ ...draft, readIds: applied.readIds, writtenIds: applied.writtenIds });
+        results.push(applied.result);
+        ({ tables } = applied);
+      }
+      await this.outbox.save(entries);
+
+      const replacedIds = calls.flatMap((call) => call.replacedEntryId ?? []);
+      await this.outbox.remove(replacedIds);
+      this.publish({ tables: replacedIds.length > 0 ? await this.replayOutbox() : tables });
+      return results;
+    });
+  }
+
+  markAcknowledged(entryId: string): void {
+    this.outbox.acknowledgedIds.add(entryId);
+    this.publish({});
+  }
+
+  /** A refusal rolls the entry's effect back, and `undefined` applies it again. */
+  setRefusal(entryId: string, refusal: OutboxEntry["refusal"]): Promise<void> {
+    return this.runExclusively(async () => {
+      const entry = this.outbox.entries.find(({ id }) => id === entryId);
+      if (entry) await this.outbox.save([{ ...entry, refusal }]);
+      this.publish({ tables: await this.replayOutbox() });
+    });
+  }
+
+  removeEntries(entryIds: readonly string[]): Promise<void> {
+    return this.runExclusively(async () => {
+      await this.outbox.remove(entryIds);
+      this.publish({ tables: await this.replayOutbox() });
+    });
+  }
+
+  /** `confirmedEntryIds` are the entries whose effects `replica` already includes. */
+  replaceReplica(replica: Replica, confirmedEntryIds: readonly string[]): Promise<void> {
+    return this.runExclusively(async () => {
+      if (replica.tables === this.replica.tables && confirmedEntryIds.length === 0) return;
+      this.replica = replica;
+      // The server has all of this, so a full disk costs only a download at the next start.
+      await this.replicaStorage.save(replica).catch(() => undefined);
+      await this.outbox.remove(confirmedEntryIds);
+      this.publish({ tables: await this.replayOutbox(), isAwaitingFirstPull: false });
+    });
+  }
+
+  stopAwaitingFirstPull(): void {
+    if (this.snapshot.isAwaitingFirstPull) this.publish({ isAwaitingFirstPull: false });
+  }
+
+  /** Waits for the operation in progress, refuses later ones, and deletes the named data. */
+  async close(dataToDelete: "none" | "replica" | "all"): Promise<void> {
+    this.isClosed = true;
+    await Promise.allSettled([this.loading, this.lastOperation]);
+    if (dataToDelete !== "none") await this.replicaStorage.clear();
+    if (dataToDelete === "all") await this.outbox.remove(this.outbox.entries.map(({ id }) => id));
+  }
+
+  private async load(): Promise<void> {
+    await this.outbox.load();
+    const { tables, cursor } = await this.replicaStorage.load(async (loadedTables, { name }) => {
+      this.publish({
+        tables: await replayEntries(loadedTables, this.outbox.entries, this.user.id),
+        loadedCollectionNames: [...this.snapshot.loadedCollectionNames, name],
+        isAwaitingFirstPull: getTable(loadedTables, userCollection).size === 0,
+      });
+    });
+    // Until the first pull, the user from sign-in stands in, so Profile setup works at once.
+    const missingUsers = getTable(tables, userCollection).size === 0 ? [this.user] : [];
+    this.replica = { tables: updateTable(tables, userCollection, missingUsers), cursor };
+    this.publish({ tables: await this.replayOutbox(), isLoaded: true });
+  }
+
+  private async buildEntry(
+    { command, input, context, attachment, replacedEntryId }: CommandCall,
+    batchIndex: number,
+    createdAt: string,
+  ): Promise<Omit<OutboxEntry, "readIds" | "writtenIds">> {
+    const id = createId();
+    const replacedEntry = replacedEntryId
+      ? this.outbox.entries.find((entry) => entry.id === replacedEntryId)
+      : undefined;
+    return {
+      id,
+      sequence: replacedEntry?.sequence ?? this.outbox.getNextSequence() + batchIndex,
+      commandName: command.name,
+      input: parseRouteInput(command.route, input),
+      context,
+      createdAt,
+      attachment:
+        attachment && (await this.outbox.saveAttachment(id, attachment.field, attachment.media)),
+    };
+  }
+
+  private replayOutbox(): Promise<RecordTables> {
+    return replayEntries(this.replica.tables, this.outbox.entries, this.user.id);
+  }
+
+  private publish(changes: Partial<LocalSnapshot>): void {
+    const outboxEntries = this.outbox.listUnacknowledged();
+    this.snapshot = { ...this.snapshot, ...changes, outboxEntries };
+    if (!this.isClosed) this.onChange(this.snapshot);
+  }
+
+  private runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = this.lastOperation.then(async () => {
+      await this.loading;
+      if (this.isClosed) throw new Error("The local store is closed");
+      return operation();
+    });
+    this.lastOperation = result.catch(() => undefined);
+    return result;
+  }
+}
