@@ -1,3 +1,5 @@
+import { dequal } from "dequal/lite";
+
 /** Applies a partial update in which `undefined` means "leave unchanged" and `null` clears. */
 export function applyPatch<Value extends object>(value: Value, patch: Partial<Value>): Value {
   const definedEntries = Object.entries(patch).filter(([, fieldValue]) => fieldValue !== undefined);
@@ -44,4 +46,15 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_unused, index) =>
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
+}
+
+/** Returns only what differs, so that two devices that edit different fields both win. */
+export function pickChangedFields<Patch extends object>(
+  original: object,
+  edited: Patch,
+): Partial<Patch> {
+  const changedEntries = Object.entries(edited).filter(
+    ([field, value]) => !dequal(value, (original as Record<string, unknown>)[field]),
+  );
+  return Object.fromEntries(changedEntries) as Partial<Patch>;
 }

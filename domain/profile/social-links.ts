@@ -59,7 +59,7 @@ export function deduplicateLinks(links: readonly SocialLink[]): SocialLink[] {
   return deduplicateBy(links, (link) => shortenUrl(link.url).toLowerCase());
 }
 
-const socialLinkInputSchema = z
+export const socialLinkInputSchema = z
   .object({
     type: z.enum(SOCIAL_LINK_TYPES).optional(),
     url: createTextSchema("A link", LIMITS.urlLength)

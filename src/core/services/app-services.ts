@@ -13,7 +13,7 @@ export interface Sharing {
   /** Resolves to `"copied"` where there is no share sheet and the text went to the clipboard. */
   shareText(text: string): Promise<"shared" | "copied">;
   shareTextFile(file: TextFile): Promise<void>;
-  sharePng(uri: string, fileName: string): Promise<void>;
+  sharePng(base64: string, fileName: string): Promise<void>;
 }
 
 export interface ExternalApps {

@@ -1,0 +1,131 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { fixedColors, radius, spacing } from "core/theme/theme";
+import { createThemedStyles } from "core/theme/use-theme";
+
+const ANIMATION = { duration: 200 };
+
+interface DrawerSheetProps {
+  isClosing: boolean;
+  canSwipeDown: boolean;
+  hasClearBackdrop: boolean;
+  onDismissRequest: () => void;
+  onClosed: () => void;
+  children: ReactNode;
+}
+
+export function DrawerSheet({
+  isClosing,
+  canSwipeDown,
+  hasClearBackdrop,
+  onDismissRequest,
+  onClosed,
+  children,
+}: DrawerSheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  const finishClosing = useEffectEvent(onClosed);
+  useEffect(() => {
+    if (!isClosing) return;
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose();
+    // The sheet ignores a close before its first layout, and then never reports it.
+    const timer = setTimeout(() => finishClosing(), ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  const requestDismiss = useEffectEvent(onDismissRequest);
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      requestDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label="Sheet"
+      {...buildInertProps(isClosing)}
+      style={[styles.overlay, isClosing && styles.untouchable]}
+    >
+      <Animated.View style={[styles.overlay, !hasClearBackdrop && styles.scrim, backdropStyle]} />
+      <Pressable
+        role="button"
+        aria-label="Close sheet"
+        style={styles.overlay}
+        onPress={onDismissRequest}
+      />
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION}
+        topInset={insets.top + spacing.xxxl}
+        enablePanDownToClose={canSwipeDown}
+        keyboardBlurBehavior="restore"
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={onClosed}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={{ paddingBottom: insets.bottom + spacing.lg }}>{children}</View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+// The library's own background and handle announce themselves as sliders.
+function SheetBackground({ style }: Pick<ViewProps, "style">): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+/** Hides a view from screen readers and, through the browser's `inert`, from the keyboard. */
+export function buildInertProps(isInert: boolean): ViewProps & { inert: boolean } {
+  return { "aria-hidden": isInert, inert: isInert };
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { ...StyleSheet.absoluteFill, overflow: "hidden" },
+  untouchable: { pointerEvents: "none" },
+  scrim: { backgroundColor: fixedColors.scrim },
+  background: {
+    backgroundColor: colors.page,
+    borderColor: colors.hairline,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handleArea: { alignItems: "center", paddingVertical: spacing.md },
+  handle: { width: 40, height: 4, borderRadius: radius.full, backgroundColor: colors.edge },
+}));

@@ -1,0 +1,20 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { type ForegroundColor, resolveColor } from "core/theme/theme";
+import { useTheme } from "core/theme/use-theme";
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ForegroundColor;
+}
+
+export function Icon({ icon: Glyph, size = 20, color = "main" }: IconProps): ReactNode {
+  const theme = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={resolveColor(theme, color)} strokeWidth={1.8} />
+    </View>
+  );
+}

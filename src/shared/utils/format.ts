@@ -1,0 +1,25 @@
+import { joinNonEmpty } from "@kithline/domain/text";
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins English words as "a, b and c". Hermes has no `Intl.ListFormat`. */
+export function formatList(items: readonly string[]): string {
+  return joinNonEmpty([items.slice(0, -1).join(", "), items.at(-1)], " and ");
+}
+
+export function formatHeadline(person: { title?: string | null; company?: string | null }): string {
+  return joinNonEmpty([person.title, person.company], " · ");
+}
+
+export function getFirstName(name: string): string {
+  const words = name.trim().split(/\s+/);
+  // An honorific such as "Dr." is not what someone is called.
+  return words.find((word) => !word.endsWith(".")) ?? name;
+}
+
+export function getInitials(name: string): string {
+  const initials = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
+  return joinNonEmpty([initials[0], initials.length > 1 && initials.at(-1)], "").toUpperCase();
+}
