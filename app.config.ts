@@ -1,0 +1,64 @@
+import type { ExpoConfig } from "expo/config";
+import { version } from "./package.json";
+
+const APP_ID = "com.kithline.app";
+const BRAND_COLOR = "#0B7468";
+
+const config: ExpoConfig = {
+  name: "Kithline",
+  slug: "kithline",
+  version,
+  // Codes use "app". The second scheme is ours alone, for links that must reach this app.
+  scheme: ["app", "kithline"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APP_ID,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // A cloud backup would copy the contact list off the device.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_CONTACTS",
+      "android.permission.WRITE_SETTINGS",
+    ],
+  },
+  web: { favicon: "./assets/favicon.png", output: "single" },
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
+  plugins: [
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 96,
+        backgroundColor: "#FFFFFF",
+        dark: { backgroundColor: "#131316" },
+      },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: "Kithline uses the camera to scan cards and tickets.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Kithline uses the photos and videos that you choose to share.",
+        microphonePermission: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    "expo-apple-authentication",
+  ],
+};
+
+export default config;

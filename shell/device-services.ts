@@ -1,0 +1,44 @@
+import Constants from "expo-constants";
+import { getLocales } from "expo-localization";
+import { DateTime } from "luxon";
+import type { AppServices } from "core/services/app-services";
+import { createAxiosTransport } from "shared/api/axios-transport";
+import { connectSocket } from "shared/api/socket-connection";
+import { subscribeToForeground } from "./app-state";
+import { requestAppleCredential } from "./apple-sign-in";
+import { attachments } from "./attachments";
+import { prepareCodeDecoder } from "./code-decoder";
+import { subscribeToConnectivity } from "./connectivity";
+import { display } from "./display";
+import { externalApps } from "./external-apps";
+import { playHaptic } from "./haptics";
+import { mediaPicker } from "./media-picker";
+import { sharing } from "./sharing";
+import { storage } from "./storage";
+import { tokenVault } from "./token-vault";
+
+export function createDeviceServices(serverUrl: string): AppServices {
+  return {
+    serverUrl,
+    appVersion: Constants.expoConfig?.version ?? "",
+    transport: createAxiosTransport(serverUrl),
+    connectSocket: (token) => connectSocket(serverUrl, token),
+    getDeviceTime: () => Date.now(),
+    getDeviceLocale: () => ({
+      region: getLocales()[0].regionCode,
+      timeZone: DateTime.local().zoneName,
+    }),
+    attachments,
+    display,
+    externalApps,
+    mediaPicker,
+    playHaptic,
+    prepareCodeDecoder,
+    requestAppleCredential,
+    sharing,
+    storage,
+    subscribeToConnectivity,
+    subscribeToForeground,
+    tokenVault,
+  };
+}

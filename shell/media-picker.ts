@@ -1,0 +1,39 @@
+import { LIMITS } from "@kithline/domain/limits";
+import { assertMediaWithinLimits } from "@kithline/domain/media/media";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { type ImagePickerAsset, launchImageLibraryAsync } from "expo-image-picker";
+import { Platform } from "react-native";
+import type { MediaPicker } from "core/services/app-services";
+
+// The picker reports a duration in seconds in a browser, and in milliseconds on a phone.
+const DURATION_UNITS_PER_SECOND = Platform.OS === "web" ? 1 : 1_000;
+
+/** Also converts HEIC, which the server cannot decode. */
+async function convertToJpeg({ uri, width, height }: ImagePickerAsset): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > LIMITS.imageEdgePixels) {
+    context.resize({ [width >= height ? "width" : "height"]: LIMITS.imageEdgePixels });
+  }
+  const image = await context.renderAsync();
+  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
+}
+
+export const mediaPicker: MediaPicker = {
+  async pickMedia({ mediaTypes, isSquare = false }) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: mediaTypes.map((mediaType) => `${mediaType}s` as const),
+      allowsEditing: isSquare,
+      aspect: [1, 1],
+    });
+    const asset = assets?.[0];
+    if (!asset) return null;
+
+    const mediaType = asset.type === "video" ? "video" : "image";
+    assertMediaWithinLimits({
+      mediaType,
+      byteCount: asset.fileSize ?? 0,
+      durationSeconds: (asset.duration ?? 0) / DURATION_UNITS_PER_SECOND,
+    });
+    return { mediaType, uri: mediaType === "image" ? await convertToJpeg(asset) : asset.uri };
+  },
+};

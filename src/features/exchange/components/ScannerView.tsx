@@ -1,0 +1,52 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import KeyboardIcon from "lucide-react-native/icons/keyboard";
+import XIcon from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { useDrawer, useIsDrawerOpen } from "core/drawer/use-drawer";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { darkTheme } from "core/theme/theme";
+import { ThemeContext } from "core/theme/use-theme";
+import { IconButton } from "shared/components/IconButton";
+import { TopBar } from "shared/components/TopBar";
+import { CodeCamera } from "./CodeCamera";
+import { CodeEntrySheet } from "./CodeEntrySheet";
+
+interface ScannerViewProps {
+  title: string;
+  /** Shown under the top bar. */
+  status?: ReactNode;
+  /** Receives the text of each scanned or typed code. Scanning pauses while the drawer is open. */
+  onScan: (text: string) => void;
+}
+
+/** The camera with its top bar and manual entry. It is dark in both themes. */
+export function ScannerView({ title, status, onScan }: ScannerViewProps): ReactNode {
+  const { goBack } = useAppNavigation();
+  const { openDrawer } = useDrawer();
+  const isDrawerOpen = useIsDrawerOpen();
+  const isFocused = useIsFocused();
+  const openCodeEntry = (): void => openDrawer(<CodeEntrySheet onSubmit={onScan} />);
+
+  const header = (
+    <>
+      <TopBar
+        title={title}
+        left={<IconButton icon={XIcon} label="Close scanner" onPress={goBack} />}
+        right={<IconButton icon={KeyboardIcon} label="Enter a code" onPress={openCodeEntry} />}
+      />
+      {status}
+    </>
+  );
+  return (
+    <ThemeContext value={darkTheme}>
+      {isFocused && <StatusBar style="light" />}
+      <CodeCamera
+        header={header}
+        isPaused={isDrawerOpen}
+        onScan={onScan}
+        onEnterCode={openCodeEntry}
+      />
+    </ThemeContext>
+  );
+}

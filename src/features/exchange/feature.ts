@@ -1,0 +1,21 @@
+import type { AppFeature } from "core/features/feature";
+import { ExchangeMenuItems } from "./components/ExchangeMenuItems";
+import { ProfileCodeSheet } from "./components/ProfileCodeSheet";
+import { MyQrPage } from "./pages/MyQrPage";
+import { ScannerPage } from "./pages/ScannerPage";
+
+declare module "core/navigation/routes" {
+  interface StackRoutes {
+    MyQr: undefined;
+    Scanner: undefined;
+  }
+}
+
+export const exchangeFeature: AppFeature = {
+  pages: {
+    MyQr: { component: MyQrPage, path: "my-qr" },
+    Scanner: { component: ScannerPage, path: "scan" },
+  },
+  slots: { newMenu: ExchangeMenuItems },
+  codeSheets: { profile: ProfileCodeSheet },
+};

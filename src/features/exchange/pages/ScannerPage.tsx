@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import { useDrawer } from "core/drawer/use-drawer";
+import { useServices } from "core/services/use-services";
+import { ScannedCodeSheet } from "../components/ScannedCodeSheet";
+import { ScannerView } from "../components/ScannerView";
+
+export function ScannerPage(): ReactNode {
+  const services = useServices();
+  const { openDrawer } = useDrawer();
+
+  function handleScan(text: string): void {
+    services.playHaptic("success");
+    openDrawer(<ScannedCodeSheet text={text} />, { hasClearBackdrop: true });
+  }
+
+  return <ScannerView title="Scan" onScan={handleScan} />;
+}

@@ -1,0 +1,40 @@
+import BellIcon from "lucide-react-native/icons/bell";
+import QrCodeIcon from "lucide-react-native/icons/qr-code";
+import ScanLineIcon from "lucide-react-native/icons/scan-line";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Slot } from "core/features/Slot";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { spacing } from "core/theme/theme";
+import { Button } from "shared/components/Button";
+import { EmptyState } from "shared/components/EmptyState";
+import { Column, Row } from "shared/components/Stack";
+
+export function HomePage(): ReactNode {
+  const { openPage } = useAppNavigation();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Column gutter gap="md">
+        <Row gap="sm">
+          <Button
+            fill
+            variant="secondary"
+            icon={QrCodeIcon}
+            label="My QR"
+            onPress={() => openPage("MyQr")}
+          />
+          <Button fill icon={ScanLineIcon} label="Scan" onPress={() => openPage("Scanner")} />
+        </Row>
+        <Slot name="homeNotices" />
+      </Column>
+      <EmptyState
+        icon={BellIcon}
+        title="No reminders yet"
+        message="Set a reminder to follow up with someone, and it will show up here when it is due."
+      />
+      <Slot name="homeSections" />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: spacing.lg } });

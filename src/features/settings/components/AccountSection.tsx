@@ -1,0 +1,33 @@
+import LogOutIcon from "lucide-react-native/icons/log-out";
+import TrashIcon from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { useSignOut } from "features/sign-in";
+import { MenuItem } from "shared/components/MenuItem";
+import { SectionHeading } from "shared/components/SectionHeading";
+import { useConfirm } from "shared/hooks/use-confirm";
+import { deleteAccount } from "store/session/thunks";
+import { useAppDispatch } from "store/use-store";
+
+export function AccountSection(): ReactNode {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const confirmSignOut = useSignOut();
+
+  function confirmDeletion(): void {
+    confirm({
+      title: "Delete your account?",
+      message:
+        "This erases your card, contacts, history, reminders and messages, and the circles and events you own. It can't be undone.",
+      confirmLabel: "Delete my account",
+      onConfirm: () => dispatch(deleteAccount()),
+    });
+  }
+
+  return (
+    <>
+      <SectionHeading title="Account" />
+      <MenuItem icon={LogOutIcon} label="Sign out" onPress={confirmSignOut} />
+      <MenuItem icon={TrashIcon} tone="red" label="Delete account" onPress={confirmDeletion} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { SIGN_IN_CODE_LENGTH } from "@kithline/domain/accounts/routes";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { CodeField } from "react-native-confirmation-code-field";
+import { radius, spacing } from "core/theme/theme";
+import { createThemedStyles } from "core/theme/use-theme";
+import { Text } from "shared/components/Text";
+
+interface CodeInputProps {
+  value: string;
+  onChange: (code: string) => void;
+  onComplete: (code: string) => void;
+}
+
+export function CodeInput({ value, onChange, onComplete }: CodeInputProps): ReactNode {
+  const styles = useStyles();
+
+  function handleChangeText(text: string): void {
+    const code = text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
+    onChange(code);
+    if (code.length === SIGN_IN_CODE_LENGTH && code !== value) onComplete(code);
+  }
+
+  return (
+    <CodeField
+      autoFocus
+      aria-label="Six-digit code"
+      autoComplete="one-time-code"
+      textContentType="oneTimeCode"
+      keyboardType="number-pad"
+      cellCount={SIGN_IN_CODE_LENGTH}
+      // A pasted code can carry spaces, which the default length limit would count.
+      maxLength={SIGN_IN_CODE_LENGTH * 2}
+      value={value}
+      onChangeText={handleChangeText}
+      rootStyle={styles.cells}
+      renderCell={({ index, symbol, isFocused }) => (
+        <View key={index} aria-hidden style={[styles.cell, isFocused && styles.focusedCell]}>
+          <Text variant="display">{symbol}</Text>
+        </View>
+      )}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  cells: { gap: spacing.sm },
+  cell: {
+    flex: 1,
+    minHeight: 56,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.edge,
+  },
+  focusedCell: { borderColor: tones.accent.foreground, backgroundColor: tones.accent.background },
+}));

@@ -1,0 +1,54 @@
+import { accountRoutes } from "@kithline/domain/accounts/routes";
+import type { ReactNode } from "react";
+import type { OnboardingPageProps } from "core/navigation/routes";
+import { Button } from "shared/components/Button";
+import { Notice } from "shared/components/Notice";
+import { ScrollPage } from "shared/components/ScrollPage";
+import { Column } from "shared/components/Stack";
+import { Text } from "shared/components/Text";
+import { KEYBOARDS, TextField } from "shared/components/TextField";
+import { useForm } from "shared/hooks/use-form";
+import { callRoute } from "store/sync/thunks";
+import { useAppDispatch } from "store/use-store";
+import { AppleSignInButton } from "../components/AppleSignInButton";
+import { BrandHeader } from "../components/BrandHeader";
+
+export function SignInPage({ navigation }: OnboardingPageProps<"SignIn">): ReactNode {
+  const dispatch = useAppDispatch();
+  const form = useForm({
+    initialValues: { email: "" },
+    schema: accountRoutes.requestSignInCode.body,
+    async onSubmit({ email }) {
+      await dispatch(callRoute(accountRoutes.requestSignInCode, { email }));
+      navigation.navigate("VerifyCode", { email });
+    },
+  });
+
+  return (
+    <ScrollPage left={null}>
+      <Column gutter gap="xxxl">
+        <BrandHeader
+          title="Welcome to Kithline"
+          message={"Swap cards in a second.\nRemember every conversation."}
+        />
+        <Column gap="lg">
+          <TextField
+            label="Email"
+            placeholder="you@example.com"
+            autoComplete="email"
+            enterKeyHint="send"
+            onSubmitEditing={form.submit}
+            {...KEYBOARDS.email}
+            {...form.getTextFieldProps("email")}
+          />
+          <Notice message={form.submitError} />
+          <Button label="Email me a code" isLoading={form.isSubmitting} onPress={form.submit} />
+          <AppleSignInButton />
+          <Text variant="caption" color="hint" align="center">
+            No password. We send a six-digit code.
+          </Text>
+        </Column>
+      </Column>
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,48 @@
+import { FlashList } from "@shopify/flash-list";
+import CloudCheckIcon from "lucide-react-native/icons/cloud-check";
+import type { ReactNode } from "react";
+import { Button } from "shared/components/Button";
+import { EmptyState } from "shared/components/EmptyState";
+import { Page } from "shared/components/Page";
+import { Text } from "shared/components/Text";
+import { useAsyncAction } from "shared/hooks/use-async-action";
+import { selectOutboxEntries } from "store/sync/selectors";
+import { syncNow } from "store/sync/thunks";
+import { useAppDispatch, useAppSelector } from "store/use-store";
+import { UnsentChangeRow } from "../components/UnsentChangeRow";
+
+export function UnsentChangesPage(): ReactNode {
+  const dispatch = useAppDispatch();
+  const entries = useAppSelector(selectOutboxEntries);
+  const sync = useAsyncAction(() => dispatch(syncNow()));
+  const refusedEntries = entries.filter((entry) => entry.refusal);
+  const waitingEntries = entries.filter((entry) => !entry.refusal);
+
+  const footer = waitingEntries.length > 0 && (
+    <>
+      <Text variant="small" color="secondary" align="center">
+        Waiting changes are safe on this device, and send by themselves.
+      </Text>
+      <Button label="Send now" isLoading={sync.isPending} onPress={() => sync.run()} />
+    </>
+  );
+
+  return (
+    <Page title="Unsent changes" footer={footer}>
+      {entries.length === 0 ? (
+        <EmptyState
+          icon={CloudCheckIcon}
+          tone="accent"
+          title="Everything is saved"
+          message="Changes that you make without a signal wait here until they are sent."
+        />
+      ) : (
+        <FlashList
+          data={[...refusedEntries, ...waitingEntries]}
+          keyExtractor={(entry) => entry.id}
+          renderItem={({ item }) => <UnsentChangeRow entry={item} />}
+        />
+      )}
+    </Page>
+  );
+}

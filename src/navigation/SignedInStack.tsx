@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ComponentType, ReactNode } from "react";
+import { Slot } from "core/features/Slot";
+import { appPages } from "./features";
+import { MainTabs } from "./MainTabs";
+
+const Stack = createNativeStackNavigator();
+
+export function SignedInStack(): ReactNode {
+  return (
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        {appPages.map(([name, { component }]) => (
+          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+      <Slot name="session" />
+    </>
+  );
+}
