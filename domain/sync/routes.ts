@@ -7,7 +7,7 @@ export const SYNC_NUDGE_EVENT = "sync:nudge";
 
 const collectionChangesSchema = z.object({
   collection: z.string(),
-  records: z.any() as z.ZodType<readonly SyncedRecord[]>,
+  records: z.any(),
   /** Records that were deleted, or that the member may no longer see. */
   removedIds: z.array(z.string()),
 });

@@ -29,7 +29,7 @@ export function handleRoute<R extends Route>(
   route: R,
   handle: (request: RouteRequest<R>) => Promise<RouteResponse<R>>,
 ): RouteHandler {
-  return { route, handle: handle as RouteHandler["handle"] };
+  return { route, handle: handle };
 }
 
 function buildSchema({ summary, params, query, body, response, isPublic }: Route): FastifySchema {

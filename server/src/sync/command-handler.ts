@@ -53,7 +53,7 @@ export function handleCommand<R extends Route, Context, ApplyResult, Result = Ap
   return {
     route: command.route,
     socketEvent: command.socketEvent,
-    handle: handle as RouteHandler["handle"],
+    handle: handle,
   };
 }
 

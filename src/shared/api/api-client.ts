@@ -26,7 +26,7 @@ export class ApiClient {
 
   constructor(
     private readonly services: Pick<DataServices, "transport" | "getDeviceTime">,
-    private readonly listeners: ApiClientListeners,
+    private readonly listeners?: ApiClientListeners,
   ) {}
 
   setToken(token: string | null): void {
@@ -56,18 +56,18 @@ export class ApiClient {
   ): Promise<unknown> {
     const startTime = this.services.getDeviceTime();
     const { status, data, serverTime } = await pendingResponse.catch(() => {
-      if (!request.signal?.aborted) this.listeners.onReachabilityChange(false);
+      if (!request.signal?.aborted) this.listeners?.onReachabilityChange(false);
       throw createOfflineError();
     });
-    this.listeners.onReachabilityChange(true);
+    this.listeners?.onReachabilityChange(true);
 
     const endTime = this.services.getDeviceTime();
     if (serverTime && endTime - startTime < MAX_CLOCK_SAMPLE_DURATION_MS) {
-      this.listeners.onClockOffset(serverTime - endTime);
+      this.listeners?.onClockOffset(serverTime - endTime);
     }
     // A late 401 for an earlier session must not end the current one.
     if (status === 401 && request.token && request.token === this.token) {
-      this.listeners.onUnauthorized();
+      this.listeners?.onUnauthorized();
     }
     if (status >= 300) throw createResponseError(status, data);
     return data;

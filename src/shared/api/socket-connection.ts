@@ -19,7 +19,7 @@ export function connectSocket(serverUrl: string, token: string): SocketConnectio
     },
     reconnect() {
       // Disconnecting first cancels the backoff that `connect` alone would wait out.
-      if (!socket.connected) socket.disconnect().connect();
+      if (socket.io.engine.readyState === "closed") socket.disconnect().connect();
     },
     close() {
       socket.off().disconnect();
