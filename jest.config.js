@@ -1,0 +1,31 @@
+// These packages ship ES modules or JSX, which Jest has to compile.
+const COMPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@gorhom",
+  "@backpackapp-io",
+  "@reduxjs",
+  "immer",
+  "lucide-react-native",
+  "react-redux",
+  "standard-navigation",
+  "uuid",
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/test/native", "<rootDir>/shell"],
+    testMatch: ["**/*.test.ts?(x)"],
+    modulePaths: ["<rootDir>/src"],
+    setupFilesAfterEnv: ["<rootDir>/test/native/setup.ts"],
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [`node_modules/(?!${COMPILED_PACKAGES.join("|")})`],
+  };
+}
+
+export default { projects: ["ios", "android"].map(createProject), testTimeout: 120_000 };

@@ -1,0 +1,20 @@
+import "react-native-gesture-handler/jestSetup";
+
+// Each library's own Jest mock, where it ships one.
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+
+// FlashList draws nothing until it is measured, and Jest has no layout.
+jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+
+jest.mock("expo-camera", () => require("../stand-ins/camera"));

@@ -1,0 +1,81 @@
+import { randomBytes } from "node:crypto";
+import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { type AddressInfo, createServer } from "node:net";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { parseConfig } from "@kithline/server/config";
+import { createAppleClient } from "@kithline/server/features/accounts/apple-client";
+import { createSmtpMailer } from "@kithline/server/mail/mailer";
+import { startServer } from "@kithline/server/server";
+import { createApiClient, createApiMember } from "../../dev/api-member";
+import { dropDatabase, ensureDatabase } from "../../dev/databases";
+import type { ProfileInput } from "../../dev/test-accounts";
+import { startSmtpInbox } from "./smtp-inbox";
+
+export async function findFreePort() {
+  const server = createServer().listen(0, "127.0.0.1");
+  await once(server, "listening");
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), "close");
+  return port;
+}
+
+export function createUniqueEmail() {
+  return `member.${randomBytes(4).toString("hex")}@example.com`;
+}
+
+interface TestServerOptions {
+  /** Overrides settings. Pass another server's `environment` to share its database and media. */
+  environment?: Record<string, string>;
+  appleOrigin?: string;
+}
+
+/** Starts the real server on loopback, with a throwaway database, media directory and SMTP inbox. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const databaseName = `kithline_test_${randomBytes(6).toString("hex")}`;
+  const databaseUrl = options.environment?.DATABASE_URL ?? (await ensureDatabase(databaseName));
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), "kithline-media-"));
+  const inbox = await startSmtpInbox();
+  const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const environment = {
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: inbox.url,
+    MAIL_FROM: "no-reply@kithline.example",
+    SUPPORT_EMAIL: "support@kithline.example",
+    APP_SECRET: randomBytes(24).toString("hex"),
+    MEDIA_DIR: mediaDirectory,
+    LOG_LEVEL: "error",
+    ...options.environment,
+    PUBLIC_URL: url,
+    PORT: String(port),
+  };
+  const config = parseConfig(environment);
+  const server = await startServer(config, {
+    mailer: createSmtpMailer(config),
+    // Defaults to this server's own address, so that no test can reach Apple.
+    appleClient: createAppleClient(config, options.appleOrigin ?? url),
+  });
+
+  return {
+    url,
+    environment,
+    inbox,
+    app: server.app,
+    context: server.context,
+    anonymousApi: createApiClient(url),
+    createMember: (profile: ProfileInput = {}) =>
+      createApiMember(server, createUniqueEmail(), { name: "Test Member", ...profile }),
+    async close() {
+      await server.close();
+      await Promise.all([
+        inbox.close(),
+        dropDatabase(databaseName),
+        rm(mediaDirectory, { recursive: true }),
+      ]);
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
