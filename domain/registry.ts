@@ -9,6 +9,7 @@ import type { DomainModule } from "./sync/module";
 import type { RecordTransaction } from "./sync/record-transaction";
 import { syncRoutes } from "./sync/routes";
 import { timelineModule } from "./timeline/module";
+import { transferModule } from "./transfer/module";
 
 // Triggers run in this order, and each sees the changes of those before it.
 const modules: DomainModule[] = [
@@ -18,6 +19,7 @@ const modules: DomainModule[] = [
   contactModule,
   timelineModule,
   exchangeModule,
+  transferModule,
 ];
 
 const triggers = modules.flatMap((module) => module.triggers ?? []);

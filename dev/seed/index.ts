@@ -3,9 +3,11 @@ import type { RunningServer } from "@kithline/server/server";
 import { createApiMember } from "../api-member";
 import { TEST_ACCOUNTS, type TestAccountName } from "../test-accounts";
 import { seedConnections } from "./connections";
+import { seedExchange } from "./exchange";
+import { seedHistory } from "./history";
 import type { SeedMembers, SeedStep } from "./seed-step";
 
-const SEED_STEPS: SeedStep[] = [seedConnections];
+const SEED_STEPS: SeedStep[] = [seedConnections, seedHistory, seedExchange];
 
 /** Seeds an empty database through the API. One that has members is left as it is. */
 export async function seedOnce(server: RunningServer): Promise<void> {

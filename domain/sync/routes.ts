@@ -7,7 +7,7 @@ export const SYNC_NUDGE_EVENT = "sync:nudge";
 
 const collectionChangesSchema = z.object({
   collection: z.string(),
-  records: z.any(),
+  records: z.custom<readonly SyncedRecord[]>(),
   /** Records that were deleted, or that the member may no longer see. */
   removedIds: z.array(z.string()),
 });

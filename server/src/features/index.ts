@@ -6,6 +6,7 @@ import { exchangeFeature } from "./exchange/feature";
 import { mediaFeature } from "./media/feature";
 import { profileFeature } from "./profile/feature";
 import { timelineFeature } from "./timeline/feature";
+import { transferFeature } from "./transfer/feature";
 
 export const serverFeatures: readonly ServerFeature[] = [
   syncFeature,
@@ -15,4 +16,5 @@ export const serverFeatures: readonly ServerFeature[] = [
   contactFeature,
   timelineFeature,
   exchangeFeature,
+  transferFeature,
 ];
