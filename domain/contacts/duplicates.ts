@@ -27,9 +27,11 @@ interface MatchKey {
 
 // Caps the matches per key, so that a switchboard number shared by thousands stays linear.
 const MAX_MATCHES_PER_KEY = 5;
+const PHONE_SUFFIX_LENGTH = 6;
 
 // Parsing phone numbers dominates indexing, and records are immutable.
 const keyCache = new WeakMap<MatchablePerson, { region: string | null; keys: MatchKey[] }>();
+const blockingKeyCache = new WeakMap<MatchablePerson, string[]>();
 
 /** Ignores case, accents, punctuation and word order, so "Test, René" equals "Rene Test". */
 function buildNameKey(name: string): string {
@@ -48,21 +50,40 @@ function buildPhoneKey(phone: string, region: string | null): string {
   return convertToE164(phone, region) ?? phone.replace(/\D/g, "");
 }
 
-function listMatchKeys(person: MatchablePerson, region: string | null): MatchKey[] {
-  const cached = keyCache.get(person);
-  if (cached?.region === region) return cached.keys;
-
+function buildMatchKeys(
+  person: MatchablePerson,
+  getPhoneKey: (phone: string) => string,
+): MatchKey[] {
   const valuesByReason: [MatchReason, (string | null)[]][] = [
     ["name", [buildNameKey(person.name)]],
     ["email", listEmails(person).map((email) => email.trim().toLowerCase())],
-    ["phone", listPhones(person).map((phone) => buildPhoneKey(phone, region))],
+    ["phone", listPhones(person).map(getPhoneKey)],
     ["link", (person.socialLinks ?? []).map(buildLinkKey)],
   ];
-  const keys = valuesByReason.flatMap(([reason, values]) =>
+  return valuesByReason.flatMap(([reason, values]) =>
     values.flatMap((value) => (value ? { reason, value: `${reason}:${value}` } : [])),
   );
+}
+
+function listMatchKeys(person: MatchablePerson, region: string | null): MatchKey[] {
+  const cached = keyCache.get(person);
+  if (cached?.region === region) return cached.keys;
+  const keys = buildMatchKeys(person, (phone) => buildPhoneKey(phone, region));
   keyCache.set(person, { region, keys });
   return keys;
+}
+
+/** The last digits before any extension, which every spelling of a number shares. */
+function getPhoneSuffix(phone: string): string {
+  const number = phone.replace(/(\d)[\s(.-]*[a-z#;,].*$/i, "$1");
+  return number.replace(/\D/g, "").slice(-PHONE_SUFFIX_LENGTH);
+}
+
+/** Keys that need no phone parsing. People who share none of them need not be compared. */
+export function listBlockingKeys(person: MatchablePerson): string[] {
+  return getOrInsert(blockingKeyCache, person, () =>
+    buildMatchKeys(person, getPhoneSuffix).map((key) => key.value),
+  );
 }
 
 /** Adds each identifier paired with the name, so that the cap never hides a certain match. */
@@ -111,7 +132,7 @@ export class DuplicateIndex<Person extends MatchablePerson> {
   }
 }
 
-function areDifferentMembers(first: MatchablePerson, second: MatchablePerson): boolean {
+export function areDifferentMembers(first: MatchablePerson, second: MatchablePerson): boolean {
   return (
     !!first.linkedUserId && !!second.linkedUserId && first.linkedUserId !== second.linkedUserId
   );

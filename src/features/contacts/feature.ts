@@ -1,7 +1,8 @@
 import UsersIcon from "lucide-react-native/icons/users";
 import type { AppFeature } from "core/features/feature";
-import { ContactPage } from "./pages/ContactPage";
 import { ContactsPage } from "./pages/ContactsPage";
+import { EditContactPage } from "./pages/EditContactPage";
+import { NewContactPage } from "./pages/NewContactPage";
 
 declare module "core/navigation/routes" {
   interface TabRoutes {
@@ -9,10 +10,15 @@ declare module "core/navigation/routes" {
   }
   interface StackRoutes {
     Contact: { contactId: string };
+    NewContact: undefined;
+    EditContact: { contactId: string };
   }
 }
 
 export const contactsFeature: AppFeature = {
   tab: { name: "Contacts", component: ContactsPage, icon: UsersIcon },
-  pages: { Contact: { component: ContactPage, path: "contacts/:contactId" } },
+  pages: {
+    NewContact: { component: NewContactPage, path: "new-contact" },
+    EditContact: { component: EditContactPage, path: "contacts/:contactId/edit" },
+  },
 };

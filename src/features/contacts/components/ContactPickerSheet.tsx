@@ -1,0 +1,130 @@
+import { type Contact, contactCollection } from "@kithline/domain/contacts/contact";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useMemo, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
+import { useDrawer } from "core/drawer/use-drawer";
+import { spacing } from "core/theme/theme";
+import { Badge } from "shared/components/Badge";
+import { Button } from "shared/components/Button";
+import { PersonRow } from "shared/components/PersonRow";
+import { SearchField } from "shared/components/SearchField";
+import { Sheet } from "shared/components/Sheet";
+import { SkeletonList } from "shared/components/Skeleton";
+import { Column } from "shared/components/Stack";
+import { Text } from "shared/components/Text";
+import { useIsLoading } from "store/records/use-records";
+import { selectSortedContacts } from "store/search/contact-order";
+import { useAppSelector } from "store/use-store";
+import { useContactSearch } from "../hooks/use-contact-search";
+import { useScrollReset } from "../hooks/use-scroll-reset";
+import { useSelection } from "../hooks/use-selection";
+
+// A fixed height keeps the search field still while the results change.
+const LIST_HEIGHT_FRACTION = 0.42;
+
+interface ContactPickerSheetProps {
+  title: string;
+  isMultiple?: boolean;
+  /** Selected at the start, and listed first. */
+  initialIds?: readonly string[];
+  /** Marked as suggestions, and listed first. */
+  suggestedIds?: readonly string[];
+  filter?: (contact: Contact) => boolean;
+  confirmLabel?: string;
+  /** Called after the sheet has closed itself. */
+  onPick: (contacts: Contact[]) => void;
+}
+
+export function ContactPickerSheet({
+  title,
+  isMultiple = false,
+  initialIds,
+  suggestedIds,
+  filter,
+  confirmLabel = "Done",
+  onPick,
+}: ContactPickerSheetProps): ReactNode {
+  const { closeDrawer } = useDrawer();
+  const { height } = useWindowDimensions();
+  const [searchText, setSearchText] = useState("");
+  const listRef = useScrollReset<Contact>(searchText);
+  const { selectedIds, toggleId } = useSelection(initialIds);
+  const isLoading = useIsLoading(contactCollection);
+  const allContacts = useAppSelector((state) => selectSortedContacts(state, "name"));
+
+  const contacts = useMemo(() => {
+    const eligible = filter ? allContacts.filter(filter) : allContacts;
+    const pinnedIds = new Set([...(initialIds ?? []), ...(suggestedIds ?? [])]);
+    const pinned = eligible.filter(({ id }) => pinnedIds.has(id));
+    return pinned.concat(eligible.filter(({ id }) => !pinnedIds.has(id)));
+  }, [allContacts, filter, initialIds, suggestedIds]);
+  const search = useContactSearch(contacts, searchText);
+  const results = useMemo(
+    () => search.matches.concat(search.typoMatches.map((match) => match.contact)),
+    [search],
+  );
+
+  function pickContacts(pickedContacts: Contact[]): void {
+    closeDrawer();
+    onPick(pickedContacts);
+  }
+
+  const emptyMessage = (
+    <Text variant="small" color="secondary" align="center">
+      {search.query ? "No contacts match that search." : "No contacts to choose from yet."}
+    </Text>
+  );
+
+  return (
+    <Sheet
+      isList
+      title={title}
+      description={isMultiple ? `${selectedIds.size.toLocaleString()} selected` : undefined}
+    >
+      <Column gutter>
+        <SearchField
+          label="Search contacts"
+          placeholder="Name, company or place"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </Column>
+      <View style={{ height: height * LIST_HEIGHT_FRACTION, marginVertical: spacing.sm }}>
+        <FlashList
+          ref={listRef}
+          data={results}
+          extraData={selectedIds}
+          keyExtractor={(contact) => contact.id}
+          // The gesture handler's scroll view takes the drag from the surrounding sheet.
+          renderScrollComponent={ScrollView}
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={
+            isLoading || search.isPending ? <SkeletonList rowCount={3} /> : emptyMessage
+          }
+          renderItem={({ item }) => (
+            <PersonRow
+              person={item}
+              isSelected={isMultiple ? selectedIds.has(item.id) : undefined}
+              trailing={
+                suggestedIds?.includes(item.id) && <Badge tone="accent" label="Suggested" />
+              }
+              onPress={() => (isMultiple ? toggleId(item.id) : pickContacts([item]))}
+            />
+          )}
+        />
+      </View>
+      {isMultiple && (
+        <Column gutter>
+          <Button
+            label={confirmLabel}
+            disabled={selectedIds.size === 0 && !initialIds?.length}
+            onPress={() => pickContacts(allContacts.filter(({ id }) => selectedIds.has(id)))}
+          />
+        </Column>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { type Contact, contactCollection } from "@kithline/domain/contacts/contact";
+import { timelineCollection } from "@kithline/domain/timeline/entry";
+import { useEffect, useMemo, useState, useSyncExternalStore } from "react";
+import { useBackgroundTask } from "shared/hooks/use-background-task";
+import { useIsLoading, useTable } from "store/records/use-records";
+import { getContactSearchIndex } from "store/search/contact-index";
+import { findPrefixMatches } from "store/search/prefix-search";
+import { parseQuery, type SearchQuery } from "store/search/search-text";
+import { findTypoMatches, type TypoMatch } from "store/search/typo-search";
+import { useAppDispatch } from "store/use-store";
+
+const TYPO_SEARCH_DELAY_MS = 150;
+// A query with this many matches is not misspelled.
+const MAX_MATCHES_FOR_TYPO_SEARCH = 10;
+const NO_TYPO_MATCHES: readonly TypoMatch[] = [];
+
+export interface ContactSearch {
+  /** `null` while the text is blank, when `matches` is every contact. */
+  query: SearchQuery | null;
+  matches: readonly Contact[];
+  typoMatches: readonly TypoMatch[];
+  /** More matches may still arrive. */
+  isPending: boolean;
+}
+
+export function useContactSearch(contacts: readonly Contact[], text: string): ContactSearch {
+  const dispatch = useAppDispatch();
+  const [index] = useState(() => dispatch(getContactSearchIndex()));
+  const contactTable = useTable(contactCollection);
+  const entryTable = useTable(timelineCollection);
+  const isTimelineLoading = useIsLoading(timelineCollection);
+  useEffect(() => void index.update(contactTable, entryTable), [index, contactTable, entryTable]);
+  const snapshot = useSyncExternalStore(index.subscribe, index.getSnapshot);
+
+  const query = useMemo(() => (text.trim() ? parseQuery(text) : null), [text]);
+  const matches = useMemo(
+    () => (query ? findPrefixMatches(snapshot.documents, contacts, query) : contacts),
+    [snapshot, contacts, query],
+  );
+
+  const typoTask = useMemo(() => {
+    if (!query || matches.length >= MAX_MATCHES_FOR_TYPO_SEARCH) return null;
+    return (signal: AbortSignal) => findTypoMatches(snapshot.documents, contacts, query, signal);
+  }, [snapshot, contacts, query, matches]);
+  const typoSearch = useBackgroundTask(typoTask, TYPO_SEARCH_DELAY_MS);
+
+  const typoMatches = (!typoSearch.isPending && typoSearch.result) || NO_TYPO_MATCHES;
+  const isPending =
+    query !== null && (typoSearch.isPending || !snapshot.isComplete || isTimelineLoading);
+  return useMemo(
+    () => ({ query, matches, typoMatches, isPending }),
+    [query, matches, typoMatches, isPending],
+  );
+}

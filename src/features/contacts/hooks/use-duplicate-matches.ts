@@ -1,0 +1,26 @@
+import type { Contact } from "@kithline/domain/contacts/contact";
+import type { DuplicateMatch, MatchablePerson } from "@kithline/domain/contacts/duplicates";
+import { useMemo } from "react";
+import { useBackgroundTask } from "shared/hooks/use-background-task";
+import { selectActiveContacts } from "store/records/selectors";
+import { findDuplicateMatches } from "store/search/duplicate-search";
+import { useUser } from "store/session/use-user";
+import { useAppSelector } from "store/use-store";
+
+const NO_MATCHES: DuplicateMatch<Contact>[] = [];
+
+/**
+ * Returns the contacts who may be `candidate`, strongest match first. The search runs after the
+ * render, so the list starts empty. `candidate` is compared by value and need not be memoised.
+ */
+export function useDuplicateMatches(candidate: MatchablePerson | null): DuplicateMatch<Contact>[] {
+  const { region } = useUser();
+  const contacts = useAppSelector(selectActiveContacts);
+  const candidateJson = JSON.stringify(candidate);
+  const task = useMemo(() => {
+    const person = JSON.parse(candidateJson) as MatchablePerson | null;
+    if (!person) return null;
+    return (signal: AbortSignal) => findDuplicateMatches(contacts, person, region, signal);
+  }, [candidateJson, contacts, region]);
+  return useBackgroundTask(task).result ?? NO_MATCHES;
+}

@@ -1,0 +1,2 @@
+export { PlaceField } from "./components/PlaceField";
+export { useCurrentPlace } from "./hooks/use-current-place";
