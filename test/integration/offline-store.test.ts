@@ -3,8 +3,10 @@ import { contactCollection } from "@kithline/domain/contacts/contact";
 import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { saveScan } from "@kithline/domain/exchange/commands";
 import { createId } from "@kithline/domain/ids";
+import { updateProfile } from "@kithline/domain/profile/commands";
 import { profileRoutes } from "@kithline/domain/profile/routes";
-import { afterAll, expect, onTestFinished, test } from "vitest";
+import { afterAll, expect, onTestFinished, test, vi } from "vitest";
+import { getServerNow } from "store/sync/thunks";
 import { startTestDevice } from "../support/test-device";
 import { startTestServer } from "../support/test-server";
 
@@ -86,4 +88,65 @@ test("a refused write holds back only the writes that depend on it", async () =>
     "Code expired",
     undefined,
   ]);
+});
+
+test.each([429, 500, 503])("a %i is retried, not listed as a refusal", async (status) => {
+  const member = await server.createMember();
+  const device = await startDevice(member);
+  const { transport } = device.services;
+  const { sendRequest } = transport;
+  const sendWrite = vi.fn(sendRequest).mockResolvedValueOnce({ status, data: {} });
+  transport.sendRequest = (request) =>
+    request.idempotencyKey ? sendWrite(request) : sendRequest(request);
+
+  await device.submit(createContact, { id: createId(), name: "Ivy Chen" });
+
+  await expect.poll(() => device.listOutboxEntries()).toEqual([]);
+  expect(sendWrite).toHaveBeenCalledTimes(2);
+});
+
+test("a stalled upload does not hold up other writes", async () => {
+  const member = await server.createMember();
+  const device = await startDevice(member);
+  device.services.transport.sendUpload = () => new Promise(() => {});
+  const media = { uri: "data:image/png;base64,", mediaType: "image" };
+
+  await device.submit(
+    updateProfile,
+    { photoUrl: media.uri },
+    { attachment: { field: "photoUrl", media } },
+  );
+  await device.submit(createContact, { id: createId(), name: "Ivy Chen" });
+
+  await expect
+    .poll(() => device.listOutboxEntries())
+    .toMatchObject([{ commandName: "updateProfile" }]);
+});
+
+test("on the same field, the write that arrives later wins", async () => {
+  const member = await server.createMember();
+  const { id } = await member.api.call(createContact.route, { id: createId(), name: "Ivy Chen" });
+  const device = await startDevice(member);
+  device.setNetworkMode("offline");
+  await device.submit(updateContact, { id, title: "Typed first" });
+  await member.api.call(updateContact.route, { id, title: "Typed second" });
+
+  device.setNetworkMode("online");
+  await device.waitUntilSynced();
+
+  expect(await member.api.call(contactRoutes.getContact, { id })).toMatchObject({
+    title: "Typed first",
+  });
+});
+
+test("automatic times are corrected by the device's offset from the server's clock", async () => {
+  const device = await startDevice(await server.createMember());
+  device.clock.skewMs = -3_600_000;
+  await device.waitUntilSynced();
+  device.setNetworkMode("offline");
+  await device.restart();
+
+  const errorMs = Date.parse(device.store.dispatch(getServerNow())) - Date.now();
+
+  expect(Math.abs(errorMs)).toBeLessThan(60_000);
 });

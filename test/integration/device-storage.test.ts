@@ -1,0 +1,109 @@
+import { accountRoutes } from "@kithline/domain/accounts/routes";
+import { createContact, updateContact } from "@kithline/domain/contacts/commands";
+import { contactCollection } from "@kithline/domain/contacts/contact";
+import { createId } from "@kithline/domain/ids";
+import { signInWithVerifiedEmail } from "@kithline/server/features/accounts/sign-in";
+import { afterAll, expect, onTestFinished, test, vi } from "vitest";
+import { signOut, startSession } from "store/session/thunks";
+import { startTestDevice } from "../support/test-device";
+import { startTestServer } from "../support/test-server";
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+/** Returns an offline device with the contact "Synced" on the server and "Unsent" in its outbox. */
+async function startDeviceWithUnsentWrite() {
+  const member = await server.createMember();
+  const device = await startTestDevice(server.url, member);
+  onTestFinished(() => device.close());
+  const syncedId = await device.submit(createContact, { id: createId(), name: "Synced" });
+  await device.waitUntilSynced();
+  device.setNetworkMode("offline");
+  await device.submit(createContact, { id: createId(), name: "Unsent" });
+  return { member, device, syncedId };
+}
+
+async function expireSession(member, device) {
+  await member.api.call(accountRoutes.signOut, {});
+  device.setNetworkMode("online");
+  await expect.poll(() => device.store.getState().session.user).toBeNull();
+}
+
+function listContactNames(device) {
+  return device
+    .listRecords(contactCollection)
+    .map((contact) => contact.name)
+    .sort();
+}
+
+test("a 401 keeps unsent writes for the same account's next sign-in", async () => {
+  const { member, device } = await startDeviceWithUnsentWrite();
+  await expireSession(member, device);
+
+  await device.store.dispatch(
+    startSession(await signInWithVerifiedEmail(server.context, member.email)),
+  );
+  await device.waitUntilSynced();
+
+  expect(listContactNames(device)).toEqual(["Synced", "Unsent"]);
+});
+
+test("another account on the device neither sees nor sends those writes", async () => {
+  const { member, device } = await startDeviceWithUnsentWrite();
+  await expireSession(member, device);
+
+  await device.store.dispatch(startSession(await server.createMember()));
+  await device.waitUntilSynced();
+
+  expect(listContactNames(device)).toEqual([]);
+});
+
+test("sign-out leaves nothing of the account on the device", async () => {
+  const { member, device } = await startDeviceWithUnsentWrite();
+
+  await device.store.dispatch(signOut());
+  await device.restart();
+
+  expect(JSON.stringify([...device.storedValues])).not.toContain(member.id);
+  expect(await device.services.tokenVault.readToken()).toBeNull();
+});
+
+test("a damaged cache is rebuilt from the server without losing the outbox", async () => {
+  const { device } = await startDeviceWithUnsentWrite();
+  for (const key of device.storedValues.keys()) {
+    if (key.includes("/replica/contacts/")) device.storedValues.set(key, '[{"id": "trunc');
+  }
+
+  await device.restart();
+  device.setNetworkMode("online");
+  await device.waitUntilSynced();
+
+  expect(listContactNames(device)).toEqual(["Synced", "Unsent"]);
+});
+
+test("a write that cannot reach the disk is reported and not shown as saved", async () => {
+  const { device } = await startDeviceWithUnsentWrite();
+  const { setMany } = device.services.storage;
+  device.services.storage.setMany = (entries) =>
+    entries[0][0].includes("/outbox/")
+      ? Promise.reject(new Error("SQLITE_FULL"))
+      : setMany(entries);
+
+  const submission = device.submit(createContact, { id: createId(), name: "Lost" });
+
+  await expect(submission).rejects.toThrow("Free up some storage");
+  expect(listContactNames(device)).toEqual(["Synced", "Unsent"]);
+});
+
+test("syncing one edit rewrites one bucket", async () => {
+  const { device, syncedId } = await startDeviceWithUnsentWrite();
+  device.setNetworkMode("online");
+  await device.waitUntilSynced();
+  const setMany = vi.spyOn(device.services.storage, "setMany");
+
+  await device.submit(updateContact, { id: syncedId, notes: "Edited" });
+  await device.waitUntilSynced();
+
+  const writtenKeys = setMany.mock.calls.flatMap(([entries]) => entries.map(([key]) => key));
+  expect(writtenKeys.filter((key) => /\/replica\/\w+\//.test(key))).toHaveLength(1);
+});
