@@ -7,6 +7,8 @@ import type { LocalStore } from "./local-store";
 import type { Replica } from "./replica-storage";
 
 const PULL_TIMEOUT_MS = 30_000;
+const LONG_OUTBOX_LENGTH = 20;
+const LONG_OUTBOX_PULL_DELAY_MS = 3_000;
 
 function applySyncPage(replica: Replica, page: SyncPage): Replica {
   const isFromStart = page.isReset || !replica.cursor;
@@ -26,7 +28,7 @@ export class FeedPuller {
   private lastPull: Promise<void> = Promise.resolve();
   private queuedPull: Promise<void> | undefined;
   private failureCount = 0;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private pullTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly controller = new AbortController();
 
   constructor(
@@ -44,15 +46,26 @@ export class FeedPuller {
     return this.queuedPull;
   }
 
+  /** Each pull replays the outbox, so pulling after every write of a long one would be quadratic. */
+  schedulePull(): void {
+    if (this.localStore.listUnacknowledgedEntries().length < LONG_OUTBOX_LENGTH) void this.pull();
+    else this.pullTimer ??= setTimeout(() => void this.pull(), LONG_OUTBOX_PULL_DELAY_MS);
+  }
+
   stop(): void {
-    clearTimeout(this.retryTimer);
+    this.clearPullTimer();
     this.controller.abort();
+  }
+
+  private clearPullTimer(): void {
+    clearTimeout(this.pullTimer);
+    this.pullTimer = undefined;
   }
 
   private async attemptPull(): Promise<void> {
     const { signal } = this.controller;
     if (signal.aborted) return;
-    clearTimeout(this.retryTimer);
+    this.clearPullTimer();
     try {
       await this.readAllPages(signal);
       this.failureCount = 0;
@@ -60,7 +73,7 @@ export class FeedPuller {
       if (signal.aborted) return;
       this.localStore.stopAwaitingFirstPull();
       this.failureCount += 1;
-      this.retryTimer = setTimeout(() => void this.pull(), getRetryDelayMs(this.failureCount));
+      this.pullTimer ??= setTimeout(() => void this.pull(), getRetryDelayMs(this.failureCount));
     }
   }
 

@@ -2,6 +2,7 @@ import { parseRouteInput } from "@kithline/domain/api/route";
 import { createId } from "@kithline/domain/ids";
 import { type User, userCollection } from "@kithline/domain/profile/user";
 import type { DataServices } from "core/services/data-services";
+import { createTimeSlicer } from "shared/utils/event-loop";
 import { getTable, type RecordTables, updateTable } from "store/records/record-tables";
 import type { CommandCall } from "./command-call";
 import { Outbox } from "./outbox";
@@ -66,7 +67,9 @@ export class LocalStore {
       let { tables } = this.snapshot;
       const entries: OutboxEntry[] = [];
       const results: unknown[] = [];
+      const yieldIfDue = createTimeSlicer();
       for (const call of calls) {
+        await yieldIfDue();
         const draft = await this.buildEntry(call, entries.length, createdAt);
         const applied = await applyEntry(tables, draft, this.user.id);
         entries.push({ ...draft, readIds: applied.readIds, writtenIds: applied.writtenIds });
@@ -129,10 +132,11 @@ export class LocalStore {
 
   private async load(): Promise<void> {
     await this.outbox.load();
-    const { tables, cursor } = await this.replicaStorage.load(async (loadedTables, { name }) => {
+    const { tables, cursor } = await this.replicaStorage.load(async (loadedTables, collections) => {
+      const names = collections.map((collection) => collection.name);
       this.publish({
         tables: await replayEntries(loadedTables, this.outbox.entries, this.user.id),
-        loadedCollectionNames: [...this.snapshot.loadedCollectionNames, name],
+        loadedCollectionNames: [...this.snapshot.loadedCollectionNames, ...names],
         isAwaitingFirstPull: getTable(loadedTables, userCollection).size === 0,
       });
     });

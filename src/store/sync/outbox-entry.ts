@@ -1,6 +1,7 @@
 import { getCommand, runTriggers } from "@kithline/domain/registry";
 import type { MediaType } from "@kithline/domain/media/media";
 import { RecordTransaction } from "@kithline/domain/sync/record-transaction";
+import { createTimeSlicer } from "shared/utils/event-loop";
 import {
   commitTransaction,
   createRecordSource,
@@ -63,8 +64,10 @@ export async function replayEntries(
   userId: string,
 ): Promise<RecordTables> {
   let tables = confirmedTables;
+  const yieldIfDue = createTimeSlicer();
   for (const entry of entries) {
     if (entry.refusal) continue;
+    await yieldIfDue();
     try {
       ({ tables } = await applyEntry(tables, entry, userId));
     } catch {

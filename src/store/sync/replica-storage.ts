@@ -1,4 +1,4 @@
-import { splitIntoChunks } from "@kithline/domain/objects";
+import { groupBy, splitIntoChunks } from "@kithline/domain/objects";
 import { allCollections } from "@kithline/domain/registry";
 import type { Collection, SyncedRecord } from "@kithline/domain/sync/collection";
 import type { KeyValueStorage } from "core/services/data-services";
@@ -8,6 +8,12 @@ import { getTable, type RecordTables, updateTable } from "store/records/record-t
 import { buildKeyPrefix, listKeysWithPrefix, parseJsonOrNull } from "./storage-format";
 
 const BUCKETS_PER_BATCH = 16;
+
+// Small collections load first, so that no screen waits for the timeline unless it shows it.
+const LOAD_STAGES = groupBy(
+  [...allCollections].sort((first, second) => first.bucketCount - second.bucketCount),
+  (collection) => collection.bucketCount,
+);
 
 /** The member's records exactly as the server had them at `cursor`. */
 export interface Replica {
@@ -46,20 +52,23 @@ export class ReplicaStorage {
 
   /** What can be read is returned. If anything is damaged the cursor is not, forcing a download. */
   async load(
-    onProgress: (tables: RecordTables, collection: Collection) => Promise<void>,
+    onProgress: (tables: RecordTables, collections: Collection[]) => Promise<void>,
   ): Promise<Replica> {
     const keys = await listKeysWithPrefix(this.storage, this.prefix);
     const yieldIfDue = createTimeSlicer();
     let tables: RecordTables = {};
 
-    for (const collection of allCollections) {
-      const bucketKeys = keys.filter((key) => key.startsWith(this.buildBucketKey(collection, "")));
-      for (const batch of splitIntoChunks(bucketKeys, BUCKETS_PER_BATCH)) {
-        const buckets = await this.readValues(batch);
-        tables = updateTable(tables, collection, buckets.flat().filter(isRecord));
-        await yieldIfDue();
+    for (const collections of LOAD_STAGES.values()) {
+      for (const collection of collections) {
+        const bucketPrefix = this.buildBucketKey(collection, "");
+        const bucketKeys = keys.filter((key) => key.startsWith(bucketPrefix));
+        for (const batch of splitIntoChunks(bucketKeys, BUCKETS_PER_BATCH)) {
+          const buckets = await this.readValues(batch);
+          tables = updateTable(tables, collection, buckets.flat().filter(isRecord));
+          await yieldIfDue();
+        }
       }
-      await onProgress(tables, collection);
+      await onProgress(tables, collections);
     }
 
     const [manifest] = (await this.readValues([this.manifestKey])) as (ReplicaManifest | null)[];

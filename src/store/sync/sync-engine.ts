@@ -38,13 +38,13 @@ export class SyncEngine {
       transmit: (entry, signal) => transmitter.transmit(entry, signal),
       onAcknowledged: ({ id }) => {
         this.localStore.markAcknowledged(id);
-        void this.pull();
+        this.puller.schedulePull();
       },
       onRefused: ({ id }, { code, message }) => this.localStore.setRefusal(id, { code, message }),
     });
 
     this.subscriptions = [
-      this.socket.subscribe(SYNC_NUDGE_EVENT, () => void this.pull()),
+      this.socket.subscribe(SYNC_NUDGE_EVENT, () => this.puller.schedulePull()),
       this.socket.subscribe("connect", () => void this.retryAndPull()),
       // The pull finds out whether the cause was the network or a revoked session.
       this.socket.subscribe("disconnect", () => void this.pull()),
