@@ -1,0 +1,20 @@
+/** Splits at each `separator` that no backslash escapes. The parts keep their escapes. */
+export function splitEscapedText(text: string, separator: string): string[] {
+  const parts: string[] = [];
+  let startIndex = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    if (text[index] === "\\") index += 1;
+    else if (text[index] === separator) {
+      parts.push(text.slice(startIndex, index));
+      startIndex = index + 1;
+    }
+  }
+  parts.push(text.slice(startIndex));
+  return parts;
+}
+
+export function unescapeText(text: string): string {
+  return text.replace(/\\([n\\;,:"])/gi, (_escape, character: string) =>
+    character.toLowerCase() === "n" ? "\n" : character,
+  );
+}

@@ -1,0 +1,3 @@
+import type { AddressBook } from "core/services/transfer-services";
+
+export const addressBook: AddressBook | null = null;
