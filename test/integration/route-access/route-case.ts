@@ -11,8 +11,14 @@ export interface RouteCaseContext {
   outsider: ApiMember;
 }
 
-export interface RouteCase {
+interface RouteCaseOptions {
+  /** For a route whose purpose is to deliver something to the owner, such as a share-back. */
+  changesOwnerData?: boolean;
+}
+
+export interface RouteCase extends RouteCaseOptions {
   route: Route;
+  /** A public route must give the same status without a session. Any other must give 401. */
   outsiderStatus: number;
   buildInput(context: RouteCaseContext): object | Promise<object>;
 }
@@ -22,6 +28,7 @@ export function defineRouteCase<R extends Route>(
   route: R,
   outsiderStatus: number,
   buildInput: (context: RouteCaseContext) => RouteInput<R> | Promise<RouteInput<R>>,
+  options?: RouteCaseOptions,
 ): RouteCase {
-  return { route, outsiderStatus, buildInput };
+  return { route, outsiderStatus, buildInput, ...options };
 }

@@ -9,5 +9,7 @@ export const cases = [
     return {};
   }),
   // A route outside the domain's table is described inline.
-  defineRouteCase({ method: "GET", path: "/health", summary: "", isPublic: true }, 200, () => ({})),
+  ...["/health", "/openapi.json"].map((path) =>
+    defineRouteCase({ method: "GET", path, summary: "", isPublic: true }, 200, () => ({})),
+  ),
 ];
