@@ -19,6 +19,8 @@ const RANDOM_PART_PATTERN = new RegExp(`^[${CROCKFORD_ALPHABET}]{${RANDOM_CHARAC
 const LINK_PATTERN = /\/([a-z])\/([^/?#]+)\/?(?:[?#].*)?$/i;
 const MAX_INPUT_LENGTH = 500;
 
+export const CODE_PATH_PREFIXES = CODE_KINDS.map((kind) => `/${KIND_LETTERS[kind].toLowerCase()}/`);
+
 /** Generates a code with 80 random bits: five from each of 16 random bytes. */
 export function generateCode(
   kind: CodeKind,
@@ -37,6 +39,11 @@ export function formatCode(code: string): string {
 
 export function buildAppLink(code: string): string {
   return `app://${buildCodePath(code)}`;
+}
+
+/** Other apps can claim the `app` scheme too, so a link that must reach Kithline uses its own. */
+export function buildLaunchLink(code: string): string {
+  return `kithline://${buildCodePath(code)}`;
 }
 
 export function buildWebLink(publicUrl: string, code: string): string {

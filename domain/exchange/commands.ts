@@ -1,72 +1,93 @@
 import { formatCode } from "../codes/codes";
-import { findContact } from "../contacts/aliases";
-import { connectMember, type MemberConnection } from "../contacts/connect-member";
-import { buildContact, type Contact, contactCollection } from "../contacts/contact";
-import { deriveId } from "../ids";
-import { getEarlierInstant } from "../instants";
+import { addContactAlias, findContact } from "../contacts/aliases";
+import { listEmails, listPhones } from "../contacts/contact";
 import type { Card } from "../profile/card";
 import { defineCommand } from "../sync/command";
-import type { RecordTransaction } from "../sync/record-transaction";
 import { timelineCollection } from "../timeline/entry";
-import { exchangeRoutes, type ScanOutcome } from "./routes";
+import { deriveContactId, recordMeeting, type ScanResult } from "./meeting";
+import { exchangeRoutes } from "./routes";
+import { suggestionCollection } from "./suggestion";
 
-const WAITING_CONTACT_NAME = "Scanned card";
+export const WAITING_CONTACT_NAME = "Scanned card";
 
-export interface ScanResult {
-  outcome: ScanOutcome;
-  contactId: string | null;
-}
-
-/** `context` is the scanned card. A device that has not received it yet passes `undefined`. */
+/**
+ * `context` is the scanned card. A device that has not received it yet passes `undefined`, and
+ * gets a contact that exists only there, until the server's version replaces it.
+ */
 export const saveScan = defineCommand({
   name: "saveScan",
   route: exchangeRoutes.saveScan,
   async apply(records, scan, card: Card | undefined): Promise<ScanResult> {
     if (card?.id === records.ownerId) return { outcome: "self", contactId: null };
-    const savedEntry = await records.get(timelineCollection, scan.id);
-    if (savedEntry) return { outcome: "existing", contactId: savedEntry.contactId };
-
-    const at = getEarlierInstant(scan.at, records.now);
-    const place = scan.place ?? null;
-    const proposal = {
-      id: scan.contactId ?? deriveId(scan.id, "contact"),
-      name: scan.name || WAITING_CONTACT_NAME,
-      source: "qr",
-      connectedAt: at,
-      place,
-      eventId: scan.eventId,
-      originEntryId: scan.id,
-    } satisfies Partial<Contact>;
-    const { contact, outcome } = card
-      ? await connectMember(records, card, proposal)
-      : await addWaitingContact(records, proposal);
-
-    records.put(timelineCollection, {
-      id: scan.id,
-      ownerId: records.ownerId,
-      contactId: contact.id,
-      kind: "scan",
-      at,
-      summary: scan.note ?? "",
-      place,
-    });
-    return { outcome, contactId: contact.id };
+    const details = { ...scan.offlineDetails, name: scan.name || WAITING_CONTACT_NAME };
+    return recordMeeting(records, { ...scan, kind: "scan" }, card ? { card } : { details });
   },
   describe: ({ shareToken, name, note, place }, card) => ({
-    title: `Scan of ${card?.name ?? formatCode(shareToken)}`,
-    typedValues: [name, place, note],
+    title: `Scan of ${card?.name ?? (name || formatCode(shareToken))}`,
+    typedValues: [place, note],
   }),
   getDefaultIdempotencyKey: ({ id }) => id,
   // Without this, two waiting scans of one code race, and the later one could become the origin.
   getOrderingKeys: ({ shareToken }) => [shareToken],
 });
 
-/** Adds a contact that exists only on the device, until the server's version replaces it. */
-async function addWaitingContact(
-  records: RecordTransaction,
-  proposal: Pick<Contact, "id" | "name"> & Partial<Contact>,
-): Promise<MemberConnection> {
-  const contact = (await findContact(records, proposal.id)) ?? buildContact(records, proposal);
-  records.put(contactCollection, contact);
-  return { contact, outcome: "added" };
-}
+export const saveScannedDetails = defineCommand({
+  name: "saveScannedDetails",
+  route: exchangeRoutes.saveScannedDetails,
+  async apply(records, { details, sameAsId, ...scan }): Promise<ScanResult> {
+    const contactId = scan.contactId ?? deriveContactId(scan.id);
+    const samePerson = sameAsId && (await findContact(records, sameAsId));
+    // Writes queued behind an expired scan still name `contactId`, so it has to resolve.
+    if (samePerson && !(await findContact(records, contactId))) {
+      addContactAlias(records, contactId, samePerson.id);
+    }
+    return recordMeeting(records, { ...scan, contactId, kind: "scan" }, { details });
+  },
+  describe: ({ details, note, place }) => ({
+    title: `Scan of ${details.name}`,
+    typedValues: [
+      details.title,
+      details.company,
+      ...listPhones(details),
+      ...listEmails(details),
+      ...(details.socialLinks ?? []).map((link) => link.url),
+      place,
+      note,
+    ],
+  }),
+  getDefaultIdempotencyKey: ({ id }) => id,
+});
+
+/** The timeline entry takes the suggestion's id, so two devices that accept it log one meeting. */
+export const acceptSuggestion = defineCommand({
+  name: "acceptSuggestion",
+  route: exchangeRoutes.acceptSuggestion,
+  async apply(records, input): Promise<ScanResult> {
+    const savedEntry = await records.get(timelineCollection, input.id);
+    if (savedEntry) {
+      records.put(timelineCollection, { ...savedEntry, summary: input.note || savedEntry.summary });
+      return { outcome: "existing", contactId: savedEntry.contactId };
+    }
+    const suggestion = await records.getOrThrow(suggestionCollection, input.id);
+    const { memberId, details, message, metAt } = suggestion;
+    records.remove(suggestionCollection, suggestion);
+    return recordMeeting(
+      records,
+      { ...input, at: metAt, kind: "meeting" },
+      memberId
+        ? { card: { ...details, id: memberId } }
+        : { details: { ...details, notes: message && `Their message: ${message}` } },
+    );
+  },
+  describe: ({ note, place }) => ({ title: "Adding a shared card", typedValues: [place, note] }),
+  getDefaultIdempotencyKey: ({ id }) => id,
+});
+
+export const dismissSuggestion = defineCommand({
+  name: "dismissSuggestion",
+  route: exchangeRoutes.dismissSuggestion,
+  async apply(records, { id }) {
+    records.remove(suggestionCollection, await records.getOrThrow(suggestionCollection, id));
+  },
+  describe: () => ({ title: "Dismissing a shared card" }),
+});

@@ -2,6 +2,8 @@ import path from "node:path";
 import * as z from "zod";
 import { StartupError } from "./startup-error";
 
+const APP_ID = "com.kithline.app";
+const FINGERPRINT_PATTERN = /^[\dA-F]{2}(:[\dA-F]{2}){31}$/;
 const SECRET_HINT = "a random secret of at least 16 characters";
 
 const configSchema = z.object({
@@ -20,10 +22,19 @@ const configSchema = z.object({
   LOG_LEVEL: z
     .enum(["silent", "error", "warn", "info"], "silent, error, warn or info")
     .default("info"),
-  APPLE_CLIENT_ID: z.string().default("com.kithline.app"),
+  APPLE_CLIENT_ID: z.string().default(APP_ID),
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
   APPLE_PRIVATE_KEY: z.string().optional(),
+  ANDROID_PACKAGE: z.string().default(APP_ID),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((text) => text.split(",").map((fingerprint) => fingerprint.trim().toUpperCase()))
+    .refine(
+      (fingerprints) => fingerprints.every((fingerprint) => FINGERPRINT_PATTERN.test(fingerprint)),
+      "SHA-256 fingerprints such as 14:6D:…:E5, separated by commas",
+    )
+    .optional(),
 });
 
 export type Config = z.output<typeof configSchema>;

@@ -1,4 +1,26 @@
+import {
+  acceptSuggestion,
+  dismissSuggestion,
+  saveScannedDetails,
+} from "@kithline/domain/exchange/commands";
 import type { ServerFeature } from "../../feature";
-import { scanHandler } from "./scans";
+import { handleCommand } from "../../sync/command-handler";
+import { registerAssociationFiles } from "./association-files";
+import { registerCardPage } from "./card-page-routes";
+import { respondWithContact, scanHandler } from "./scans";
+import { deleteSentSuggestions, suggestionRepository } from "./suggestion-repository";
 
-export const exchangeFeature: ServerFeature = { handlers: [scanHandler] };
+export const exchangeFeature: ServerFeature = {
+  repositories: [suggestionRepository],
+  handlers: [
+    scanHandler,
+    handleCommand(saveScannedDetails, { respond: respondWithContact }),
+    handleCommand(acceptSuggestion, { respond: respondWithContact }),
+    handleCommand(dismissSuggestion),
+  ],
+  beforeAccountDeletion: deleteSentSuggestions,
+  async registerRawRoutes(app, context) {
+    registerAssociationFiles(app, context.config);
+    await registerCardPage(app, context);
+  },
+};

@@ -55,10 +55,33 @@ const getInsertGrantsQuery = definePreparedQuery((db) =>
     .prepare("insert_card_grants"),
 );
 
-/** The only place where one member's profile becomes something that another member sees. */
-function presentCard(viewer: MemberContext, member: UserRow, hasFullAccess: boolean): Card {
-  const photoUrl = member.photoMediaId && signMediaUrl(viewer, member.photoMediaId);
+/**
+ * The only place where a member's profile becomes something that another person sees. A `null`
+ * viewer is a visitor to the web card, whose photo address expires with the code.
+ */
+function presentCard(viewer: MemberContext | null, member: UserRow, hasFullAccess: boolean): Card {
+  const { photoMediaId, shareToken } = member;
+  const photoUrl =
+    photoMediaId && (viewer ? signMediaUrl(viewer, photoMediaId) : `/cards/${shareToken}/photo`);
   return buildCard({ ...member, photoUrl }, hasFullAccess ? "full" : "public");
+}
+
+export interface WebCard {
+  card: Card;
+  shareToken: string;
+  /** `null` unless the member shares a photo. */
+  photoMediaId: string | null;
+}
+
+/** Finds the card behind a current code, for a visitor without a session. */
+export async function findWebCard(
+  { db }: ServerContext,
+  shareToken: string,
+): Promise<WebCard | undefined> {
+  const [member] = await getMemberByShareTokenQuery(db).execute({ viewerId: null, shareToken });
+  if (!member) return undefined;
+  const card = presentCard(null, member, true);
+  return { card, shareToken, photoMediaId: card.photoUrl ? member.photoMediaId : null };
 }
 
 /** Holding a member's current code gives the whole card. A block looks like an expired code. */

@@ -1,0 +1,88 @@
+import { findContact } from "../contacts/aliases";
+import { connectMember, type MemberConnection } from "../contacts/connect-member";
+import { buildContact, type Contact, contactCollection } from "../contacts/contact";
+import { combineContactMethods } from "../contacts/contact-methods";
+import { markEditedFields } from "../contacts/linking";
+import { deriveId } from "../ids";
+import { getEarlierInstant } from "../instants";
+import { LIMITS } from "../limits";
+import type { Card } from "../profile/card";
+import { deduplicateLinks } from "../profile/social-links";
+import type { RecordTransaction } from "../sync/record-transaction";
+import { joinNonEmpty } from "../text";
+import { timelineCollection } from "../timeline/entry";
+import type { MeetingOptions, ScannedDetails, ScanOutcome } from "./routes";
+
+export interface ScanResult {
+  outcome: ScanOutcome;
+  contactId: string | null;
+}
+
+interface Meeting extends MeetingOptions {
+  /** The id of its timeline entry. */
+  id: string;
+  at: string;
+  kind: "scan" | "meeting";
+}
+
+export function deriveContactId(meetingId: string): string {
+  return deriveId(meetingId, "contact");
+}
+
+/** Adds or finds the contact for `person`, and logs the meeting on its timeline. */
+export async function recordMeeting(
+  records: RecordTransaction,
+  meeting: Meeting,
+  person: { card: Card } | { details: ScannedDetails },
+): Promise<ScanResult> {
+  const { id, kind, eventId, note = "", place = null } = meeting;
+  const savedEntry = await records.get(timelineCollection, id);
+  if (savedEntry) return { outcome: "existing", contactId: savedEntry.contactId };
+
+  const at = getEarlierInstant(meeting.at, records.now);
+  const origin = {
+    id: meeting.contactId ?? deriveContactId(id),
+    source: "qr",
+    connectedAt: at,
+    place,
+    eventId,
+    originEntryId: id,
+  } satisfies Partial<Contact>;
+  const { contact, outcome } =
+    "card" in person
+      ? await connectMember(records, person.card, origin)
+      : await saveUnlinkedContact(records, buildContact(records, { ...person.details, ...origin }));
+
+  const { ownerId } = records;
+  const contactId = contact.id;
+  records.put(timelineCollection, { id, ownerId, contactId, kind, at, summary: note, place });
+  return { outcome, contactId };
+}
+
+async function saveUnlinkedContact(
+  records: RecordTransaction,
+  scannedContact: Contact,
+): Promise<MemberConnection> {
+  const savedContact = await findContact(records, scannedContact.id);
+  const contact = savedContact ? addMissingDetails(savedContact, scannedContact) : scannedContact;
+  records.put(contactCollection, contact);
+  return { contact, outcome: savedContact ? "existing" : "added" };
+}
+
+/** The owner's values stay, and the scanned ones fill the gaps. */
+function addMissingDetails(saved: Contact, scanned: Contact): Contact {
+  const methods = combineContactMethods(saved, scanned);
+  const links = deduplicateLinks([...saved.socialLinks, ...scanned.socialLinks]);
+  const newNotes = !saved.notes.includes(scanned.notes) && scanned.notes;
+  return markEditedFields(saved, {
+    ...saved,
+    ...methods,
+    title: saved.title ?? scanned.title,
+    company: saved.company ?? scanned.company,
+    otherPhones: methods.otherPhones.slice(0, LIMITS.valuesPerField),
+    otherEmails: methods.otherEmails.slice(0, LIMITS.valuesPerField),
+    socialLinks: links.slice(0, LIMITS.valuesPerField),
+    notes: joinNonEmpty([saved.notes, newNotes], "\n\n").slice(0, LIMITS.notesLength),
+    deletedAt: null,
+  });
+}
