@@ -3,6 +3,11 @@ import { version } from "./package.json";
 
 const APP_ID = "com.kithline.app";
 const BRAND_COLOR = "#0B7468";
+const CODE_PATH_PREFIXES = ["/p/", "/t/", "/c/", "/e/"];
+
+// Both systems verify a link's host over https, against the server's association files.
+const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+const linkHosts = serverUrl?.startsWith("https://") ? [new URL(serverUrl).hostname] : [];
 
 const config: ExpoConfig = {
   name: "Kithline",
@@ -16,6 +21,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     usesAppleSignIn: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -23,6 +29,12 @@ const config: ExpoConfig = {
     // A cloud backup would copy the contact list off the device.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: CODE_PATH_PREFIXES.map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
+    })),
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_CONTACTS",
@@ -52,7 +64,7 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        photosPermission: "Kithline uses the photos and videos that you choose to share.",
+        photosPermission: "Kithline uses the photos and videos that you choose to share or scan.",
         microphonePermission: false,
       },
     ],

@@ -12,7 +12,9 @@ import { subscribeToConnectivity } from "./connectivity";
 import { display } from "./display";
 import { externalApps } from "./external-apps";
 import { playHaptic } from "./haptics";
+import { subscribeToLinks } from "./incoming-links";
 import { mediaPicker } from "./media-picker";
+import { scanSavedPicture } from "./picture-scanner";
 import { sharing } from "./sharing";
 import { storage } from "./storage";
 import { tokenVault } from "./token-vault";
@@ -35,10 +37,12 @@ export function createDeviceServices(serverUrl: string): AppServices {
     playHaptic,
     prepareCodeDecoder,
     requestAppleCredential,
+    scanSavedPicture,
     sharing,
     storage,
     subscribeToConnectivity,
     subscribeToForeground,
+    subscribeToLinks,
     tokenVault,
   };
 }

@@ -8,6 +8,7 @@ import { DrawerProvider } from "core/drawer/DrawerProvider";
 import { FeaturesContext } from "core/features/feature";
 import type { Theme } from "core/theme/theme";
 import { useTheme } from "core/theme/use-theme";
+import { LinkedCodeOpener, useLinkedCode } from "features/exchange";
 import { selectUser } from "store/session/slice";
 import { useAppSelector } from "store/use-store";
 import { appFeatures } from "./features";
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactNode {
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   const userId = useAppSelector((state) => selectUser(state)?.id);
   const hasProfile = useAppSelector((state) => Boolean(selectUser(state)?.name));
+  const linkedCode = useLinkedCode();
 
   // The key discards one member's pages, sheets and cached queries before the next one's appear.
   return (
@@ -48,6 +50,7 @@ export function RootNavigator(): ReactNode {
         >
           <DrawerProvider>
             {hasProfile ? <SignedInStack /> : <OnboardingStack isSignedIn={Boolean(userId)} />}
+            {hasProfile && <LinkedCodeOpener {...linkedCode} />}
           </DrawerProvider>
         </NavigationContainer>
       </FeaturesContext>

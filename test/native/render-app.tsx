@@ -37,6 +37,8 @@ export async function renderApp(
     display: { setFullBrightness: jest.fn(), applyTheme: jest.fn(), hideSplashScreen: jest.fn() },
     playHaptic: jest.fn(),
     prepareCodeDecoder: async () => undefined,
+    scanSavedPicture: jest.fn(async () => null),
+    subscribeToLinks: () => () => undefined,
     requestAppleCredential: null,
     ...overrides,
   };

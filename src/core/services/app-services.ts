@@ -1,6 +1,6 @@
 import type { MediaType } from "@kithline/domain/media/media";
 import type { ThemePreference } from "@kithline/domain/profile/user";
-import type { DataServices, PickedMedia } from "./data-services";
+import type { DataServices, PickedMedia, Unsubscribe } from "./data-services";
 
 export interface TextFile {
   fileName: string;
@@ -54,6 +54,10 @@ export interface AppServices extends DataServices {
   playHaptic(kind: HapticKind): void;
   /** Resolves when the camera can decode QR codes. */
   prepareCodeDecoder(): Promise<void>;
+  /** Asks for a picture and resolves to the text of each QR code in it, or `null` on cancel. */
+  scanSavedPicture(): Promise<string[] | null>;
+  /** Reports the link that launched the app, and each link that it is opened with afterwards. */
+  subscribeToLinks(listener: (url: string) => void): Unsubscribe;
   /** `null` where Sign in with Apple is unavailable. It resolves to `null` on cancel. */
   requestAppleCredential: (() => Promise<AppleCredential | null>) | null;
 }

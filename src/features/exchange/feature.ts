@@ -1,6 +1,9 @@
 import type { AppFeature } from "core/features/feature";
 import { ExchangeMenuItems } from "./components/ExchangeMenuItems";
+import { ExchangeNotices } from "./components/ExchangeNotices";
+import { FinishScanButton } from "./components/FinishScanButton";
 import { ProfileCodeSheet } from "./components/ProfileCodeSheet";
+import { WaitingBadge } from "./components/WaitingBadge";
 import { MyQrPage } from "./pages/MyQrPage";
 import { ScannerPage } from "./pages/ScannerPage";
 
@@ -16,6 +19,11 @@ export const exchangeFeature: AppFeature = {
     MyQr: { component: MyQrPage, path: "my-qr" },
     Scanner: { component: ScannerPage, path: "scan" },
   },
-  slots: { newMenu: ExchangeMenuItems },
+  slots: {
+    newMenu: ExchangeMenuItems,
+    homeNotices: ExchangeNotices,
+    contactBadges: WaitingBadge,
+    refusedWriteActions: FinishScanButton,
+  },
   codeSheets: { profile: ProfileCodeSheet },
 };

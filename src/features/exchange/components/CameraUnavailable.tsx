@@ -3,14 +3,20 @@ import type { ReactNode } from "react";
 import { useServices } from "core/services/use-services";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
+import { Column } from "shared/components/Stack";
 import { showToast } from "shared/components/Toast";
 
 interface CameraUnavailableProps {
   isDenied: boolean;
   onEnterCode: () => void;
+  onChoosePicture: () => void;
 }
 
-export function CameraUnavailable({ isDenied, onEnterCode }: CameraUnavailableProps): ReactNode {
+export function CameraUnavailable({
+  isDenied,
+  onEnterCode,
+  onChoosePicture,
+}: CameraUnavailableProps): ReactNode {
   const { externalApps } = useServices();
 
   async function openSettings(): Promise<void> {
@@ -28,8 +34,11 @@ export function CameraUnavailable({ isDenied, onEnterCode }: CameraUnavailablePr
           : "Another app may be using it. You can still type the code shown under the QR."
       }
     >
-      {isDenied && <Button label="Open settings" onPress={openSettings} />}
-      <Button variant="secondary" label="Type the code" onPress={onEnterCode} />
+      <Column fill gap="sm">
+        {isDenied && <Button label="Open settings" onPress={openSettings} />}
+        <Button variant="secondary" label="Type the code" onPress={onEnterCode} />
+        <Button variant="secondary" label="Scan a picture" onPress={onChoosePicture} />
+      </Column>
     </EmptyState>
   );
 }

@@ -2,13 +2,15 @@ import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { type BarcodeSettings, CameraView } from "expo-camera";
 import FlashlightIcon from "lucide-react-native/icons/flashlight";
+import ImageIcon from "lucide-react-native/icons/image";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "core/services/use-services";
 import { fixedColors, radius, spacing } from "core/theme/theme";
 import { createThemedStyles } from "core/theme/use-theme";
-import { IconButton } from "shared/components/IconButton";
-import { Column } from "shared/components/Stack";
+import { Button } from "shared/components/Button";
+import { Column, Row } from "shared/components/Stack";
+import { Text } from "shared/components/Text";
 import { useCameraAccess } from "../hooks/use-camera-access";
 import { useDistinctScans } from "../hooks/use-distinct-scans";
 import { CameraUnavailable } from "./CameraUnavailable";
@@ -21,9 +23,16 @@ interface CodeCameraProps {
   isPaused: boolean;
   onScan: (text: string) => void;
   onEnterCode: () => void;
+  onChoosePicture: () => void;
 }
 
-export function CodeCamera({ header, isPaused, onScan, onEnterCode }: CodeCameraProps): ReactNode {
+export function CodeCamera({
+  header,
+  isPaused,
+  onScan,
+  onEnterCode,
+  onChoosePicture,
+}: CodeCameraProps): ReactNode {
   const styles = useStyles();
   const services = useServices();
   const isFocused = useIsFocused();
@@ -41,7 +50,11 @@ export function CodeCamera({ header, isPaused, onScan, onEnterCode }: CodeCamera
     return (
       <Column fill style={styles.background}>
         {header}
-        <CameraUnavailable isDenied={access === "denied"} onEnterCode={onEnterCode} />
+        <CameraUnavailable
+          isDenied={access === "denied"}
+          onEnterCode={onEnterCode}
+          onChoosePicture={onChoosePicture}
+        />
       </Column>
     );
   }
@@ -58,16 +71,33 @@ export function CodeCamera({ header, isPaused, onScan, onEnterCode }: CodeCamera
         />
       )}
       <View style={styles.header}>{header}</View>
-      <Column align="center" gap="xxl" style={styles.guide}>
+      <Column gutter align="center" gap="xxl" style={styles.guide}>
         <View style={styles.viewfinder} />
-        <IconButton
-          role="switch"
-          aria-checked={isTorchOn}
-          variant={isTorchOn ? "primary" : "secondary"}
-          icon={FlashlightIcon}
-          label="Torch"
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
+        {!isPaused && (
+          <>
+            <Text weight="medium" align="center">
+              Point at a QR code
+            </Text>
+            <Row wrap gap="sm" justify="center">
+              <Button
+                role="switch"
+                aria-checked={isTorchOn}
+                size="small"
+                variant={isTorchOn ? "primary" : "secondary"}
+                icon={FlashlightIcon}
+                label="Torch"
+                onPress={() => setIsTorchOn(!isTorchOn)}
+              />
+              <Button
+                size="small"
+                variant="secondary"
+                icon={ImageIcon}
+                label="Scan a picture"
+                onPress={onChoosePicture}
+              />
+            </Row>
+          </>
+        )}
       </Column>
     </Column>
   );
@@ -75,7 +105,7 @@ export function CodeCamera({ header, isPaused, onScan, onEnterCode }: CodeCamera
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   background: { backgroundColor: colors.page, overflow: "hidden" },
-  header: { backgroundColor: fixedColors.scrim },
+  header: { zIndex: 1 },
   guide: { paddingTop: spacing.xxxl },
   viewfinder: {
     width: 232,
@@ -83,5 +113,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderRadius: radius.sheet,
     borderWidth: 3,
     borderColor: tones.accent.foreground,
+    // Dims the camera everywhere else, so that the text over it stays readable.
+    boxShadow: `0 0 0 1000px ${fixedColors.scrim}`,
   },
 }));

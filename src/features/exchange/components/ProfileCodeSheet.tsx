@@ -1,61 +1,38 @@
-import { saveScan } from "@kithline/domain/exchange/commands";
-import { createId } from "@kithline/domain/ids";
+import type { ContactDraft } from "@kithline/domain/formats/contact-draft";
 import { profileRoutes } from "@kithline/domain/profile/routes";
-import MailIcon from "lucide-react-native/icons/mail";
-import PhoneIcon from "lucide-react-native/icons/phone";
 import TimerOffIcon from "lucide-react-native/icons/timer-off";
 import UserIcon from "lucide-react-native/icons/user";
-import UserPlusIcon from "lucide-react-native/icons/user-plus";
-import { type ReactNode, useEffect, useState } from "react";
-import { useDrawer } from "core/drawer/use-drawer";
-import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { type ReactNode, useState } from "react";
 import { isRefusal } from "shared/api/api-errors";
-import { Button } from "shared/components/Button";
-import { DetailLine } from "shared/components/DetailLine";
-import { Notice } from "shared/components/Notice";
-import { PersonRow } from "shared/components/PersonRow";
-import { SkeletonList } from "shared/components/Skeleton";
-import { Column } from "shared/components/Stack";
-import { showToast } from "shared/components/Toast";
-import { useAsyncAction } from "shared/hooks/use-async-action";
-import { selectContactForMember } from "store/records/selectors";
 import { useUser } from "store/session/use-user";
-import { getServerNow, submitCommand } from "store/sync/thunks";
 import { useRouteQuery } from "store/sync/use-route-query";
-import { useAppDispatch, useAppSelector } from "store/use-store";
+import { useMeetingForm } from "../hooks/use-meeting-form";
+import { useNewScan } from "../hooks/use-new-scan";
+import { DetailsPreview } from "./DetailsPreview";
+import { MemberPreview } from "./MemberPreview";
 import { ScanMessage } from "./ScanMessage";
 
-export function ProfileCodeSheet({ code: shareToken }: { code: string }): ReactNode {
+interface ProfileCodeSheetProps {
+  code: string;
+  /** The details that an offline card carries beside its link. */
+  offlineCard?: ContactDraft;
+}
+
+export function ProfileCodeSheet({
+  code: shareToken,
+  offlineCard,
+}: ProfileCodeSheetProps): ReactNode {
   const user = useUser();
-  const dispatch = useAppDispatch();
-  const { closeDrawer } = useDrawer();
-  const { openPage } = useAppNavigation();
-  const [scan] = useState(() => ({ id: createId(), shareToken, at: dispatch(getServerNow()) }));
+  const scan = useNewScan();
+  const meeting = useMeetingForm(scan.at);
+  const [name, setName] = useState(offlineCard?.name ?? "");
 
   const cardQuery = useRouteQuery(profileRoutes.getCard, { shareToken });
   // A cached card could belong to a code that has expired since.
   const card = cardQuery.isFetchedAfterMount && cardQuery.isSuccess ? cardQuery.data : undefined;
-  const isKnownMember = useAppSelector((state) =>
-    Boolean(card && selectContactForMember(state, card.id)),
-  );
-
-  const save = useAsyncAction(async () => {
-    const { outcome, contactId } = await dispatch(submitCommand(saveScan, scan, { context: card }));
-    closeDrawer();
-    if (!contactId) return;
-    const openContact = (): void => openPage("Contact", { contactId });
-    if (outcome === "existing") openContact();
-    else
-      showToast(card ? `${card.name} added.` : "Code saved.", {
-        label: "View",
-        onPress: openContact,
-      });
-  });
-
-  const { run: runSave, hasStarted } = save;
-  useEffect(() => {
-    if (isKnownMember && !hasStarted) runSave();
-  }, [hasStarted, isKnownMember, runSave]);
+  // Latched, because a refetch clears the error and would unmount the form below.
+  const [isExpired, setIsExpired] = useState(false);
+  if (!isExpired && !cardQuery.isFetching && isRefusal(cardQuery.error)) setIsExpired(true);
 
   if (shareToken === user.shareToken || card?.id === user.id) {
     return (
@@ -67,30 +44,31 @@ export function ProfileCodeSheet({ code: shareToken }: { code: string }): ReactN
       />
     );
   }
-  if (!cardQuery.isFetching && isRefusal(cardQuery.error)) {
+  if (!isExpired) {
     return (
-      <ScanMessage
-        icon={TimerOffIcon}
-        tone="amber"
+      <MemberPreview
+        {...{ scan, meeting, shareToken, card, offlineCard, name }}
+        onChangeName={setName}
+      />
+    );
+  }
+  if (name !== "" || meeting.hasChanges) {
+    return (
+      <DetailsPreview
         title="Code expired"
-        message="Ask them to open My QR and scan their new code."
+        description="Their live card is out of reach, but you can keep what you have."
+        scan={scan}
+        meeting={meeting}
+        details={{ ...offlineCard, name }}
       />
     );
   }
   return (
-    <Column gap="sm">
-      {card ? <PersonRow person={card} hasDivider={false} /> : <SkeletonList rowCount={1} />}
-      <Column gutter gap="md">
-        <DetailLine icon={MailIcon} text={card?.email} />
-        <DetailLine icon={PhoneIcon} text={card?.phone} />
-        <Notice message={save.errorMessage} />
-        <Button
-          icon={UserPlusIcon}
-          label="Add"
-          isLoading={save.isPending}
-          onPress={() => runSave()}
-        />
-      </Column>
-    </Column>
+    <ScanMessage
+      icon={TimerOffIcon}
+      tone="amber"
+      title="Code expired"
+      message="Ask them to open My QR and scan their new code."
+    />
   );
 }

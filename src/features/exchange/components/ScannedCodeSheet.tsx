@@ -1,23 +1,31 @@
-import { parseCode } from "@kithline/domain/codes/codes";
+import { classifyScannedText } from "@kithline/domain/exchange/scanned-text";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
-import { createElement, type ReactNode, use } from "react";
+import { createElement, type ReactNode, use, useMemo } from "react";
 import { FeaturesContext } from "core/features/feature";
+import { ForeignCodeSheet } from "./ForeignCodeSheet";
+import { ProfileCodeSheet } from "./ProfileCodeSheet";
 import { ScanMessage } from "./ScanMessage";
 
-/** Hands the text of a code to the feature that handles its kind. */
+function UnsupportedCode({ message }: { message: string }): ReactNode {
+  return <ScanMessage icon={QrCodeIcon} title="No contact in this code" message={message} />;
+}
+
+/** Shows the sheet for the text of any code. Kithline's own go to the feature for their kind. */
 export function ScannedCodeSheet({ text }: { text: string }): ReactNode {
   const features = use(FeaturesContext);
-  const parsedCode = parseCode(text);
-  const [codeSheet] = parsedCode
-    ? features.flatMap((feature) => feature.codeSheets?.[parsedCode.kind] ?? [])
-    : [];
+  const scanned = useMemo(() => classifyScannedText(text), [text]);
 
-  if (parsedCode && codeSheet) return createElement(codeSheet, { code: parsedCode.code });
-  return (
-    <ScanMessage
-      icon={QrCodeIcon}
-      title="Not a Kithline code"
-      message="Ask them to open My QR in Kithline."
-    />
-  );
+  switch (scanned.type) {
+    case "code": {
+      const [codeSheet] = features.flatMap((feature) => feature.codeSheets?.[scanned.kind] ?? []);
+      if (codeSheet) return createElement(codeSheet, { code: scanned.code });
+      return <UnsupportedCode message="Ask them to open My QR in Kithline." />;
+    }
+    case "offlineCard":
+      return <ProfileCodeSheet code={scanned.shareToken} offlineCard={scanned.draft} />;
+    case "foreignCard":
+      return <ForeignCodeSheet draft={scanned.draft} />;
+    case "unsupported":
+      return <UnsupportedCode message={scanned.explanation} />;
+  }
 }

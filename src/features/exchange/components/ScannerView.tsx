@@ -5,10 +5,13 @@ import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useDrawer, useIsDrawerOpen } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { useServices } from "core/services/use-services";
 import { darkTheme } from "core/theme/theme";
 import { ThemeContext } from "core/theme/use-theme";
 import { IconButton } from "shared/components/IconButton";
+import { showToast } from "shared/components/Toast";
 import { TopBar } from "shared/components/TopBar";
+import { useAsyncAction } from "shared/hooks/use-async-action";
 import { CodeCamera } from "./CodeCamera";
 import { CodeEntrySheet } from "./CodeEntrySheet";
 
@@ -22,11 +25,21 @@ interface ScannerViewProps {
 
 /** The camera with its top bar and manual entry. It is dark in both themes. */
 export function ScannerView({ title, status, onScan }: ScannerViewProps): ReactNode {
+  const services = useServices();
   const { goBack } = useAppNavigation();
   const { openDrawer } = useDrawer();
   const isDrawerOpen = useIsDrawerOpen();
   const isFocused = useIsFocused();
   const openCodeEntry = (): void => openDrawer(<CodeEntrySheet onSubmit={onScan} />);
+
+  const scanPicture = useAsyncAction(
+    async () => {
+      const texts = await services.scanSavedPicture();
+      if (texts?.[0]) onScan(texts[0]);
+      else if (texts) showToast("No QR code found. Try a sharper or closer picture.");
+    },
+    () => showToast("That picture couldn't be read."),
+  );
 
   const header = (
     <>
@@ -46,6 +59,7 @@ export function ScannerView({ title, status, onScan }: ScannerViewProps): ReactN
         isPaused={isDrawerOpen}
         onScan={onScan}
         onEnterCode={openCodeEntry}
+        onChoosePicture={() => scanPicture.run()}
       />
     </ThemeContext>
   );

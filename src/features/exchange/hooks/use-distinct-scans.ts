@@ -3,6 +3,8 @@ import { useCallback, useLayoutEffect, useRef } from "react";
 
 // A code counts as new again once it has been out of view for this long.
 const OUT_OF_VIEW_MS = 3_000;
+// Two codes in one frame arrive before the first has paused the scanner.
+const MIN_REPORT_INTERVAL_MS = 250;
 
 /** Returns a camera callback that reports a code once, however long it stays in view. */
 export function useDistinctScans(
@@ -11,6 +13,7 @@ export function useDistinctScans(
 ): (result: BarcodeScanningResult) => void {
   const lastSeenTimes = useRef(new Map<string, number>());
   const lastReportedText = useRef<string>(undefined);
+  const lastReportTime = useRef(-Infinity);
   // The browser's camera keeps the first callback that it was given, so it must read refs.
   const latest = useRef({ isPaused, onScan });
   useLayoutEffect(() => {
@@ -28,11 +31,13 @@ export function useDistinctScans(
     const text = raw ?? data;
     const now = performance.now();
     const isStillInView = now - (lastSeenTimes.current.get(text) ?? -Infinity) < OUT_OF_VIEW_MS;
-    if (latest.current.isPaused && !isStillInView) return;
+    const isBusy = latest.current.isPaused || now - lastReportTime.current < MIN_REPORT_INTERVAL_MS;
+    if (isBusy && !isStillInView) return;
 
     lastSeenTimes.current.set(text, now);
     if (isStillInView) return;
     lastReportedText.current = text;
+    lastReportTime.current = now;
     latest.current.onScan(text);
   }, []);
 }

@@ -1,13 +1,13 @@
-import { buildAppLink, formatCode } from "@kithline/domain/codes/codes";
+import { formatCode } from "@kithline/domain/codes/codes";
 import { buildCard } from "@kithline/domain/profile/card";
 import { profileRoutes } from "@kithline/domain/profile/routes";
-import { useFocusEffect } from "@react-navigation/native";
 import CopyIcon from "lucide-react-native/icons/copy";
 import EyeIcon from "lucide-react-native/icons/eye";
+import InfoIcon from "lucide-react-native/icons/info";
 import RefreshIcon from "lucide-react-native/icons/refresh-cw";
 import ScanLineIcon from "lucide-react-native/icons/scan-line";
 import ShareIcon from "lucide-react-native/icons/share";
-import { type ReactNode, useCallback, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
@@ -18,6 +18,8 @@ import { Button } from "shared/components/Button";
 import { DetailLine } from "shared/components/DetailLine";
 import { Icon } from "shared/components/Icon";
 import { IconButton } from "shared/components/IconButton";
+import { Notice } from "shared/components/Notice";
+import { PillTabs } from "shared/components/PillTabs";
 import { ScrollPage } from "shared/components/ScrollPage";
 import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
@@ -25,35 +27,50 @@ import { showErrorToast, showToast } from "shared/components/Toast";
 import { Touchable } from "shared/components/Touchable";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { useConfirm } from "shared/hooks/use-confirm";
+import { selectIsOnline } from "store/network/slice";
+import { usePreference } from "store/preferences/use-preference";
 import { useUser } from "store/session/use-user";
 import { callRouteAndPull } from "store/sync/thunks";
-import { useAppDispatch } from "store/use-store";
+import { useAppDispatch, useAppSelector } from "store/use-store";
 import { QrCard } from "../components/QrCard";
+import { useFullBrightness } from "../hooks/use-full-brightness";
+import { buildQrContent, QR_FORM_OPTIONS, QR_FORM_PREFERENCE, type QrForm } from "../qr-forms";
 
 export function MyQrPage(): ReactNode {
   const user = useUser();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const { display, sharing } = useServices();
+  const { serverUrl, sharing } = useServices();
   const { openPage, replacePage } = useAppNavigation();
   const cardRef = useRef<View>(null);
   const card = buildCard(user, "full");
   const formattedCode = formatCode(user.shareToken);
+  useFullBrightness();
 
-  useFocusEffect(
-    useCallback(() => {
-      void display.setFullBrightness(true);
-      return () => void display.setFullBrightness(false);
-    }, [display]),
+  const isOnline = useAppSelector(selectIsOnline);
+  const [preferredForm, setPreferredForm] = usePreference(QR_FORM_PREFERENCE);
+  // A form picked for one person without the app is not remembered.
+  const [temporaryForm, setTemporaryForm] = useState<QrForm>();
+  const form = temporaryForm ?? preferredForm;
+  const { qrValue, clipboard, explanation } = buildQrContent(
+    form,
+    card,
+    user.shareToken,
+    serverUrl,
   );
+
+  function selectForm(selectedForm: QrForm): void {
+    setTemporaryForm(undefined);
+    setPreferredForm(selectedForm);
+  }
 
   const shareImage = useAsyncAction(async () => {
     await sharing.sharePng(await captureRef(cardRef, { result: "base64" }), "kithline-card.png");
   }, showErrorToast);
 
   const copyCode = useAsyncAction(async () => {
-    await sharing.copyText(formattedCode);
-    showToast("Code copied.");
+    await sharing.copyText(clipboard.text);
+    showToast(`${clipboard.label} copied.`);
   }, showErrorToast);
 
   function confirmRefresh(): void {
@@ -71,10 +88,21 @@ export function MyQrPage(): ReactNode {
       title="My QR"
       right={<IconButton icon={ScanLineIcon} label="Scan" onPress={() => replacePage("Scanner")} />}
     >
-      <Column gutter gap="xs">
+      <Column gutter gap="sm">
+        <Row justify="center">
+          <PillTabs
+            label="Kind of code"
+            options={QR_FORM_OPTIONS}
+            value={form}
+            onChange={selectForm}
+          />
+        </Row>
         <View ref={cardRef} collapsable={false}>
-          <QrCard card={card} qrValue={buildAppLink(user.shareToken)}>
-            <Touchable aria-label={`Copy code ${formattedCode}`} onPress={() => copyCode.run()}>
+          <QrCard card={card} qrValue={qrValue}>
+            <Touchable
+              aria-label={`Copy ${clipboard.label.toLowerCase()} ${formattedCode}`}
+              onPress={() => copyCode.run()}
+            >
               <Row gap="sm" style={styles.code}>
                 <Text variant="small" color="secondary">
                   {formattedCode}
@@ -84,6 +112,11 @@ export function MyQrPage(): ReactNode {
             </Touchable>
           </QrCard>
         </View>
+        <Notice
+          icon={InfoIcon}
+          tone={form === "offline" ? "amber" : "accent"}
+          message={explanation}
+        />
         <DetailLine
           icon={EyeIcon}
           text={`Shares ${describeSharedFields(card)}`}
@@ -105,6 +138,13 @@ export function MyQrPage(): ReactNode {
             onPress={() => shareImage.run()}
           />
         </Row>
+        {form === "app" && (
+          <Button
+            variant="link"
+            label="They don't have Kithline?"
+            onPress={() => setTemporaryForm(isOnline ? "web" : "offline")}
+          />
+        )}
       </Column>
     </ScrollPage>
   );

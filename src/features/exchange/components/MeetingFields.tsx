@@ -1,0 +1,50 @@
+import MapPinIcon from "lucide-react-native/icons/map-pin";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { layout } from "core/theme/theme";
+import { PlaceField } from "features/places";
+import { DetailLine } from "shared/components/DetailLine";
+import { Column } from "shared/components/Stack";
+import { TextField } from "shared/components/TextField";
+import type { MeetingForm } from "../hooks/use-meeting-form";
+
+export function MeetingFields({ form }: { form: MeetingForm }): ReactNode {
+  const [isEditingPlace, setIsEditingPlace] = useState(false);
+
+  function editPlace(): void {
+    form.markTouched();
+    setIsEditingPlace(true);
+  }
+
+  return (
+    <Column gap={isEditingPlace ? "md" : "xs"}>
+      {isEditingPlace ? (
+        <PlaceField
+          autoFocus
+          selectTextOnFocus
+          label="Where you met"
+          value={form.place}
+          onChangeText={form.setPlace}
+        />
+      ) : (
+        <DetailLine
+          icon={MapPinIcon}
+          text={form.place ? `Met at ${form.place}` : "Where did you meet?"}
+          action={{ label: form.place ? "Change" : "Set place", onPress: editPlace }}
+        />
+      )}
+      <TextField
+        isLabelHidden
+        multiline
+        label="Note"
+        placeholder="What did you talk about?"
+        value={form.note}
+        style={form.note === "" && styles.emptyNote}
+        onFocus={form.markTouched}
+        onChangeText={form.setNote}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ emptyNote: { minHeight: 0, height: layout.controlHeight - 2 } });

@@ -1,0 +1,5 @@
+export { LinkedCodeOpener } from "./components/LinkedCodeOpener";
+export { ScanMessage } from "./components/ScanMessage";
+export { ScannerView } from "./components/ScannerView";
+export { useFullBrightness } from "./hooks/use-full-brightness";
+export { useLinkedCode } from "./hooks/use-linked-code";
