@@ -68,6 +68,10 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    [
+      "expo-contacts",
+      { contactsPermission: "Kithline reads your contacts only when you choose to import them." },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     "expo-apple-authentication",
   ],

@@ -4,12 +4,14 @@ import { DateTime } from "luxon";
 import type { AppServices } from "core/services/app-services";
 import { createAxiosTransport } from "shared/api/axios-transport";
 import { connectSocket } from "shared/api/socket-connection";
+import { addressBook } from "./address-book";
 import { subscribeToForeground } from "./app-state";
 import { requestAppleCredential } from "./apple-sign-in";
 import { attachments } from "./attachments";
 import { prepareCodeDecoder } from "./code-decoder";
 import { subscribeToConnectivity } from "./connectivity";
 import { display } from "./display";
+import { documentPicker } from "./document-picker";
 import { externalApps } from "./external-apps";
 import { playHaptic } from "./haptics";
 import { subscribeToLinks } from "./incoming-links";
@@ -30,8 +32,10 @@ export function createDeviceServices(serverUrl: string): AppServices {
       region: getLocales()[0].regionCode,
       timeZone: DateTime.local().zoneName,
     }),
+    addressBook,
     attachments,
     display,
+    documentPicker,
     externalApps,
     mediaPicker,
     playHaptic,

@@ -34,6 +34,8 @@ export async function renderApp(
       openSystemSettings: jest.fn(async () => true),
     },
     mediaPicker: { pickMedia: jest.fn(async () => null) },
+    documentPicker: { pickDocument: jest.fn(async () => null) },
+    addressBook: { readPeople: jest.fn(async () => []) },
     display: { setFullBrightness: jest.fn(), applyTheme: jest.fn(), hideSplashScreen: jest.fn() },
     playHaptic: jest.fn(),
     prepareCodeDecoder: async () => undefined,

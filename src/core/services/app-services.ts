@@ -1,6 +1,7 @@
 import type { MediaType } from "@kithline/domain/media/media";
 import type { ThemePreference } from "@kithline/domain/profile/user";
 import type { DataServices, PickedMedia, Unsubscribe } from "./data-services";
+import type { TransferServices } from "./transfer-services";
 
 export interface TextFile {
   fileName: string;
@@ -45,7 +46,7 @@ export interface AppleCredential {
 export type HapticKind = "success" | "warning" | "error";
 
 /** Everything that an entry point hands to the app. */
-export interface AppServices extends DataServices {
+export interface AppServices extends DataServices, TransferServices {
   appVersion: string;
   sharing: Sharing;
   externalApps: ExternalApps;
