@@ -4,11 +4,12 @@ import type { Card } from "../profile/card";
 import { defineCommand } from "../sync/command";
 import type { RecordTransaction } from "../sync/record-transaction";
 import { timelineCollection } from "../timeline/entry";
+import { buildAdditivePatch } from "./alias-patch";
 import { findContact, getContactOrThrow } from "./aliases";
 import { connectMember } from "./connect-member";
 import { buildContact, type Contact, contactCollection, listEmails, listPhones } from "./contact";
 import { markEditedFields } from "./linking";
-import { mergeContactRecords } from "./merge";
+import { assertMergeWithinLimits, mergeContactRecords } from "./merge";
 import { type ContactPatch, contactRoutes } from "./routes";
 
 /** `context` is the card of `linkedUserId`, when the contact is added from a list of members. */
@@ -35,7 +36,9 @@ export const updateContact = defineCommand({
   route: contactRoutes.updateContact,
   async apply(records, { id, ...patch }) {
     const contact = await getContactOrThrow(records, id);
-    const updatedContact = applyPatch(contact, await resolvePatch(records, contact.id, patch));
+    const fields = contact.id === id ? patch : buildAdditivePatch(contact, patch);
+    const updatedContact = applyPatch(contact, await resolvePatch(records, contact.id, fields));
+    assertMergeWithinLimits(updatedContact);
     records.put(contactCollection, markEditedFields(contact, updatedContact));
     if (patch.connectedAt !== undefined || patch.place !== undefined) {
       await updateOriginEntry(records, updatedContact);

@@ -14,6 +14,7 @@ const SINGLE_VALUE_LABELS = {
   name: "Also saved as",
   title: "Other title",
   company: "Other company",
+  bio: "Other bio",
   place: "Also met at",
 } as const;
 
@@ -64,7 +65,12 @@ function describeDisplacedValues(source: Contact, combined: Contact): string {
     .join("\n");
 }
 
-function assertMergeWithinLimits({ notes, otherPhones, otherEmails, socialLinks }: Contact): void {
+export function assertMergeWithinLimits({
+  notes,
+  otherPhones,
+  otherEmails,
+  socialLinks,
+}: Contact): void {
   if (notes.length > LIMITS.notesLength) {
     throw createValidationError(
       `Together their notes are over ${formatLimit(LIMITS.notesLength)} characters. Shorten one first.`,

@@ -18,12 +18,23 @@ import { Sheet } from "shared/components/Sheet";
 import { showToast } from "shared/components/Toast";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { formatDate } from "shared/utils/dates";
+import { formatHeadline } from "shared/utils/format";
 import { submitCommand } from "store/sync/thunks";
 import { useAppDispatch } from "store/use-store";
 
 const CHOICE_LABEL = "Name and role to show";
 
-export function MergeSheet({ contacts }: { contacts: readonly [Contact, Contact] }): ReactNode {
+/** Tells apart two contacts who may have the same name and no role. */
+export function describeDuplicate(contact: Contact): string {
+  return formatHeadline(contact) || (contact.email ?? contact.phone ?? "");
+}
+
+interface MergeSheetProps {
+  contacts: readonly [Contact, Contact];
+  onMerged?: () => void;
+}
+
+export function MergeSheet({ contacts, onMerged }: MergeSheetProps): ReactNode {
   const dispatch = useAppDispatch();
   const { closeDrawer } = useDrawer();
   const [first, second] = contacts;
@@ -35,6 +46,7 @@ export function MergeSheet({ contacts }: { contacts: readonly [Contact, Contact]
   const merge = useAsyncAction(async () => {
     await dispatch(submitCommand(mergeContacts, { id: primary.id, duplicateId: duplicate.id }));
     closeDrawer();
+    onMerged?.();
     showToast(`Merged into ${merged.name}.`);
   });
 
@@ -46,6 +58,7 @@ export function MergeSheet({ contacts }: { contacts: readonly [Contact, Contact]
             <PersonRow
               key={contact.id}
               person={contact}
+              subtitle={describeDuplicate(contact)}
               {...buildCheckboxRowProps(contact === primary)}
               role="radio"
               hasDivider={contact === first}

@@ -1,45 +1,118 @@
 import { contactCollection } from "@kithline/domain/contacts/contact";
-import { FlashList } from "@shopify/flash-list";
-import ScanLineIcon from "lucide-react-native/icons/scan-line";
-import UsersIcon from "lucide-react-native/icons/users";
-import { type ReactNode, useMemo } from "react";
+import HistoryIcon from "lucide-react-native/icons/rotate-ccw-clock";
+import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
-import { Button } from "shared/components/Button";
-import { EmptyState } from "shared/components/EmptyState";
-import { PersonRow } from "shared/components/PersonRow";
+import { layout } from "core/theme/theme";
+import { IconButton } from "shared/components/IconButton";
+import { SearchField } from "shared/components/SearchField";
 import { SkeletonList } from "shared/components/Skeleton";
-import { selectActiveContacts } from "store/records/selectors";
+import { Column, Row } from "shared/components/Stack";
+import { usePreference } from "store/preferences/use-preference";
 import { useIsLoading } from "store/records/use-records";
+import { selectSortedContacts } from "store/search/contact-order";
 import { useAppSelector } from "store/use-store";
+import {
+  ALL_CONTACTS_FILTER,
+  ContactFilterChips,
+  useContactFilters,
+} from "../components/ContactFilterChips";
+import { ContactList } from "../components/ContactList";
+import { ContactListActions } from "../components/ContactListActions";
+import { NoContacts } from "../components/NoContacts";
+import { SelectAllButton } from "../components/SelectAllButton";
+import { SelectionBar } from "../components/SelectionBar";
+import { useContactSearch } from "../hooks/use-contact-search";
+import { useSelection } from "../hooks/use-selection";
+import { CONTACT_ORDER } from "../preferences";
 
 export function ContactsPage(): ReactNode {
   const { openPage } = useAppNavigation();
   const isLoading = useIsLoading(contactCollection);
-  const contacts = useAppSelector(selectActiveContacts);
-  const sortedContacts = useMemo(
-    () => [...contacts].sort((first, second) => first.name.localeCompare(second.name)),
-    [contacts],
+  const [order] = usePreference(CONTACT_ORDER);
+  const allContacts = useAppSelector((state) => selectSortedContacts(state, order));
+
+  const filters = useContactFilters();
+  const [filterId, setFilterId] = useState(ALL_CONTACTS_FILTER.id);
+  const filter = filters.find(({ id }) => id === filterId) ?? ALL_CONTACTS_FILTER;
+  const contacts = useMemo(() => allContacts.filter(filter.includes), [allContacts, filter]);
+
+  const [searchText, setSearchText] = useState("");
+  const search = useContactSearch(contacts, searchText);
+
+  const [isSelecting, setIsSelecting] = useState(false);
+  const { selectedIds, toggleId, selectIds } = useSelection();
+  const openContact = useCallback(
+    (contactId: string) => openPage("Contact", { contactId }),
+    [openPage],
+  );
+  const toggleContact = useCallback(
+    (contactId: string) => {
+      setIsSelecting(true);
+      toggleId(contactId);
+    },
+    [toggleId],
   );
 
-  if (isLoading) return <SkeletonList />;
-  if (contacts.length === 0) {
-    return (
-      <EmptyState
-        icon={UsersIcon}
-        title="No contacts yet"
-        message="Scan someone's code, and they will be here with the day you met."
-      >
-        <Button icon={ScanLineIcon} label="Scan" onPress={() => openPage("Scanner")} />
-      </EmptyState>
-    );
+  function endSelection(): void {
+    setIsSelecting(false);
+    selectIds([]);
   }
+
+  if (allContacts.length === 0) return isLoading ? <SkeletonList /> : <NoContacts />;
   return (
-    <FlashList
-      data={sortedContacts}
-      keyExtractor={(contact) => contact.id}
-      renderItem={({ item }) => (
-        <PersonRow person={item} onPress={() => openPage("Contact", { contactId: item.id })} />
+    <Column fill>
+      <Column gap="xs">
+        <Row gutter gap="sm">
+          <Column fill>
+            <SearchField
+              label="Search contacts"
+              placeholder="Name, company, place or note"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          </Column>
+          <IconButton
+            icon={HistoryIcon}
+            label="History"
+            size={layout.controlHeight}
+            onPress={() => openPage("History")}
+          />
+        </Row>
+        <Row>
+          <Column fill>
+            <ContactFilterChips
+              filters={filters}
+              selectedId={filter.id}
+              contactCount={contacts.length}
+              onSelect={setFilterId}
+            />
+          </Column>
+          {isSelecting ? (
+            <SelectAllButton
+              contacts={search.matches}
+              selectedIds={selectedIds}
+              onChange={selectIds}
+            />
+          ) : (
+            <ContactListActions onSelect={() => setIsSelecting(true)} />
+          )}
+        </Row>
+      </Column>
+      <ContactList
+        search={search}
+        searchText={searchText}
+        order={order}
+        filterId={filter.id}
+        selectedIds={isSelecting ? selectedIds : undefined}
+        onPressContact={isSelecting ? toggleContact : openContact}
+        onLongPressContact={toggleContact}
+      />
+      {isSelecting && (
+        <SelectionBar
+          contacts={allContacts.filter(({ id }) => selectedIds.has(id))}
+          onEnd={endSelection}
+        />
       )}
-    />
+    </Column>
   );
 }

@@ -1,0 +1,102 @@
+import { FlashList } from "@shopify/flash-list";
+import CompassIcon from "lucide-react-native/icons/compass";
+import SearchXIcon from "lucide-react-native/icons/search-x";
+import { type ReactNode, useMemo } from "react";
+import { Keyboard } from "react-native";
+import { useDrawer } from "core/drawer/use-drawer";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { Button } from "shared/components/Button";
+import { EmptyState } from "shared/components/EmptyState";
+import { SectionHeading } from "shared/components/SectionHeading";
+import { SkeletonList } from "shared/components/Skeleton";
+import { useNow } from "shared/hooks/use-now";
+import type { ContactOrder } from "store/search/contact-order";
+import { buildResultItems, buildSectionItems, type ContactListItem } from "../contact-sections";
+import type { ContactSearch } from "../hooks/use-contact-search";
+import { useScrollReset } from "../hooks/use-scroll-reset";
+import { ContactRow } from "./ContactRow";
+import { ORDER_LABELS, SortSheet } from "./SortSheet";
+
+interface ContactListProps {
+  search: ContactSearch;
+  searchText: string;
+  order: ContactOrder;
+  filterId: string;
+  /** When set, the rows are checkboxes. */
+  selectedIds: ReadonlySet<string> | undefined;
+  onPressContact: (contactId: string) => void;
+  onLongPressContact: (contactId: string) => void;
+}
+
+function NoMatches({ searchText }: { searchText: string }): ReactNode {
+  const { openPage } = useAppNavigation();
+  return (
+    <EmptyState
+      icon={SearchXIcon}
+      title="No matches"
+      message="Try a company, a place or a word from your notes, or look among members."
+    >
+      <Button
+        variant="secondary"
+        icon={CompassIcon}
+        label="Search members"
+        onPress={() => openPage("DiscoverMembers", { searchText })}
+      />
+    </EmptyState>
+  );
+}
+
+export function ContactList({
+  search: { query, matches, typoMatches, isPending },
+  searchText,
+  order,
+  filterId,
+  selectedIds,
+  onPressContact,
+  onLongPressContact,
+}: ContactListProps): ReactNode {
+  const now = useNow();
+  const { openDrawer } = useDrawer();
+  const listRef = useScrollReset<ContactListItem>([filterId, order, searchText].join());
+  const items = useMemo(
+    () =>
+      query
+        ? buildResultItems(query, matches, typoMatches)
+        : buildSectionItems(matches, order, now),
+    [query, matches, typoMatches, order, now],
+  );
+  const sortAction = { label: ORDER_LABELS[order].short, onPress: () => openDrawer(<SortSheet />) };
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      extraData={selectedIds}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={
+        isPending ? <SkeletonList rowCount={3} /> : <NoMatches searchText={searchText} />
+      }
+      renderItem={({ item, index }) =>
+        item.type === "heading" ? (
+          <SectionHeading
+            title={item.title}
+            action={index === 0 && !query ? sortAction : undefined}
+          />
+        ) : (
+          <ContactRow
+            contact={item.contact}
+            query={item.query}
+            now={now}
+            isSelected={selectedIds?.has(item.key)}
+            onPress={onPressContact}
+            onLongPress={onLongPressContact}
+          />
+        )
+      }
+    />
+  );
+}

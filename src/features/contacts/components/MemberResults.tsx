@@ -1,0 +1,71 @@
+import { deduplicateBy } from "@kithline/domain/objects";
+import { MIN_MEMBER_QUERY_LENGTH, profileRoutes } from "@kithline/domain/profile/routes";
+import { FlashList } from "@shopify/flash-list";
+import CompassIcon from "lucide-react-native/icons/compass";
+import SearchXIcon from "lucide-react-native/icons/search-x";
+import type { ReactNode } from "react";
+import { Keyboard } from "react-native";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { Button } from "shared/components/Button";
+import { EmptyState } from "shared/components/EmptyState";
+import { ErrorState } from "shared/components/ErrorState";
+import { SkeletonList } from "shared/components/Skeleton";
+import { usePagedRouteQuery } from "store/sync/use-route-query";
+import { MemberRow } from "./MemberRow";
+
+export function MemberResults({ query }: { query: string }): ReactNode {
+  const { replacePage } = useAppNavigation();
+  const input = query.length >= MIN_MEMBER_QUERY_LENGTH ? { q: query } : null;
+  const search = usePagedRouteQuery(profileRoutes.searchMembers, input);
+  // A member who joins between two pages shifts a row from the first page to the second.
+  const cards = deduplicateBy(search.data ?? [], (card) => card.id);
+
+  function loadNextPage(): void {
+    if (search.hasNextPage && !search.isFetching && !search.isError) void search.fetchNextPage();
+  }
+
+  function renderStatus(): ReactNode {
+    if (!input) {
+      return (
+        <EmptyState
+          icon={CompassIcon}
+          tone="violet"
+          title="Find a member"
+          message="Search by name or company. Their phone and email stay private until they share their card."
+        />
+      );
+    }
+    if (search.isLoading || search.isFetchingNextPage) return <SkeletonList rowCount={4} />;
+    if (search.isError) {
+      const retry = search.isFetchNextPageError ? search.fetchNextPage : search.refetch;
+      return <ErrorState error={search.error} onRetry={retry} />;
+    }
+    if (cards.length > 0) return null;
+    return (
+      <EmptyState
+        icon={SearchXIcon}
+        title="No members found"
+        message="Check the spelling. They may not be on Kithline, or may have chosen not to be listed."
+      >
+        <Button
+          variant="secondary"
+          label="Manual entry"
+          onPress={() => replacePage("NewContact")}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <FlashList
+      key={query}
+      data={cards}
+      keyExtractor={(card) => card.id}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      onEndReached={loadNextPage}
+      ListFooterComponent={<>{renderStatus()}</>}
+      renderItem={({ item }) => <MemberRow card={item} />}
+    />
+  );
+}
