@@ -36,9 +36,10 @@ export const updateContact = defineCommand({
   route: contactRoutes.updateContact,
   async apply(records, { id, ...patch }) {
     const contact = await getContactOrThrow(records, id);
-    const fields = contact.id === id ? patch : buildAdditivePatch(contact, patch);
+    const isAlias = contact.id !== id;
+    const fields = isAlias ? buildAdditivePatch(contact, patch) : patch;
     const updatedContact = applyPatch(contact, await resolvePatch(records, contact.id, fields));
-    assertMergeWithinLimits(updatedContact);
+    if (isAlias) assertMergeWithinLimits(updatedContact);
     records.put(contactCollection, markEditedFields(contact, updatedContact));
     if (patch.connectedAt !== undefined || patch.place !== undefined) {
       await updateOriginEntry(records, updatedContact);

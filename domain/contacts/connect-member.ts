@@ -2,6 +2,7 @@ import type { Card } from "../profile/card";
 import type { RecordTransaction } from "../sync/record-transaction";
 import { addContactAlias, findContact } from "./aliases";
 import { buildContact, type Contact, contactCollection } from "./contact";
+import { combineContactMethods } from "./contact-methods";
 import { createDifferentMembersError, followCard, linkToCard } from "./linking";
 import { mergeContactRecords } from "./merge";
 
@@ -23,7 +24,10 @@ export async function connectMember(
 ): Promise<MemberConnection> {
   const existingContact = await resolveExistingContact(records, card, proposal.id);
   const baseContact = existingContact ?? buildContact(records, { ...proposal, name: card.name });
-  const contact = { ...followCard(baseContact, card), deletedAt: null };
+  const followedContact = followCard(baseContact, card);
+  // A phone or email that the owner typed stays first, and must not hide the card's own.
+  const methods = combineContactMethods(followedContact, card);
+  const contact = { ...followedContact, ...methods, deletedAt: null };
   records.put(contactCollection, contact);
   return { contact, outcome: existingContact ? "existing" : "added" };
 }

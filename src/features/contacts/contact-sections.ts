@@ -3,14 +3,12 @@ import { getOrInsert } from "@kithline/domain/objects";
 import { foldText } from "@kithline/domain/text";
 import type { DateTime } from "luxon";
 import { formatInstant, parseInstant } from "shared/utils/dates";
-import { type ContactOrder, getLastContactAt } from "store/search/contact-order";
-import type { SearchQuery } from "store/search/search-text";
-import type { TypoMatch } from "store/search/typo-search";
 import { formatCount } from "shared/utils/format";
+import { type ContactOrder, getLastContactAt } from "store/search/contact-order";
+import type { TypoMatch } from "store/search/typo-search";
 
-export type ContactListItem =
-  | { type: "heading"; key: string; title: string }
-  | { type: "contact"; key: string; contact: Contact; query?: SearchQuery };
+/** Contacts are not wrapped, so that a keystroke allocates nothing per row. */
+export type ContactListItem = Contact | { id: string; heading: string };
 
 type GetHeading = (contact: Contact) => string;
 
@@ -73,34 +71,32 @@ export function buildSectionItems(
 ): ContactListItem[] {
   const getHeading = HEADING_FACTORIES[order](now);
   const items: ContactListItem[] = [];
-  let previousTitle: string | undefined;
+  let previousHeading: string | undefined;
   for (const contact of contacts) {
-    const title = getHeading(contact);
-    if (title !== previousTitle)
-      items.push({ type: "heading", key: `heading:${contact.id}`, title });
-    previousTitle = title;
-    items.push({ type: "contact", key: contact.id, contact });
+    const heading = getHeading(contact);
+    if (heading !== previousHeading) items.push({ id: `heading:${contact.id}`, heading });
+    previousHeading = heading;
+    items.push(contact);
   }
   return items;
 }
 
+function buildResultSection(
+  id: string,
+  heading: string,
+  contacts: readonly Contact[],
+): ContactListItem[] {
+  const headingItems: ContactListItem[] = contacts.length > 0 ? [{ id, heading }] : [];
+  return headingItems.concat(contacts);
+}
+
 export function buildResultItems(
-  query: SearchQuery,
   matches: readonly Contact[],
   typoMatches: readonly TypoMatch[],
 ): ContactListItem[] {
-  const items: ContactListItem[] = [];
-  if (matches.length > 0) {
-    const title = formatCount(matches.length, "match", "matches");
-    items.push({ type: "heading", key: "matches", title });
-  }
-  for (const contact of matches) items.push({ type: "contact", key: contact.id, contact, query });
-
-  if (typoMatches.length > 0) {
-    items.push({ type: "heading", key: "typoMatches", title: "Similar spelling" });
-  }
-  for (const { contact, terms } of typoMatches) {
-    items.push({ type: "contact", key: contact.id, contact, query: { ...query, terms } });
-  }
-  return items;
+  const typoContacts = typoMatches.map((match) => match.contact);
+  const heading = formatCount(matches.length, "match", "matches");
+  return buildResultSection("matches", heading, matches).concat(
+    buildResultSection("typoMatches", "Similar spelling", typoContacts),
+  );
 }

@@ -7,7 +7,7 @@ import type { AppThunk } from "store/types";
 import { buildSearchText, extractDigits } from "./search-text";
 
 /** One contact's searchable text, in `buildSearchText` format. */
-interface SearchDocument {
+export interface SearchDocument {
   nameText: string;
   /** Every text field, the name included. */
   fieldText: string;

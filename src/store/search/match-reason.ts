@@ -19,6 +19,7 @@ export interface MatchReason {
 type FieldValue = readonly [field: MatchReason["field"], value: string | null];
 
 function countMatches(value: string | null, patterns: readonly string[]): number {
+  if (!value) return 0;
   const searchText = buildSearchText([value]);
   return patterns.filter((pattern) => searchText.includes(pattern)).length;
 }
@@ -63,7 +64,8 @@ export function explainMatch(
   if (unexplained.length === 0) return null;
 
   const fieldValues = listFieldValues(contact, entries);
-  const counts = fieldValues.map(([, value]) => countMatches(value, unexplained));
-  const [field, value] = fieldValues[counts.indexOf(Math.max(1, ...counts))] ?? [];
+  const findValue = (minCount: number): FieldValue | undefined =>
+    fieldValues.find(([, value]) => countMatches(value, unexplained) >= minCount);
+  const [field, value] = findValue(unexplained.length) ?? findValue(1) ?? [];
   return field && value ? { field, excerpt: buildExcerpt(value, patterns) } : null;
 }

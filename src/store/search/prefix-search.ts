@@ -1,5 +1,5 @@
 import type { Contact } from "@kithline/domain/contacts/contact";
-import type { SearchDocuments } from "./contact-index";
+import type { SearchDocument, SearchDocuments } from "./contact-index";
 import { buildPattern, type SearchQuery } from "./search-text";
 
 const RANKS = { name: 0, field: 1, timeline: 2, none: 3 } as const;
@@ -8,8 +8,8 @@ const RANKS = { name: 0, field: 1, timeline: 2, none: 3 } as const;
  * Returns matches in the name, then in other fields, then in the timeline, each group in the order
  * of `contacts`. It runs on every keystroke without a JIT, so the loops allocate nothing.
  */
-export function findPrefixMatches(
-  documents: SearchDocuments,
+function findPrefixMatches(
+  documents: readonly (SearchDocument | undefined)[],
   contacts: readonly Contact[],
   { terms, phoneDigits }: SearchQuery,
 ): Contact[] {
@@ -19,8 +19,8 @@ export function findPrefixMatches(
   const fieldMatches: Contact[] = [];
   const timelineMatches: Contact[] = [];
 
-  contacts.forEach((contact) => {
-    const document = documents.get(contact.id);
+  contacts.forEach((contact, contactIndex) => {
+    const document = documents[contactIndex];
     if (!document) return;
     let rank: number = RANKS.name;
     for (let index = 0; index < patterns.length && rank !== RANKS.none; index += 1) {
@@ -38,4 +38,13 @@ export function findPrefixMatches(
     else if (rank === RANKS.timeline) timelineMatches.push(contact);
   });
   return nameMatches.concat(fieldMatches, timelineMatches);
+}
+
+/** Looks up each contact's document once, for all the queries on this list. */
+export function createPrefixSearch(
+  documents: SearchDocuments,
+  contacts: readonly Contact[],
+): (query: SearchQuery) => Contact[] {
+  const contactDocuments = contacts.map((contact) => documents.get(contact.id));
+  return (query) => findPrefixMatches(contactDocuments, contacts, query);
 }

@@ -19,14 +19,23 @@ export function splitWords(text: string): string[] {
   return foldText(text).split(WORD_SEPARATORS).filter(Boolean);
 }
 
-/** Returns the distinct folded words of `values`, each after a space, for `buildPattern`. */
+/**
+ * Marks the start of a folded word with a capital letter, or with a space where there is none.
+ * `includes` skips to its pattern's first character, and one capital is far rarer than a space.
+ */
+function markWordStart(word: string): string {
+  const initial = word.charAt(0);
+  return initial >= "a" && initial <= "z" ? initial.toUpperCase() + word.slice(1) : ` ${word}`;
+}
+
+/** Joins the distinct folded words of `values` into the text that `buildPattern` searches. */
 export function buildSearchText(values: readonly (string | null)[]): string {
-  return ["", ...new Set(splitWords(values.join(" ")))].join(" ");
+  return Array.from(new Set(splitWords(values.join(" "))), markWordStart).join("");
 }
 
 /** Returns the substring that a search text contains when one of its words matches `term`. */
 export function buildPattern(term: string): string {
-  return UNSPACED_SCRIPT.test(term) ? term : ` ${term}`;
+  return UNSPACED_SCRIPT.test(term) ? term : markWordStart(term);
 }
 
 export function extractDigits(text: string): string {

@@ -13,7 +13,13 @@ const FUSE_OPTIONS = { threshold: 0.34, distance: 20, includeScore: true, isCase
 
 export interface TypoMatch {
   contact: Contact;
-  /** The query's terms as this contact spells them. */
+  /** The query as this contact spells it. */
+  query: SearchQuery;
+}
+
+interface Candidate {
+  contact: Contact;
+  /** The words that matched the terms so far. */
   terms: string[];
   /** Lower is closer. */
   score: number;
@@ -26,9 +32,9 @@ function isCorrectable(term: string): boolean {
 /** Keeps the candidates that have `term`, or a word close to it in a short field. */
 function filterByTerm(
   documents: SearchDocuments,
-  candidates: readonly TypoMatch[],
+  candidates: readonly Candidate[],
   term: string,
-): TypoMatch[] {
+): Candidate[] {
   const pattern = buildPattern(term);
   const wordLists = candidates.map(({ contact: { name, company, title, place } }) =>
     isCorrectable(term) ? splitWords([name, company, title, place].join(" ")) : [],
@@ -55,9 +61,9 @@ export async function findTypoMatches(
 ): Promise<TypoMatch[]> {
   if (!terms.some(isCorrectable)) return [];
   const yieldIfDue = createTimeSlicer();
-  const matches: TypoMatch[] = [];
+  const matches: Candidate[] = [];
   for (const chunk of splitIntoChunks(contacts, CONTACTS_PER_CHUNK)) {
-    let candidates = chunk.map((contact): TypoMatch => ({ contact, terms: [], score: 0 }));
+    let candidates = chunk.map((contact): Candidate => ({ contact, terms: [], score: 0 }));
     for (const term of terms) {
       if (candidates.length > 0) candidates = filterByTerm(documents, candidates, term);
     }
@@ -65,5 +71,8 @@ export async function findTypoMatches(
     await yieldIfDue();
     if (signal?.aborted) return [];
   }
-  return matches.sort((first, second) => first.score - second.score).slice(0, MAX_MATCH_COUNT);
+  return matches
+    .sort((first, second) => first.score - second.score)
+    .slice(0, MAX_MATCH_COUNT)
+    .map((match) => ({ contact: match.contact, query: { terms: match.terms, phoneDigits: null } }));
 }

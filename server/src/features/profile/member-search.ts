@@ -7,6 +7,7 @@ import { buildNotBlockedCondition, loadCards } from "./cards";
 import { usersTable } from "./tables";
 
 const MEMBERS_PER_PAGE = 30;
+const WORD_SEPARATORS = [" ", "-", "'", "(", "/"];
 
 function escapeLikePattern(text: string): string {
   return text.replace(/[\\%_]/g, "\\$&");
@@ -15,7 +16,7 @@ function escapeLikePattern(text: string): string {
 /** Anchoring at a word start lets the trigram index serve even a two-letter word. */
 function buildWordPrefixCondition(word: string): SQL | undefined {
   const prefix = `${escapeLikePattern(word)}%`;
-  const patterns = [prefix, `% ${prefix}`, `%-${prefix}`];
+  const patterns = [prefix, ...WORD_SEPARATORS.map((separator) => `%${separator}${prefix}`)];
   return or(...patterns.map((pattern) => like(usersTable.searchText, pattern)));
 }
 

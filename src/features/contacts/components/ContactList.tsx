@@ -59,10 +59,7 @@ export function ContactList({
   const { openDrawer } = useDrawer();
   const listRef = useScrollReset<ContactListItem>([filterId, order, searchText].join());
   const items = useMemo(
-    () =>
-      query
-        ? buildResultItems(query, matches, typoMatches)
-        : buildSectionItems(matches, order, now),
+    () => (query ? buildResultItems(matches, typoMatches) : buildSectionItems(matches, order, now)),
     [query, matches, typoMatches, order, now],
   );
   const sortAction = { label: ORDER_LABELS[order].short, onPress: () => openDrawer(<SortSheet />) };
@@ -72,8 +69,8 @@ export function ContactList({
       ref={listRef}
       data={items}
       extraData={selectedIds}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => ("heading" in item ? "heading" : "contact")}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -81,17 +78,17 @@ export function ContactList({
         isPending ? <SkeletonList rowCount={3} /> : <NoMatches searchText={searchText} />
       }
       renderItem={({ item, index }) =>
-        item.type === "heading" ? (
+        "heading" in item ? (
           <SectionHeading
-            title={item.title}
+            title={item.heading}
             action={index === 0 && !query ? sortAction : undefined}
           />
         ) : (
           <ContactRow
-            contact={item.contact}
-            query={item.query}
+            contact={item}
+            query={typoMatches.find(({ contact }) => contact === item)?.query ?? query}
             now={now}
-            isSelected={selectedIds?.has(item.key)}
+            isSelected={selectedIds?.has(item.id)}
             onPress={onPressContact}
             onLongPress={onLongPressContact}
           />

@@ -35,7 +35,7 @@ function ContactRecency({ contact, now }: { contact: Contact; now: DateTime }): 
 interface ContactRowProps {
   contact: Contact;
   /** The search that found this contact. The row then says why it matched. */
-  query: SearchQuery | undefined;
+  query: SearchQuery | null;
   now: DateTime;
   /** When set, the row is a checkbox. */
   isSelected: boolean | undefined;

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from "react";
 import { useBackgroundTask } from "shared/hooks/use-background-task";
 import { useIsLoading, useTable } from "store/records/use-records";
 import { getContactSearchIndex } from "store/search/contact-index";
-import { findPrefixMatches } from "store/search/prefix-search";
+import { createPrefixSearch } from "store/search/prefix-search";
 import { parseQuery, type SearchQuery } from "store/search/search-text";
 import { findTypoMatches, type TypoMatch } from "store/search/typo-search";
 import { useAppDispatch } from "store/use-store";
@@ -33,9 +33,13 @@ export function useContactSearch(contacts: readonly Contact[], text: string): Co
   const snapshot = useSyncExternalStore(index.subscribe, index.getSnapshot);
 
   const query = useMemo(() => (text.trim() ? parseQuery(text) : null), [text]);
+  const findMatches = useMemo(
+    () => createPrefixSearch(snapshot.documents, contacts),
+    [snapshot, contacts],
+  );
   const matches = useMemo(
-    () => (query ? findPrefixMatches(snapshot.documents, contacts, query) : contacts),
-    [snapshot, contacts, query],
+    () => (query ? findMatches(query) : contacts),
+    [findMatches, contacts, query],
   );
 
   const typoTask = useMemo(() => {
