@@ -1,4 +1,7 @@
 import type { AppFeature } from "core/features/feature";
+import { HomeConnections } from "./components/HomeConnections";
+import { HistoryPage } from "./pages/HistoryPage";
+import { PlacePage } from "./pages/PlacePage";
 
 declare module "core/navigation/routes" {
   interface StackRoutes {
@@ -7,4 +10,10 @@ declare module "core/navigation/routes" {
   }
 }
 
-export const historyFeature: AppFeature = {};
+export const historyFeature: AppFeature = {
+  pages: {
+    History: { component: HistoryPage, path: "history" },
+    Place: { component: PlacePage, path: "places/:place" },
+  },
+  slots: { homeSections: HomeConnections },
+};

@@ -1,3 +1,6 @@
 import type { AppFeature } from "core/features/feature";
+import { LogForAllMenuItem, LogMenuItem } from "./components/LogMenuItems";
 
-export const timelineFeature: AppFeature = {};
+export const timelineFeature: AppFeature = {
+  slots: { contactMenu: LogMenuItem, contactGroupMenu: LogForAllMenuItem },
+};

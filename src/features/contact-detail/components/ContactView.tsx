@@ -1,0 +1,68 @@
+import type { Contact } from "@kithline/domain/contacts/contact";
+import { FlashList } from "@shopify/flash-list";
+import PlusIcon from "lucide-react-native/icons/plus";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { spacing } from "core/theme/theme";
+import { TimelineHeader, TimelineListItem, useOpenLogSheet, useTimeline } from "features/timeline";
+import { Button } from "shared/components/Button";
+import { PillTabs } from "shared/components/PillTabs";
+import { Column, Row } from "shared/components/Stack";
+import { ContactDetails } from "./ContactDetails";
+import { ContactHeader } from "./ContactHeader";
+import { ContactTopBar } from "./ContactTopBar";
+
+const TABS = [
+  { value: "timeline", label: "Timeline" },
+  { value: "details", label: "Details" },
+] as const;
+
+export function ContactView({ contact }: { contact: Contact }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const timeline = useTimeline(contact);
+  const openLogSheet = useOpenLogSheet();
+  const [tab, setTab] = useState<"timeline" | "details">("timeline");
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  const header = (
+    <Column gap="md">
+      <ContactHeader contact={contact} />
+      <Row gutter gap="sm" justify="space-between">
+        <PillTabs label="Sections" options={TABS} value={tab} onChange={setTab} />
+        <Button
+          variant="secondary"
+          size="small"
+          icon={PlusIcon}
+          label="Log"
+          onPress={() => openLogSheet([contact])}
+        />
+      </Row>
+      {tab === "timeline" ? (
+        <TimelineHeader contact={contact} timeline={timeline} />
+      ) : (
+        <ContactDetails contact={contact} />
+      )}
+    </Column>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <ContactTopBar contact={contact} isOpaque={isScrolled} />
+      <FlashList
+        data={tab === "timeline" ? timeline.rows : []}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => <TimelineListItem row={item} now={timeline.now} />}
+        ListHeaderComponent={header}
+        contentContainerStyle={{ paddingBottom: bottom + spacing.xxl }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.md)}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -1,0 +1,133 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import CalendarIcon from "lucide-react-native/icons/calendar";
+import ClockIcon from "lucide-react-native/icons/clock";
+import ScanLineIcon from "lucide-react-native/icons/scan-line";
+import SearchIcon from "lucide-react-native/icons/search";
+import SearchXIcon from "lucide-react-native/icons/search-x";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { Button } from "shared/components/Button";
+import { EmptyState } from "shared/components/EmptyState";
+import { IconButton } from "shared/components/IconButton";
+import { Notice } from "shared/components/Notice";
+import { Page } from "shared/components/Page";
+import { ScrollPage } from "shared/components/ScrollPage";
+import { SearchField } from "shared/components/SearchField";
+import { SkeletonList } from "shared/components/Skeleton";
+import { Column } from "shared/components/Stack";
+import { useNow } from "shared/hooks/use-now";
+import { selectActiveContacts } from "store/records/selectors";
+import { useAppSelector } from "store/use-store";
+import { HistoryChart } from "../components/HistoryChart";
+import { HistoryChips } from "../components/HistoryChips";
+import { HistoryListItem } from "../components/HistoryListItem";
+import { EMPTY_HISTORY_FILTER } from "../history-filter";
+import type { HistoryRow } from "../history-rows";
+import { formatMonth } from "../history-text";
+import { useHistoryIndex } from "../hooks/use-history-index";
+import { useHistoryList } from "../hooks/use-history-list";
+
+export function HistoryPage(): ReactNode {
+  const { openPage } = useAppNavigation();
+  const now = useNow();
+  const index = useHistoryIndex();
+  const hasContacts = useAppSelector((state) => selectActiveContacts(state).length > 0);
+  const { rows, filter, selectedMonth, updateFilter, selectMonth, toggleGroup, loadMore } =
+    useHistoryList(index);
+  const [isSearching, setIsSearching] = useState(false);
+  const listRef = useRef<FlashListRef<HistoryRow>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter.query]);
+
+  function closeSearch(): void {
+    setIsSearching(false);
+    updateFilter({ query: "" });
+  }
+
+  if (index && !hasContacts) {
+    return (
+      <ScrollPage title="History">
+        <EmptyState
+          icon={ClockIcon}
+          title="No history yet"
+          message="Everyone you meet and every conversation you log will be here, day by day."
+        >
+          <Button icon={ScanLineIcon} label="Scan" onPress={() => openPage("Scanner")} />
+        </EmptyState>
+      </ScrollPage>
+    );
+  }
+
+  const header = (
+    <Column gap="sm">
+      {!isSearching && (
+        <Column gutter>
+          <HistoryChart index={index} selectedMonth={selectedMonth} onSelectMonth={selectMonth} />
+        </Column>
+      )}
+      <HistoryChips filter={filter} onChange={updateFilter} />
+      {selectedMonth !== null && (
+        <Column gutter>
+          <Notice
+            tone="accent"
+            icon={CalendarIcon}
+            message={`${formatMonth(selectedMonth)} and earlier`}
+            action={{ label: "Back to today", onPress: () => selectMonth(null) }}
+          />
+        </Column>
+      )}
+      {!rows && <SkeletonList />}
+      {rows?.length === 0 && (
+        <EmptyState
+          icon={SearchXIcon}
+          title="Nothing matches"
+          message="Try other words or dates, or fewer filters."
+        >
+          <Button
+            variant="secondary"
+            label="Show everything"
+            onPress={() => updateFilter(EMPTY_HISTORY_FILTER)}
+          />
+        </EmptyState>
+      )}
+    </Column>
+  );
+  const searchField = (
+    <SearchField
+      autoFocus
+      label="Search history"
+      placeholder="Name, place or topic"
+      value={filter.query}
+      onChangeText={(query) => updateFilter({ query })}
+    />
+  );
+
+  return (
+    <Page
+      title={isSearching ? searchField : "History"}
+      right={
+        isSearching ? (
+          <Button variant="link" label="Cancel" onPress={closeSearch} />
+        ) : (
+          <IconButton icon={SearchIcon} label="Search" onPress={() => setIsSearching(true)} />
+        )
+      }
+    >
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => (
+          <HistoryListItem row={item} now={now} onToggleGroup={toggleGroup} />
+        )}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={loadMore}
+        onEndReachedThreshold={3}
+      />
+    </Page>
+  );
+}

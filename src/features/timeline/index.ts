@@ -1,0 +1,11 @@
+export { ChannelButton } from "./components/ChannelButton";
+export { MessengerSheet } from "./components/MessengerSheet";
+export { OriginSheet } from "./components/OriginSheet";
+export { TimelineHeader } from "./components/TimelineHeader";
+export { TimelineListItem } from "./components/TimelineListItem";
+export { TimelineInset, TimelineRow } from "./components/TimelineRow";
+export { DISPLAYED_KINDS, KIND_DISPLAYS } from "./entry-kinds";
+export { useOpenChannel } from "./hooks/use-open-channel";
+export { useOpenLogSheet } from "./hooks/use-open-log-sheet";
+export { useTimeline } from "./hooks/use-timeline";
+export { formatOrigin, formatSourcePhrase, getItemBadge, SOURCE_OPTIONS } from "./item-display";
