@@ -31,16 +31,21 @@ export async function applyCardUpdate(
   records.put(contactCollection, updatedContact);
 
   const newRole = formatRole(updatedContact.cardRole);
-  if (newRole === formatRole(contact.cardRole)) return;
+  const currentRole = formatRole(contact.cardRole);
+  if (newRole === currentRole) return;
 
   const entries = await records.findBy(timelineCollection, "contactId", contact.id);
+  // An entry that the owner has added text to no longer ends this way, and is left as it is.
+  const summarySuffix = ROLE_SEPARATOR + currentRole;
   const recentEntry = entries.find(
-    ({ kind, at }) =>
-      kind === "role_change" && Date.parse(records.now) - Date.parse(at) < CORRECTION_WINDOW_MS,
+    ({ kind, at, summary }) =>
+      kind === "role_change" &&
+      summary.endsWith(summarySuffix) &&
+      Date.parse(records.now) - Date.parse(at) < CORRECTION_WINDOW_MS,
   );
   if (!recentEntry && !isValueReplaced(contact.cardRole, updatedContact.cardRole)) return;
 
-  const oldRole = recentEntry?.summary.split(ROLE_SEPARATOR)[0] ?? formatRole(contact.cardRole);
+  const oldRole = recentEntry?.summary.slice(0, -summarySuffix.length) ?? currentRole;
   if (recentEntry) records.remove(timelineCollection, recentEntry);
   if (!newRole || oldRole === newRole) return;
   records.put(timelineCollection, {

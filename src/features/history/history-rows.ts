@@ -54,14 +54,12 @@ function getGroupKey(item: TimelineItem): string {
 function buildGroupRows(group: ItemGroup, isExpanded: boolean, isLast: boolean): HistoryRow[] {
   const { key, items, contacts, newestItem } = group;
   if (contacts.size === 1) {
-    return items
-      .sort(compareItems)
-      .map((item, index) => ({
-        type: "item",
-        key: item.id,
-        item,
-        hasConnector: !isLast || index < items.length - 1,
-      }));
+    return items.sort(compareItems).map((item, index) => ({
+      type: "item",
+      key: item.id,
+      item,
+      hasConnector: !isLast || index < items.length - 1,
+    }));
   }
   const rows: HistoryRow[] = [
     { type: "group", key, group, isExpanded, hasConnector: isExpanded || !isLast },

@@ -1,6 +1,9 @@
 import type { Contact } from "@kithline/domain/contacts/contact";
 import { joinNonEmpty } from "@kithline/domain/text";
 import type { ReactNode } from "react";
+import { useDrawer } from "core/drawer/use-drawer";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { Button } from "shared/components/Button";
 import { MenuItem } from "shared/components/MenuItem";
 import { Sheet } from "shared/components/Sheet";
 import { getFirstName } from "shared/utils/format";
@@ -22,6 +25,8 @@ export function MessengerSheet({
   title = `Message ${getFirstName(contact.name)}`,
   channels = MESSAGE_CHANNELS,
 }: MessengerSheetProps): ReactNode {
+  const { closeDrawer } = useDrawer();
+  const { openPage } = useAppNavigation();
   const openChannel = useOpenChannel(contact);
   const targets = listChannelTargets(contact, channels);
 
@@ -34,8 +39,14 @@ export function MessengerSheet({
       " or ",
     );
     return (
-      <Sheet isList title={title} description={`You have no ${missingFields} for them yet.`}>
-        {null}
+      <Sheet title={title} description={`You have no ${missingFields} for them yet.`}>
+        <Button
+          label="Edit contact"
+          onPress={() => {
+            closeDrawer();
+            openPage("EditContact", { contactId: contact.id });
+          }}
+        />
       </Sheet>
     );
   }

@@ -80,3 +80,8 @@ function EditableRow({ item, hasConnector, now }: EditableRowProps): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  gap: { paddingBottom: spacing.xs },
+  gapLabel: { paddingHorizontal: layout.gutter, paddingBottom: spacing.sm },
+});
