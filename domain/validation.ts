@@ -58,10 +58,16 @@ export const nameSchema = createTextSchema("Name", LIMITS.nameLength).min(1, "En
 
 const EMAIL_PATTERN =
   /^[^\s@<>()[\]\\,;:"]+@(?:[^\s@<>()[\]\\,;:"./?#&]+\.)+[^\s@<>()[\]\\,;:"./?#&]{2,}$/;
+// Mail software drops these, so they would give one mailbox any number of spellings.
+const INVISIBLE_CHARACTERS = /[\p{Cc}\p{Cf}]/u;
 const INVALID_EMAIL_MESSAGE = "Enter an email address like name@example.com.";
 
 export function isValidEmail(text: string): boolean {
-  return text.length <= LIMITS.emailLength && EMAIL_PATTERN.test(text);
+  return (
+    text.length <= LIMITS.emailLength &&
+    EMAIL_PATTERN.test(text) &&
+    !INVISIBLE_CHARACTERS.test(text)
+  );
 }
 
 export const emailSchema = createTextSchema("Email", LIMITS.emailLength).refine(

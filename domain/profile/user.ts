@@ -10,6 +10,8 @@ export const userSchema = cardFieldsSchema.extend({
   /** The sign-in address, or Apple's subject for an account without one. */
   authId: z.string(),
   signInEmail: z.string().nullable(),
+  /** The name that Apple gave at the first sign-in, which Profile setup starts from. */
+  suggestedName: z.string().nullish(),
   shareToken: z.string(),
   sharedFields: z.array(z.enum(SHAREABLE_FIELDS)),
   discoverable: z.boolean(),

@@ -1,4 +1,4 @@
-import { mkdir } from "node:fs/promises";
+import { access, constants, mkdir } from "node:fs/promises";
 import type { FastifyInstance } from "fastify";
 import { createApp, registerAppRoutes } from "./app";
 import type { Config } from "./config";
@@ -8,12 +8,25 @@ import { migrateDatabase } from "./db/migrate";
 import { serverFeatures } from "./features";
 import { startJobRunner } from "./jobs/jobs";
 import { acceptSocketConnections, createSocketServer } from "./sockets/socket-server";
+import { StartupError } from "./startup-error";
 
 export interface RunningServer {
   app: FastifyInstance;
   context: ServerContext;
   /** Finishes the requests and jobs in progress, then releases every connection. */
   close(): Promise<void>;
+}
+
+async function prepareMediaDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot write to ${directory} (${code}). Set MEDIA_DIR to a writable directory.`,
+    );
+  }
 }
 
 export async function startServer(
@@ -23,7 +36,7 @@ export async function startServer(
   const app = createApp(config);
   const pool = await connectPool(config.DATABASE_URL, app.log);
   await migrateDatabase(pool);
-  await mkdir(config.MEDIA_DIR, { recursive: true });
+  await prepareMediaDirectory(config.MEDIA_DIR);
 
   const context: ServerContext = {
     ...services,
@@ -37,7 +50,14 @@ export async function startServer(
   acceptSocketConnections(context);
   await registerAppRoutes(app, context);
   const jobRunner = await startJobRunner(context);
-  await app.listen({ host: config.HOST, port: config.PORT });
+  await app
+    .listen({ host: config.HOST, port: config.PORT })
+    .catch((error: NodeJS.ErrnoException) => {
+      if (!error.syscall) throw error;
+      throw new StartupError(
+        `Cannot listen on ${config.HOST}:${config.PORT} (${error.code}). Set HOST and PORT to a free address.`,
+      );
+    });
 
   async function close(): Promise<void> {
     // Closing the transports, unlike disconnecting, makes clients reconnect to another process.

@@ -7,11 +7,8 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { createAxiosTransport } from "shared/api/axios-transport";
 import { readWholeFeed, waitForJobs } from "../support/server-state";
 import { startTestServer, type TestServer } from "../support/test-server";
-import { PRIVATE_TEXT, type RouteCase } from "./route-access/route-case";
-
-const routeCases = Object.values(
-  import.meta.glob<RouteCase[]>("./route-access/*.cases.ts", { eager: true, import: "cases" }),
-).flat();
+import { routeCases } from "./route-access/all-cases";
+import { PRIVATE_TEXT } from "./route-access/route-case";
 
 const registeredRoutes: { method: string; path: string }[] = [];
 let server: TestServer;

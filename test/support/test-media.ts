@@ -1,9 +1,31 @@
 import { profileRoutes } from "@kithline/domain/profile/routes";
+import {
+  BufferTarget,
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  Output,
+  WebMOutputFormat,
+} from "mediabunny";
 import sharp from "sharp";
 import type { ApiMember } from "../../dev/api-member";
 
 export function createImage(width = 64, height = 64) {
   return sharp({ create: { width, height, channels: 3, background: "#175CD3" } }).jpeg();
+}
+
+/** A real WebM container with one frame a second. The frames themselves do not decode. */
+export async function createVideo(durationSeconds: number) {
+  const output = new Output({ format: new WebMOutputFormat(), target: new BufferTarget() });
+  const source = new EncodedVideoPacketSource("vp8");
+  output.addVideoTrack(source);
+  await output.start();
+  for (let second = 0; second < durationSeconds; second += 1) {
+    await source.add(new EncodedPacket(new Uint8Array(64), "key", second, 1), {
+      decoderConfig: { codec: "vp8", codedWidth: 16, codedHeight: 16 },
+    });
+  }
+  await output.finalize();
+  return Buffer.from(output.target.buffer!);
 }
 
 export function uploadFile({ api }: Pick<ApiMember, "api">, content: Buffer) {

@@ -2,6 +2,7 @@ import { IDEMPOTENCY_KEY_HEADER } from "@kithline/domain/api/headers";
 import type { ParsedInput, Route, RouteResponse } from "@kithline/domain/api/route";
 import { LIMITS } from "@kithline/domain/limits";
 import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify";
+import * as z from "zod";
 import type { MemberContext, ServerContext } from "../context";
 import { authenticateRequest, type SessionIdentity } from "../features/accounts/sessions";
 
@@ -32,6 +33,8 @@ export function handleRoute<R extends Route>(
   return { route, handle: handle };
 }
 
+const NO_CONTENT_SCHEMA = z.null().describe("No content");
+
 function buildSchema({ summary, params, query, body, response, isPublic }: Route): FastifySchema {
   return {
     summary,
@@ -39,7 +42,7 @@ function buildSchema({ summary, params, query, body, response, isPublic }: Route
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    ...(response && { response: { 200: response } }),
+    response: response ? { 200: response } : { 204: NO_CONTENT_SCHEMA },
   };
 }
 

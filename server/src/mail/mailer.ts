@@ -13,6 +13,12 @@ export interface Mailer {
 
 const SMTP_TIMEOUT_MS = 5_000;
 
+/** True when the mail server refused the recipient permanently, so a retry cannot succeed. */
+export function isRecipientRejection(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === "RCPT TO" && responseCode >= 500;
+}
+
 export function createSmtpMailer(config: Config): Mailer {
   const transport = createTransport(
     {

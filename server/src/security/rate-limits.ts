@@ -51,6 +51,15 @@ export async function consumeRateLimit(
   }
 }
 
+/** Gives back one use, for an attempt that failed on the server's side. */
+export async function refundRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
+  await createLimiter(context, limit).reward(hashKey(context, key));
+}
+
 export async function resetRateLimit(
   context: ServerContext,
   limit: RateLimit,

@@ -9,7 +9,12 @@ import { getUserRoom } from "../sockets/rooms";
 import { PendingFeedChanges } from "./feed-writer";
 import { openRecords, saveRecords } from "./member-records";
 
-const MAX_DEADLOCK_RETRIES = 3;
+const MAX_RETRY_COUNT = 3;
+// A foreign key fails when a row that `work` read was deleted meanwhile. A retry reads it afresh.
+const RETRIED_SQL_STATES: readonly unknown[] = [
+  SQL_STATES.deadlockDetected,
+  SQL_STATES.foreignKeyViolation,
+];
 
 type AfterCommitCallback = (context: ServerContext) => unknown;
 
@@ -32,7 +37,7 @@ function buildLockSql(userId: string): string {
  * Runs `work` in a transaction, appends its changes to the change feeds and nudges their devices.
  *
  * `lockedUserIds` are locked up front in a fixed order. Locking another member later is allowed
- * but can deadlock, in which case `work` runs again.
+ * but can deadlock. After a deadlock or a foreign key violation, `work` runs again.
  */
 export async function runWrite<Result>(
   context: ServerContext,
@@ -47,8 +52,7 @@ export async function runWrite<Result>(
       result = await runTransaction(context, client, lockedUserIds, callbacks, work);
     } catch (error) {
       await client.query("ROLLBACK");
-      const isDeadlock = getSqlState(error) === SQL_STATES.deadlockDetected;
-      if (isDeadlock && retryCount < MAX_DEADLOCK_RETRIES) continue;
+      if (RETRIED_SQL_STATES.includes(getSqlState(error)) && retryCount < MAX_RETRY_COUNT) continue;
       throw error;
     } finally {
       client.release();

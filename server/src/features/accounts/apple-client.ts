@@ -1,8 +1,9 @@
-import { hash } from "node:crypto";
+import { createPrivateKey, hash, type KeyObject } from "node:crypto";
 import { DomainError } from "@kithline/domain/errors";
-import { createRemoteJWKSet, errors, importPKCS8, jwtVerify, SignJWT } from "jose";
+import { createRemoteJWKSet, errors, jwtVerify, SignJWT } from "jose";
 import * as z from "zod";
 import type { Config } from "../../config";
+import { StartupError } from "../../startup-error";
 
 const APPLE_ISSUER = "https://appleid.apple.com";
 const REQUEST_TIMEOUT_MS = 5_000;
@@ -44,24 +45,40 @@ function convertVerificationError(error: unknown): DomainError {
     : new DomainError(503, "apple_unreachable", "We couldn't reach Apple. Please try again.");
 }
 
+function readCredentials(config: Config): { teamId: string; keyId: string; key: KeyObject } | null {
+  const { APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId, APPLE_PRIVATE_KEY: pem } = config;
+  if (!teamId && !keyId && !pem) return null;
+  if (!teamId || !keyId || !pem) {
+    throw new StartupError(
+      "Cannot start. Set all of APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY, or none.",
+    );
+  }
+  try {
+    return { teamId, keyId, key: createPrivateKey(pem.replaceAll("\\n", "\n")) };
+  } catch {
+    throw new StartupError("Cannot start. Set APPLE_PRIVATE_KEY to the text of the .p8 key file.");
+  }
+}
+
 export function createAppleClient(config: Config, appleOrigin: string = APPLE_ISSUER): AppleClient {
-  const { APPLE_CLIENT_ID, APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY } = config;
+  const { APPLE_CLIENT_ID } = config;
+  const credentials = readCredentials(config);
   const keySet = createRemoteJWKSet(new URL("/auth/keys", appleOrigin));
 
   async function postForm(path: string, fields: Record<string, string>): Promise<Response | null> {
-    if (!APPLE_TEAM_ID || !APPLE_KEY_ID || !APPLE_PRIVATE_KEY) return null;
+    if (!credentials) return null;
     const clientSecret = await new SignJWT()
-      .setProtectedHeader({ alg: "ES256", kid: APPLE_KEY_ID })
-      .setIssuer(APPLE_TEAM_ID)
+      .setProtectedHeader({ alg: "ES256", kid: credentials.keyId })
+      .setIssuer(credentials.teamId)
       .setSubject(APPLE_CLIENT_ID)
       .setAudience(APPLE_ISSUER)
       .setIssuedAt()
       .setExpirationTime("5 minutes")
-      .sign(await importPKCS8(APPLE_PRIVATE_KEY, "ES256"));
-    const credentials = { client_id: APPLE_CLIENT_ID, client_secret: clientSecret };
+      .sign(credentials.key);
+    const clientFields = { client_id: APPLE_CLIENT_ID, client_secret: clientSecret };
     const response = await fetch(new URL(path, appleOrigin), {
       method: "POST",
-      body: new URLSearchParams({ ...fields, ...credentials }),
+      body: new URLSearchParams({ ...fields, ...clientFields }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     if (!response.ok) throw new Error(`Apple answered POST ${path} with status ${response.status}`);

@@ -1,9 +1,15 @@
 import { randomInt } from "node:crypto";
 import { SIGN_IN_CODE_LENGTH } from "@kithline/domain/accounts/routes";
-import { DomainError } from "@kithline/domain/errors";
+import { createValidationError, DomainError } from "@kithline/domain/errors";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
-import { consumeRateLimit, type RateLimit, resetRateLimit } from "../../security/rate-limits";
+import { isRecipientRejection } from "../../mail/mailer";
+import {
+  consumeRateLimit,
+  type RateLimit,
+  refundRateLimit,
+  resetRateLimit,
+} from "../../security/rate-limits";
 import { computeSignature } from "../../security/signatures";
 import { emailCodesTable } from "./tables";
 
@@ -44,7 +50,25 @@ function hashCode({ config }: ServerContext, subjectHash: string, code: string):
   return computeSignature(config, ["email-code", subjectHash, code]);
 }
 
-/** Emails a new code, which replaces any earlier one for `subject`. */
+async function deliverCode(context: ServerContext, email: string, code: string): Promise<void> {
+  try {
+    await context.mailer.sendMail({
+      to: email,
+      subject: `${code} is your Kithline code`,
+      text: `Your Kithline code is ${code}\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this email.\n`,
+    });
+  } catch (error) {
+    // An SMTP error message can quote the recipient, so only its code is logged.
+    context.logger.error({ code: (error as NodeJS.ErrnoException).code }, "sending mail failed");
+    if (isRecipientRejection(error)) {
+      throw createValidationError("We can't send email to that address. Check it for a typo.");
+    }
+    await refundRateLimit(context, REQUESTS_PER_ADDRESS, email);
+    throw new DomainError(503, "mail_failed", "We couldn't send the email. Please try again.");
+  }
+}
+
+/** Emails a new code. Once it is sent, it replaces any earlier one for `subject`. */
 export async function sendEmailCode(
   context: ServerContext,
   subject: EmailCodeSubject,
@@ -54,6 +78,8 @@ export async function sendEmailCode(
   await consumeRateLimit(context, REQUESTS_PER_IP_ADDRESS, ipAddress);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, "0");
+  await deliverCode(context, subject.email, code);
+
   const subjectHash = hashSubject(context, subject);
   const row = {
     subjectHash,
@@ -65,18 +91,6 @@ export async function sendEmailCode(
     .insert(emailCodesTable)
     .values(row)
     .onConflictDoUpdate({ target: emailCodesTable.subjectHash, set: row });
-
-  try {
-    await context.mailer.sendMail({
-      to: subject.email,
-      subject: `${code} is your Kithline code`,
-      text: `Your Kithline code is ${code}\n\nIt works once, for ${CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this email.\n`,
-    });
-  } catch (error) {
-    // An SMTP error message can quote the recipient, so only its code is logged.
-    context.logger.error({ code: (error as NodeJS.ErrnoException).code }, "sending mail failed");
-    throw new DomainError(503, "mail_failed", "We couldn't send the email. Please try again.");
-  }
 }
 
 /** Uses up the code for `subject`, or throws if `code` is wrong, spent or expired. */

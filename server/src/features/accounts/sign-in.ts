@@ -4,7 +4,7 @@ import type { ParsedInput } from "@kithline/domain/api/route";
 import { generateCode } from "@kithline/domain/codes/codes";
 import { userCollection } from "@kithline/domain/profile/user";
 import { nameSchema } from "@kithline/domain/validation";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import { runWrite } from "../../sync/write";
 import { usersTable } from "../profile/tables";
@@ -12,7 +12,7 @@ import { createSession } from "./sessions";
 
 type VerifiedIdentity = Pick<
   typeof usersTable.$inferInsert,
-  "signInEmail" | "appleSubject" | "appleRefreshToken" | "name"
+  "signInEmail" | "appleSubject" | "appleRefreshToken" | "suggestedName"
 >;
 
 /** Opens a session for the account whose `matchField` equals the identity's, creating it if new. */
@@ -28,7 +28,9 @@ function signIn(
       .onConflictDoUpdate({
         target: usersTable[matchField],
         set: {
-          name: sql`coalesce(nullif(${usersTable.name}, ''), excluded.name)`,
+          // The update needs one column at least, and the others can all be absent.
+          [matchField]: identity[matchField],
+          suggestedName: identity.suggestedName,
           appleSubject: identity.appleSubject,
           appleRefreshToken: identity.appleRefreshToken ?? undefined,
         },
@@ -55,8 +57,8 @@ export async function signInWithApple(
   const identity = {
     appleSubject: subject,
     appleRefreshToken: await fetchRefreshToken(context, input.authorizationCode),
-    // Apple sends the name at the first sign-in only. An unusable one leads to Profile setup.
-    name: nameSchema.safeParse(input.name).data,
+    // Saving this as `name` would skip Profile setup, and list the member in Discover unasked.
+    suggestedName: nameSchema.safeParse(input.name).data,
   };
   const isKnownSubject = await context.db.$count(usersTable, eq(usersTable.appleSubject, subject));
   return isKnownSubject || !verifiedEmail

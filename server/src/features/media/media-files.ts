@@ -1,4 +1,4 @@
-import { rm } from "node:fs/promises";
+import { opendir, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import type { Config } from "../../config";
 
@@ -12,6 +12,17 @@ export function getMediaFileName(mediaId: string, variant: FileVariant): string 
 
 export function getMediaPath(config: Config, mediaId: string, variant: FileVariant): string {
   return path.join(config.MEDIA_DIR, getMediaFileName(mediaId, variant));
+}
+
+/** A process that stops during an upload leaves a file that has no row. */
+export async function deletePartialUploads(config: Config, modifiedBefore: Date): Promise<void> {
+  for await (const { name } of await opendir(config.MEDIA_DIR)) {
+    if (!name.endsWith(".upload")) continue;
+    const uploadPath = path.join(config.MEDIA_DIR, name);
+    // An upload in progress can finish between the listing and this call.
+    const stats = await stat(uploadPath).catch(() => undefined);
+    if (stats && stats.mtime < modifiedBefore) await rm(uploadPath, { force: true });
+  }
 }
 
 export async function deleteMediaFiles(config: Config, mediaId: string): Promise<void> {

@@ -2,7 +2,7 @@ import { createWriteStream } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { pipeline } from "node:stream/promises";
 import type { MultipartFile } from "@fastify/multipart";
-import { DomainError } from "@kithline/domain/errors";
+import { createValidationError, DomainError } from "@kithline/domain/errors";
 import { createId } from "@kithline/domain/ids";
 import { LIMITS } from "@kithline/domain/limits";
 import {
@@ -82,7 +82,10 @@ async function storeUpload(
 ): Promise<MediaType> {
   const uploadPath = getMediaPath(context.config, mediaId, "upload");
   const output = createWriteStream(uploadPath, { flush: true });
-  await pipeline(upload, output);
+  await pipeline(upload, output).catch((error: NodeJS.ErrnoException) => {
+    // Only the disk's errors name a system call. The rest come from a truncated request body.
+    throw error.syscall ? error : createValidationError("That upload was cut short. Try again.");
+  });
 
   const { mime = "" } = (await fileTypeFromFile(uploadPath)) ?? {};
   const mediaType = MEDIA_TYPES_BY_MIME_TYPE.get(mime);

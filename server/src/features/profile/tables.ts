@@ -21,6 +21,7 @@ export const usersTable = pgTable(
     signInEmail: text("sign_in_email").unique(),
     appleSubject: text("apple_subject").unique(),
     appleRefreshToken: text("apple_refresh_token"),
+    suggestedName: text("suggested_name"),
     name: text("name").notNull().default(""),
     title: text("title"),
     company: text("company"),

@@ -34,7 +34,7 @@ export function useProfileForm(onSaved?: () => void): Form<ProfileFormValues> {
   // Comparing with the user as first shown keeps another device's edits out of this patch.
   const [user] = useState(useUser());
   const initialValues: ProfileFormValues = {
-    name: user.name,
+    name: user.name || (user.suggestedName ?? ""),
     title: user.title ?? "",
     company: user.company ?? "",
     phone: user.phone ?? "",
