@@ -13,12 +13,13 @@ export const attachments: AttachmentStorage = {
     await new File(sourceUri).copy(file);
   },
   getLocalUri: async (fileName) => getFile(fileName).uri,
-  // The server detects the real type from the bytes.
-  getUploadBody: async (fileName) => ({
-    uri: getFile(fileName).uri,
-    name: fileName,
-    type: "application/octet-stream",
-  }),
+  async getUploadBody(fileName) {
+    const file = getFile(fileName);
+    // A missing file fails as a network error and is retried forever. An empty one is refused.
+    if (!file.exists) file.create({ intermediates: true });
+    // The server detects the real type from the bytes.
+    return { uri: file.uri, name: fileName, type: "application/octet-stream" };
+  },
   async removeAttachment(fileName) {
     const file = getFile(fileName);
     if (file.exists) file.delete();

@@ -15,7 +15,11 @@ async function convertToJpeg({ uri, width, height }: ImagePickerAsset): Promise<
     context.resize({ [width >= height ? "width" : "height"]: LIMITS.imageEdgePixels });
   }
   const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
+  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  // Both hold a decoded bitmap in native memory until they are released or collected.
+  context.release();
+  image.release();
+  return jpeg.uri;
 }
 
 export const mediaPicker: MediaPicker = {
@@ -24,6 +28,8 @@ export const mediaPicker: MediaPicker = {
       mediaTypes: mediaTypes.map((mediaType) => `${mediaType}s` as const),
       allowsEditing: isSquare,
       aspect: [1, 1],
+      // By default iOS fails on a video whose original is only in iCloud.
+      shouldDownloadFromNetwork: true,
     });
     const asset = assets?.[0];
     if (!asset) return null;

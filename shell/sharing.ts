@@ -4,13 +4,16 @@ import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import type { Sharing } from "core/services/app-services";
 
+// A file can be named after a contact, and `File` reads its name as part of a URI path.
+const RESERVED_CHARACTERS = /[/\\:*?"<>|#%[\]^{}]/g;
+
 async function shareCacheFile(
   fileName: string,
   mimeType: string,
   content: string,
   encoding: "utf8" | "base64",
 ): Promise<void> {
-  const file = new File(Paths.cache, fileName);
+  const file = new File(Paths.cache, fileName.replace(RESERVED_CHARACTERS, "-"));
   file.create({ overwrite: true });
   file.write(content, { encoding });
   await shareAsync(file.uri, { mimeType });

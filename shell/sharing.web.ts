@@ -5,13 +5,16 @@ function downloadFile(url: string, fileName: string): void {
   Object.assign(document.createElement("a"), { href: url, download: fileName }).click();
 }
 
+async function copyText(text: string): Promise<void> {
+  // A refusal by the browser resolves to `false`, which must not be announced as "Copied".
+  if (!(await setStringAsync(text))) throw new Error("The browser refused clipboard access");
+}
+
 // Desktop browsers have no dependable share sheet, so text is copied and files are downloaded.
 export const sharing: Sharing = {
-  async copyText(text) {
-    await setStringAsync(text);
-  },
+  copyText,
   async shareText(text) {
-    await setStringAsync(text);
+    await copyText(text);
     return "copied";
   },
   async shareTextFile({ fileName, mimeType, content }) {
