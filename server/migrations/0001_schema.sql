@@ -94,6 +94,7 @@ CREATE TABLE "users" (
 	"sign_in_email" text,
 	"apple_subject" text,
 	"apple_refresh_token" text,
+	"suggested_name" text,
 	"name" text DEFAULT '' NOT NULL,
 	"title" text,
 	"company" text,
