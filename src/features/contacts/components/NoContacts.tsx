@@ -2,10 +2,9 @@ import ScanLineIcon from "lucide-react-native/icons/scan-line";
 import UserPlusIcon from "lucide-react-native/icons/user-plus";
 import UsersIcon from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
-import { spacing } from "core/theme/theme";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
 import { useAppSelector } from "store/use-store";
@@ -18,19 +17,21 @@ export function NoContacts(): ReactNode {
   const hasDeletedContacts = useAppSelector(selectDeletedContacts).length > 0;
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <EmptyState
-        icon={UsersIcon}
-        title="No contacts yet"
-        message="Scan someone's code or add them yourself. They will be here with the day you met."
-      >
-        <Button
-          variant="secondary"
-          icon={UserPlusIcon}
-          label="Add"
-          onPress={() => openDrawer(<AddContactSheet />)}
-        />
-        <Button icon={ScanLineIcon} label="Scan" onPress={() => openPage("Scanner")} />
-      </EmptyState>
+      <View>
+        <EmptyState
+          icon={UsersIcon}
+          title="No contacts yet"
+          message="Scan someone's code or add them yourself. They will be here with the day you met."
+        >
+          <Button
+            variant="secondary"
+            icon={UserPlusIcon}
+            label="Add"
+            onPress={() => openDrawer(<AddContactSheet />)}
+          />
+          <Button icon={ScanLineIcon} label="Scan" onPress={() => openPage("Scanner")} />
+        </EmptyState>
+      </View>
       {hasDeletedContacts && (
         <Button
           variant="link"
@@ -42,4 +43,4 @@ export function NoContacts(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: "center" } });
