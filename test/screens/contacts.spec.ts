@@ -100,6 +100,24 @@ test("the contact form", async ({ openApp, server }) => {
   await captureScreen(page, "contact-form-introducer");
 });
 
+test("editing a linked contact, and choosing whom to merge", async ({ openApp, server }) => {
+  const owner = await server.createMember(TEST_ACCOUNTS.ana);
+  const member = await server.createMember(TEST_ACCOUNTS.tomas);
+  await putContact(owner, { linkedUserId: member.id, source: "discover" });
+  for (const name of ["Ben Adler", "Lindqvist, Tomas"]) await putContact(owner, { name });
+  const page = await openApp(owner);
+  await tap(page, "Contacts", "tab");
+  await tap(page, /^Tomas Lindqvist/);
+  await tap(page, "More");
+  await tap(page, "Edit");
+  await captureScreen(page, "contact-form-edit");
+  await tap(page, "Back");
+  await tap(page, "More");
+  await tap(page, "Merge");
+  await getText(page, "Suggested").waitFor();
+  await captureScreen(page, "contacts-merge-picker");
+});
+
 test("no contacts, and Discover", async ({ openApp, server }) => {
   for (const name of ["Noor Quill", "Sam Idowu"]) {
     await server.createMember({ name, title: "Engineer", company: "Zephyrworks" });

@@ -30,6 +30,7 @@ export class ContactSearchIndex {
   private snapshot: IndexSnapshot = { documents: this.documents, isComplete: false };
   private indexedContacts: RecordTable<Contact> | undefined;
   private indexedEntries: RecordTable<TimelineEntry> | undefined;
+  private nextUpdate: (() => Promise<void>) | undefined;
   private lastUpdate: Promise<void> = Promise.resolve();
 
   readonly getSnapshot = (): IndexSnapshot => this.snapshot;
@@ -39,9 +40,10 @@ export class ContactSearchIndex {
     return () => this.listeners.delete(listener);
   };
 
-  /** Works in time slices, after any earlier update. */
+  /** Works in time slices. Of the updates that wait behind a running one, only the last runs. */
   update(contacts: RecordTable<Contact>, entries: RecordTable<TimelineEntry>): Promise<void> {
-    this.lastUpdate = this.lastUpdate.then(() => this.applyChanges(contacts, entries));
+    this.nextUpdate = () => this.applyChanges(contacts, entries);
+    this.lastUpdate = this.lastUpdate.then(() => this.nextUpdate?.());
     return this.lastUpdate;
   }
 

@@ -31,7 +31,7 @@ export function MemberResults({ query }: { query: string }): ReactNode {
           icon={CompassIcon}
           tone="violet"
           title="Find a member"
-          message="Search by name or company. Their phone and email stay private until they share their card."
+          message="You'll see their name and role. The rest stays private until they share their card."
         />
       );
     }
@@ -45,7 +45,7 @@ export function MemberResults({ query }: { query: string }): ReactNode {
       <EmptyState
         icon={SearchXIcon}
         title="No members found"
-        message="Check the spelling. They may not be on Kithline, or may have chosen not to be listed."
+        message="They may not be on Kithline, or may have chosen not to be listed."
       >
         <Button
           variant="secondary"

@@ -29,6 +29,12 @@ export function describeDuplicate(contact: Contact): string {
   return formatHeadline(contact) || (contact.email ?? contact.phone ?? "");
 }
 
+/** Prefers the linked contact, so that the result keeps following the card, then the older one. */
+function pickDefaultPrimary(first: Contact, second: Contact): Contact {
+  const older = second.connectedAt < first.connectedAt ? second : first;
+  return [first, second].find((contact) => contact.linkedUserId) ?? older;
+}
+
 interface MergeSheetProps {
   contacts: readonly [Contact, Contact];
   onMerged?: () => void;
@@ -38,8 +44,7 @@ export function MergeSheet({ contacts, onMerged }: MergeSheetProps): ReactNode {
   const dispatch = useAppDispatch();
   const { closeDrawer } = useDrawer();
   const [first, second] = contacts;
-  // Preferring the linked contact keeps the result following the member's card.
-  const [primary, setPrimary] = useState(second.linkedUserId ? second : first);
+  const [primary, setPrimary] = useState(pickDefaultPrimary(first, second));
   const duplicate = primary === first ? second : first;
   const merged = combineContacts(primary, duplicate);
 

@@ -21,7 +21,7 @@ export function NoContacts(): ReactNode {
         <EmptyState
           icon={UsersIcon}
           title="No contacts yet"
-          message="Scan someone's code or add them yourself. They will be here with the day you met."
+          message="Scan a code or add someone yourself, and keep the day and place you met."
         >
           <Button
             variant="secondary"
