@@ -50,6 +50,19 @@ export const accountRoutes = {
     }),
     response: sessionSchema,
   },
+  requestEmailChange: {
+    method: "POST",
+    path: "/me/email/code",
+    summary: "Email a code to my new sign-in address",
+    body: z.object({ email: signInEmailSchema }),
+  },
+  confirmEmailChange: {
+    method: "POST",
+    path: "/me/email",
+    summary: "Change my sign-in address with the code that was sent to it",
+    body: z.object({ email: signInEmailSchema, code: signInCodeSchema }),
+    response: userSchema,
+  },
   signOut: { method: "DELETE", path: "/auth/session", summary: "Revoke the current session" },
   deleteAccount: { method: "DELETE", path: "/me", summary: "Delete my account and all its data" },
 } satisfies Record<string, Route>;

@@ -11,6 +11,7 @@ import {
 import { joinNonEmpty } from "../text";
 import { instantSchema, isValidEmail } from "../validation";
 import { type ContactField, FIELD_LABELS, type FieldValue } from "./field-value";
+import { isPartOfName, joinNameParts, NAME_PART_FIELDS } from "./person-name";
 
 /** Valid as `createContact` input, except that `name` is empty when nothing can serve as one. */
 export interface ContactDraft
@@ -30,8 +31,6 @@ interface AcceptedValues {
 
 const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
 const DIGIT = /\p{Nd}/u;
-// Chinese, Japanese and Korean names put the family name first.
-const CJK_TEXT = /^[\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]+$/;
 const TRUNCATION_NOTICE = `\n[Cut here: notes hold ${formatLimit(LIMITS.notesLength)} characters.]`;
 
 /** A value that has no field, or that fails its field's validation, is kept in the notes. */
@@ -55,9 +54,19 @@ export function buildContactDraft(values: readonly FieldValue[]): ContactDraft {
 
   const { title = null, company = null, connectedAt, place, bio } = accepted.texts;
   const methods = buildContactMethods(accepted.phones, accepted.emails);
-  const fullName = buildName(accepted.texts) || company || methods.email || methods.phone || "";
+  const fullName =
+    accepted.texts.name ||
+    joinNameParts(accepted.texts) ||
+    company ||
+    methods.email ||
+    methods.phone ||
+    "";
   const name = truncateText(fullName, LIMITS.nameLength);
   if (name !== fullName) labelledLines.add(`${FIELD_LABELS.name}: ${fullName}`);
+  for (const field of accepted.texts.name ? NAME_PART_FIELDS : []) {
+    const part = accepted.texts[field];
+    if (part && !isPartOfName(part, fullName)) labelledLines.add(`${FIELD_LABELS[field]}: ${part}`);
+  }
 
   return {
     name,
@@ -127,13 +136,6 @@ function appendItem<Item>(items: Item[], item: Item, maxCount: number): boolean 
 export function upgradeSocialUrl(url: string): string {
   const secureUrl = url.replace(/^http:/i, "https:");
   return secureUrl === url || detectLinkType(secureUrl) === "website" ? url : secureUrl;
-}
-
-function buildName({ name, givenName, middleName, familyName }: AcceptedValues["texts"]): string {
-  if (name) return name;
-  const parts = [givenName, middleName, familyName];
-  const isFamilyNameFirst = CJK_TEXT.test(parts.join(""));
-  return joinNonEmpty(isFamilyNameFirst ? [familyName, middleName, givenName] : parts, " ");
 }
 
 function cleanText({ field, text }: FieldValue): string {

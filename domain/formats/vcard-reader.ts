@@ -8,6 +8,7 @@ import { DomainError } from "../errors";
 import { decodeText } from "./decode-text";
 import { unescapeText } from "./escaped-text";
 import type { FieldValue } from "./field-value";
+import { isPartOfName } from "./person-name";
 import { buildReadEntry, type ReadEntry } from "./read-entry";
 import { isIgnoredProperty, mapProperty, mapStructuredName } from "./vcard-fields";
 import { parseProperties, type VCardProperty } from "./vcard-properties";
@@ -75,9 +76,11 @@ function readCard(
     }
   }
 
-  const hasFullName = decodedProperties.some(([{ name }, value]) => name === "FN" && value.trim());
+  const fullName = unescapeText(decodedProperties.find(([{ name }]) => name === "FN")?.[1] ?? "");
   const values = decodedProperties.flatMap(([property, value]) => {
-    if (property.name === "N") return hasFullName ? [] : mapStructuredName(value);
+    if (property.name === "N") {
+      return mapStructuredName(value).filter(({ text }) => text && !isPartOfName(text, fullName));
+    }
     return mapProperty(property, value, labelsByGroup.get(property.group));
   });
   return buildReadEntry(location, [...values, ...undecodedValues]);

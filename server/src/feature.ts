@@ -1,5 +1,5 @@
 import type { FastifyInstance } from "fastify";
-import type { ServerContext } from "./context";
+import type { MemberContext, ServerContext } from "./context";
 import type { MediaUse } from "./features/media/media-use";
 import type { RouteHandler } from "./http/route-handler";
 import type { Job } from "./jobs/jobs";
@@ -19,4 +19,9 @@ export interface ServerFeature {
    * other members' change feeds about what they are losing.
    */
   beforeAccountDeletion?(write: Write, userId: string): Promise<void>;
+  /**
+   * Adds named lists to "Download all my data", for what no registered collection holds, such as
+   * older messages and posts.
+   */
+  exportUnsyncedData?(context: MemberContext): Promise<Record<string, readonly object[]>>;
 }

@@ -1,10 +1,8 @@
+import type { ContactFile } from "@kithline/domain/formats/contact-file";
 import type { FieldValue } from "@kithline/domain/formats/field-value";
 
-export interface PickedDocument {
+export interface PickedDocument extends ContactFile {
   fileName: string;
-  /** Known without reading the file. */
-  byteCount: number;
-  readBytes(): Promise<Uint8Array>;
 }
 
 export interface DocumentPicker {

@@ -4,6 +4,7 @@ import { handleRoute } from "../../http/route-handler";
 import type { Job } from "../../jobs/jobs";
 import { deleteExpiredRateLimits } from "../../security/rate-limits";
 import { deleteAccount, revokeAppleTokenJob } from "./account-deletion";
+import { confirmEmailChange, requestEmailChange, sendEmailChangeNoticeJob } from "./email-change";
 import { deleteExpiredEmailCodes, redeemEmailCode, sendEmailCode } from "./email-codes";
 import { revokeSession } from "./sessions";
 import { signInWithApple, signInWithVerifiedEmail } from "./sign-in";
@@ -20,7 +21,7 @@ const deleteExpiredRowsJob: Job = {
 };
 
 export const accountFeature: ServerFeature = {
-  jobs: [revokeAppleTokenJob, deleteExpiredRowsJob],
+  jobs: [revokeAppleTokenJob, deleteExpiredRowsJob, sendEmailChangeNoticeJob],
   handlers: [
     handleRoute(accountRoutes.requestSignInCode, (request) => {
       const subject = { purpose: SIGN_IN_PURPOSE, email: request.input.email };
@@ -34,6 +35,8 @@ export const accountFeature: ServerFeature = {
     handleRoute(accountRoutes.signInWithApple, (request) =>
       signInWithApple(request, request.input),
     ),
+    handleRoute(accountRoutes.requestEmailChange, requestEmailChange),
+    handleRoute(accountRoutes.confirmEmailChange, confirmEmailChange),
     handleRoute(accountRoutes.signOut, (request) => revokeSession(request, request.sessionId)),
     handleRoute(accountRoutes.deleteAccount, deleteAccount),
   ],

@@ -1,0 +1,70 @@
+import Papa from "papaparse";
+import { createValidationError } from "../errors";
+
+export interface CsvRow {
+  /** As a spreadsheet numbers it. */
+  rowNumber: number;
+  /** Trimmed. Empty for a malformed row. */
+  cells: string[];
+  isMalformed: boolean;
+}
+
+// Longer than the longest row that a contact can fill.
+const WINDOW_LENGTH = 256 * 1024;
+// Each malformed row costs a scan of one window.
+const MAX_MALFORMED_ROWS = 100;
+
+/** Returns the whole rows at the start of `window`, up to the first malformed one. */
+function parseWindow(
+  window: string,
+  delimiter: string,
+  isLastWindow: boolean,
+): { rows: string[][]; length: number } {
+  const parsed = { rows: [] as string[][], length: 0 };
+  Papa.parse<string[]>(window, {
+    delimiter,
+    newline: "\n",
+    fastMode: false,
+    step({ data, errors, meta }, parser) {
+      const isCutOff = !isLastWindow && meta.cursor >= window.length;
+      if (errors.length > 0 || isCutOff) return parser.abort();
+      parsed.rows.push(data);
+      parsed.length = meta.cursor;
+    },
+  });
+  return parsed;
+}
+
+/**
+ * Yields the rows that are not empty, parsing one window at a time. `text` has LF line ends and no
+ * byte-order marks. A stray quotation mark costs its own line, and not the rest of the file.
+ */
+export function* parseCsvRows(text: string, delimiter: string): Generator<CsvRow> {
+  let rowNumber = 0;
+  let malformedRowCount = 0;
+  for (let offset = 0; offset < text.length;) {
+    const windowEnd = offset + WINDOW_LENGTH;
+    const { rows, length } = parseWindow(
+      text.slice(offset, windowEnd),
+      delimiter,
+      windowEnd >= text.length,
+    );
+    for (const row of rows) {
+      rowNumber += 1;
+      const cells = row.map((cell) => cell.trim());
+      if (cells.some(Boolean)) yield { rowNumber, cells, isMalformed: false };
+    }
+    offset += length;
+    if (length > 0) continue;
+
+    rowNumber += 1;
+    malformedRowCount += 1;
+    if (malformedRowCount > MAX_MALFORMED_ROWS) {
+      throw createValidationError(
+        `Many rows, such as row ${rowNumber}, have a quotation mark that isn't closed. Open the file in a spreadsheet and save it again as CSV.`,
+      );
+    }
+    yield { rowNumber, cells: [], isMalformed: true };
+    offset = text.indexOf("\n", offset) + 1 || text.length;
+  }
+}
