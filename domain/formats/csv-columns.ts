@@ -13,6 +13,7 @@ export interface CsvColumn {
 }
 
 const MAX_COLUMN_COUNT = 500;
+const MAX_LABEL_LENGTH = 200;
 const HONORIFIC = /^(mr|mrs|ms|miss|mx|dr|prof|sir|dame|rev|herr|frau)\.?$/i;
 
 /** Lists the columns that hold a value, each with the field that its heading suggests. */
@@ -20,7 +21,7 @@ export function buildCsvColumns(headings: readonly string[], rows: readonly CsvR
   const examples = new Map<number, string>();
   for (const { cells } of rows) {
     cells.forEach((cell, index) => {
-      if (cell && !examples.has(index)) examples.set(index, cell);
+      if (cell && !examples.has(index)) examples.set(index, cell.slice(0, MAX_LABEL_LENGTH));
     });
   }
   if (examples.size > MAX_COLUMN_COUNT) {
@@ -40,7 +41,7 @@ export function buildCsvColumns(headings: readonly string[], rows: readonly CsvR
     .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
     .map(([index, example]) => {
       const target = resolveTarget(index);
-      const heading = headings[index] || `Column ${index + 1}`;
+      const heading = headings[index]?.slice(0, MAX_LABEL_LENGTH) || `Column ${index + 1}`;
       return { index, heading, example, target: target ?? "other", isRecognized: !!target };
     });
 }

@@ -12,8 +12,8 @@ import { mergeDrafts } from "./merge-drafts";
 export interface ImportCandidate {
   location: string;
   draft: ContactDraft;
-  /** The contact that this person is or, for a new person, may be. */
-  matchedContact?: Contact;
+  /** For a new person, the contact with whom they share only a name, or only an email or phone. */
+  similarContactName?: string;
 }
 
 export interface ImportPlan {
@@ -57,9 +57,8 @@ export async function buildImportPlan(
   const newPeopleByName = new Map<string, ImportCandidate[]>();
   function addPerson(location: string, draft: ContactDraft): void {
     const match = existingContacts.findMatch(draft);
-    const candidate = { location, draft, matchedContact: match?.person };
     if (match?.isCertain) {
-      plan.existingPeople.push(candidate);
+      plan.existingPeople.push({ location, draft });
       return;
     }
     const namesakes = getOrInsert(newPeopleByName, foldText(draft.name), () => []);
@@ -68,6 +67,7 @@ export async function buildImportPlan(
       repeatedPerson.draft = mergeDrafts(repeatedPerson.draft, draft);
       plan.mergedCount += 1;
     } else {
+      const candidate = { location, draft, similarContactName: match?.person.name };
       namesakes.push(candidate);
       plan.newPeople.push(candidate);
     }

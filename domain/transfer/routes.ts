@@ -27,6 +27,7 @@ export const transferRoutes = {
     method: "GET",
     path: "/me/export",
     summary: "Download all my data",
+    isBulk: true,
     response: z.object({
       exportedAt: z.string(),
       data: z.record(z.string(), z.array(z.unknown())),

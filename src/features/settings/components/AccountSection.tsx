@@ -1,15 +1,20 @@
+import AtSignIcon from "lucide-react-native/icons/at-sign";
 import LogOutIcon from "lucide-react-native/icons/log-out";
 import TrashIcon from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { useSignOut } from "features/sign-in";
 import { MenuItem } from "shared/components/MenuItem";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { useConfirm } from "shared/hooks/use-confirm";
 import { deleteAccount } from "store/session/thunks";
+import { useUser } from "store/session/use-user";
 import { useAppDispatch } from "store/use-store";
 
 export function AccountSection(): ReactNode {
   const dispatch = useAppDispatch();
+  const { signInEmail } = useUser();
+  const { openPage } = useAppNavigation();
   const confirm = useConfirm();
   const confirmSignOut = useSignOut();
 
@@ -26,6 +31,12 @@ export function AccountSection(): ReactNode {
   return (
     <>
       <SectionHeading title="Account" />
+      <MenuItem
+        icon={AtSignIcon}
+        label="Sign-in email"
+        description={signInEmail ?? "Add one, to sign in without Apple"}
+        onPress={() => openPage("ChangeEmail")}
+      />
       <MenuItem icon={LogOutIcon} label="Sign out" onPress={confirmSignOut} />
       <MenuItem icon={TrashIcon} tone="red" label="Delete account" onPress={confirmDeletion} />
     </>
