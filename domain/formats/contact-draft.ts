@@ -147,7 +147,7 @@ function cleanText({ field, text }: FieldValue): string {
 function cleanLine(text: string): string {
   return text
     .replace(UNSTORABLE_CHARACTERS, "")
-    .replace(/[\r\n]+/g, " ")
+    .replace(/[\r\n\t\u00a0]+/g, " ")
     .trim();
 }
 

@@ -22,6 +22,8 @@ export interface ContactFile {
 export type ImportSource = { entries: ReadEntry[] } | { rows: CsvRow[]; columns: CsvColumn[] };
 
 const SAMPLE_BYTE_COUNT = 4_096;
+// More than this means a binary file, or UTF-16 without a byte-order mark.
+const MAX_STRAY_NUL_COUNT = 4;
 const VCARD_START = /^[ \t]*BEGIN: ?VCARD/im;
 // The signatures of ZIP (.xlsx, .numbers, LinkedIn's archive) and of the older .xls.
 const ARCHIVE_SIGNATURES = ["PK\x03\x04", "\xd0\xcf\x11\xe0"];
@@ -63,7 +65,7 @@ function assertTextFile(sample: string): void {
       "This is a workbook or a zip archive. Save the sheet as CSV, or unzip it and choose the .csv or .vcf inside.",
     );
   }
-  if (sample.includes("\0") || sample.startsWith("%PDF")) {
+  if (sample.split("\0").length > MAX_STRAY_NUL_COUNT || sample.startsWith("%PDF")) {
     throw createValidationError("This isn't a CSV or vCard file in the UTF-8 encoding.");
   }
 }

@@ -17,18 +17,27 @@ export function* readCsvEntries(
   columns: readonly CsvColumn[],
   dateOrder: DateOrder,
 ): Generator<ReadEntry> {
+  // "Phone 1" is the primary phone wherever its column stands.
+  const orderedColumns = [...columns].sort(
+    (first, second) =>
+      getHeadingNumber(first) - getHeadingNumber(second) || first.index - second.index,
+  );
   for (const { rowNumber, cells, isMalformed } of rows) {
     const location = `Row ${rowNumber}`;
     if (isMalformed) {
       yield { location, reason: "It has a quotation mark that is misplaced or isn't closed." };
       continue;
     }
-    const values = columns.flatMap((column) => {
+    const values = orderedColumns.flatMap((column) => {
       const cell = cells[column.index];
       return cell ? readCell(unescapeFormula(cell), column, dateOrder) : [];
     });
     yield buildReadEntry(location, values);
   }
+}
+
+function getHeadingNumber({ heading }: CsvColumn): number {
+  return Number(/\d+/.exec(heading)?.[0] ?? 1);
 }
 
 function readCell(

@@ -13,6 +13,8 @@ export interface CsvRow {
 const WINDOW_LENGTH = 256 * 1024;
 // Each malformed row costs a scan of one window.
 const MAX_MALFORMED_ROWS = 100;
+// People divide a sheet with rows of dashes, and pasted text brings its code fence along.
+const BLANK_OR_RULE = /^[-=_*`~ ]*$/;
 
 /** Returns the whole rows at the start of `window`, up to the first malformed one. */
 function parseWindow(
@@ -52,7 +54,8 @@ export function* parseCsvRows(text: string, delimiter: string): Generator<CsvRow
     for (const row of rows) {
       rowNumber += 1;
       const cells = row.map((cell) => cell.trim());
-      if (cells.some(Boolean)) yield { rowNumber, cells, isMalformed: false };
+      if (!cells.every((cell) => BLANK_OR_RULE.test(cell)))
+        yield { rowNumber, cells, isMalformed: false };
     }
     offset += length;
     if (length > 0) continue;

@@ -7,7 +7,7 @@ type NameParts = Partial<Record<(typeof NAME_PART_FIELDS)[number], string>>;
 // Chinese, Japanese and Korean names put the family name first.
 const CJK_TEXT = /^[\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]+$/;
 // Keeps the comparison linear when a name field holds a whole document.
-const MAX_COMPARED_WORDS = 20;
+const MAX_COMPARED_LENGTH = 500;
 
 export function joinNameParts({ givenName, middleName, familyName }: NameParts): string {
   const parts = [givenName, middleName, familyName];
@@ -16,8 +16,8 @@ export function joinNameParts({ givenName, middleName, familyName }: NameParts):
 }
 
 export function isPartOfName(part: string, fullName: string): boolean {
-  const foldedName = foldText(fullName);
+  const foldedName = foldText(fullName.slice(0, MAX_COMPARED_LENGTH));
   return foldText(part)
-    .split(/[\s,.]+/, MAX_COMPARED_WORDS)
+    .split(/[\s,.]+/)
     .every((word) => foldedName.includes(word));
 }

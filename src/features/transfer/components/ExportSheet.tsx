@@ -8,7 +8,7 @@ import { Button } from "shared/components/Button";
 import { ChipSelect, type SelectOption } from "shared/components/ChipSelect";
 import { Notice } from "shared/components/Notice";
 import { Sheet } from "shared/components/Sheet";
-import { ToggleRow } from "shared/components/Toggle";
+import { Toggle } from "shared/components/Toggle";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { formatCount } from "shared/utils/format";
 import { useExportContacts } from "../hooks/use-export-contacts";
@@ -40,7 +40,7 @@ export function ExportSheet({ contacts, isBackup = false }: ExportSheetProps): R
       description="vCard opens in phones and address books. CSV opens in spreadsheets."
     >
       <ChipSelect label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
-      <ToggleRow
+      <Toggle
         label="Include my notes"
         description="With where and when we met"
         value={includesPrivateFields}
