@@ -1,8 +1,15 @@
 import { accountModule } from "./accounts/module";
 import type { Route } from "./api/route";
+import { chatModule } from "./chat/module";
+import { circleModule } from "./circles/module";
 import { contactModule } from "./contacts/module";
+import { doorModule } from "./door/module";
+import { eventModule } from "./events/module";
 import { exchangeModule } from "./exchange/module";
+import { goalModule } from "./goals/module";
 import { profileModule } from "./profile/module";
+import { reminderModule } from "./reminders/module";
+import { safetyModule } from "./safety/module";
 import type { Collection } from "./sync/collection";
 import type { Command } from "./sync/command";
 import type { DomainModule } from "./sync/module";
@@ -20,6 +27,13 @@ const modules: DomainModule[] = [
   timelineModule,
   exchangeModule,
   transferModule,
+  circleModule,
+  chatModule,
+  safetyModule,
+  eventModule,
+  doorModule,
+  reminderModule,
+  goalModule,
 ];
 
 const triggers = modules.flatMap((module) => module.triggers ?? []);

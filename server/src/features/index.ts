@@ -1,10 +1,17 @@
 import type { ServerFeature } from "../feature";
 import { syncFeature } from "../sync/feature";
 import { accountFeature } from "./accounts/feature";
+import { chatFeature } from "./chat/feature";
+import { circleFeature } from "./circles/feature";
 import { contactFeature } from "./contacts/feature";
+import { doorFeature } from "./door/feature";
+import { eventFeature } from "./events/feature";
 import { exchangeFeature } from "./exchange/feature";
+import { goalFeature } from "./goals/feature";
 import { mediaFeature } from "./media/feature";
 import { profileFeature } from "./profile/feature";
+import { reminderFeature } from "./reminders/feature";
+import { safetyFeature } from "./safety/feature";
 import { timelineFeature } from "./timeline/feature";
 import { transferFeature } from "./transfer/feature";
 
@@ -17,4 +24,11 @@ export const serverFeatures: readonly ServerFeature[] = [
   timelineFeature,
   exchangeFeature,
   transferFeature,
+  circleFeature,
+  chatFeature,
+  safetyFeature,
+  eventFeature,
+  doorFeature,
+  reminderFeature,
+  goalFeature,
 ];

@@ -26,6 +26,12 @@ export interface SlotProps {
   contactDetails: { contact: Contact };
   /** `MenuItem` rows that act on several contacts: a selection, a place or an event. */
   contactGroupMenu: { contacts: readonly Contact[] };
+  /** `MenuItem` rows in a circle's More menu. */
+  circleMenu: { circleId: string };
+  /** `MenuItem` rows in an event's More menu. */
+  eventMenu: { event: { id: string; title: string; startAt: string } };
+  /** The organizer's check-in figures, on an event's page. */
+  eventCheckIns: { eventId: string };
 }
 
 type PageDefinition<Name extends keyof StackParams> = {

@@ -1,0 +1,3 @@
+import type { SeedStep } from "./seed-step";
+
+export const seedChat: SeedStep = async () => {};

@@ -1,0 +1,3 @@
+import type { DomainModule } from "../sync/module";
+
+export const doorModule: DomainModule = {};

@@ -1,0 +1,3 @@
+import type { AppFeature } from "core/features/feature";
+
+export const broadcastFeature: AppFeature = {};
