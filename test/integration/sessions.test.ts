@@ -66,6 +66,15 @@ test.each(["signOut", "deleteAccount"] as const)(
   },
 );
 
+test("a sign-out during the handshake closes the socket", async () => {
+  const member = await server.createMember();
+  server.context.sockets.use(async (socket, next) => {
+    if (socket.data.userId === member.id) await member.api.call(accountRoutes.signOut, {});
+    next();
+  });
+  expect(await waitForEvent(createSocket(member.token), "disconnect")).toBe("io server disconnect");
+});
+
 test("a write nudges its owner's devices and nobody else's", async () => {
   const [owner, outsider] = [await server.createMember(), await server.createMember()];
   const ownerNudge = waitForEvent(await connectSocket(owner.token), SYNC_NUDGE_EVENT);

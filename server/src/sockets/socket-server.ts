@@ -40,6 +40,11 @@ export function acceptSocketConnections(context: ServerContext): void {
   context.sockets.on("connection", (socket) => {
     const { userId, sessionId } = socket.data as SessionIdentity;
     void socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
+    // A sign-out during the handshake found nothing in these rooms to disconnect.
+    findSession(context, socket.handshake.auth.token).then(
+      (identity) => identity ?? socket.disconnect(true),
+      () => socket.conn.close(),
+    );
 
     for (const handler of handlers) {
       if (!handler.socketEvent) continue;
