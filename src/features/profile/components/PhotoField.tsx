@@ -33,20 +33,19 @@ export function PhotoField({ person, onChange, accessory }: PhotoFieldProps): Re
       ) : (
         <IconBadge icon={UserIcon} size={PHOTO_SIZE} />
       )}
-      <Row fill wrap>
-        <Button
-          variant="secondary"
-          size="small"
-          icon={CameraIcon}
-          label={person.photoUrl ? "Change photo" : "Add photo"}
-          onPress={() => pickPhoto.run()}
-        />
-        {person.photoUrl !== null && (
-          <IconButton
-            variant="plain"
-            icon={TrashIcon}
-            label="Remove photo"
-            onPress={() => onChange(null)}
+      <Row fill wrap gap="sm">
+        {person.photoUrl ? (
+          <>
+            <IconButton icon={CameraIcon} label="Change photo" onPress={() => pickPhoto.run()} />
+            <IconButton icon={TrashIcon} label="Remove photo" onPress={() => onChange(null)} />
+          </>
+        ) : (
+          <Button
+            variant="secondary"
+            size="small"
+            icon={CameraIcon}
+            label="Add photo"
+            onPress={() => pickPhoto.run()}
           />
         )}
       </Row>

@@ -107,7 +107,7 @@ export function ProfileForm({
           <Notice
             tone="blue"
             icon={MailIcon}
-            message={`Your card has no way to reach you. Use ${signInEmail}?`}
+            message={`Your card has no way to reach you. Your sign-in address is ${signInEmail}.`}
             action={{ label: "Use it", onPress: putSignInEmailOnCard }}
           />
         )}

@@ -7,6 +7,7 @@ import { Page } from "shared/components/Page";
 import { Text } from "shared/components/Text";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { selectOutboxEntries } from "store/sync/selectors";
+import { iterateSendableEntries } from "store/sync/send-order";
 import { syncNow } from "store/sync/thunks";
 import { useAppDispatch, useAppSelector } from "store/use-store";
 import { UnsentChangeRow } from "../components/UnsentChangeRow";
@@ -17,13 +18,16 @@ export function UnsentChangesPage(): ReactNode {
   const sync = useAsyncAction(() => dispatch(syncNow()));
   const refusedEntries = entries.filter((entry) => entry.refusal);
   const waitingEntries = entries.filter((entry) => !entry.refusal);
+  const canSend = !iterateSendableEntries(entries).next().done;
 
   const footer = waitingEntries.length > 0 && (
     <>
       <Text variant="small" color="secondary" align="center">
-        Waiting changes are safe on this device, and send by themselves.
+        {canSend
+          ? "Waiting changes are safe on this device, and send by themselves."
+          : "The rest will be sent once you retry or discard what couldn't be saved."}
       </Text>
-      <Button label="Send now" isLoading={sync.isPending} onPress={() => sync.run()} />
+      {canSend && <Button label="Send now" isLoading={sync.isPending} onPress={() => sync.run()} />}
     </>
   );
 
