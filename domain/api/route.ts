@@ -33,7 +33,7 @@ export type RouteResponse<R> = R extends { response: infer Schema extends z.ZodT
   ? z.output<Schema>
   : void;
 
-export function getFirstIssueMessage(error: z.ZodError): string {
+function getFirstIssueMessage(error: z.ZodError): string {
   return error.issues[0]?.message ?? error.message;
 }
 

@@ -147,6 +147,8 @@ test("a revoked session returns to Sign-in and keeps its unsent writes", async (
   await saveBio(page, BIO);
   const token = await page.evaluate(() => localStorage.getItem("kithline.sessionToken"));
   await createApiClient(server.url, token).call(accountRoutes.signOut, {});
+  // Without a socket, only the 401 can end the session.
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
 
   await setNetworkMode(page, "online");
   await signIn(page, server, member.email);
