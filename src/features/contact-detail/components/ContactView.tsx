@@ -10,6 +10,7 @@ import { TimelineHeader, TimelineListItem, useOpenLogSheet, useTimeline } from "
 import { Button } from "shared/components/Button";
 import { PillTabs } from "shared/components/PillTabs";
 import { Column, Row } from "shared/components/Stack";
+import { TopBar } from "shared/components/TopBar";
 import { ContactDetails } from "./ContactDetails";
 import { ContactHeader } from "./ContactHeader";
 import { ContactTopBar } from "./ContactTopBar";
@@ -26,7 +27,11 @@ export function ContactView({ contact }: { contact: Contact }): ReactNode {
   const [tab, setTab] = useState<"timeline" | "details">("timeline");
   const [isScrolled, setIsScrolled] = useState(false);
 
-  const header = (
+  const timelineHeader = <TimelineHeader contact={contact} timeline={timeline} />;
+  // A search takes the whole page, so that the keyboard does not cover its results.
+  const header = timeline.isSearching ? (
+    timelineHeader
+  ) : (
     <Column gap="md">
       <ContactHeader contact={contact} />
       <Row gutter gap="sm" justify="space-between">
@@ -39,17 +44,17 @@ export function ContactView({ contact }: { contact: Contact }): ReactNode {
           onPress={() => openLogSheet([contact])}
         />
       </Row>
-      {tab === "timeline" ? (
-        <TimelineHeader contact={contact} timeline={timeline} />
-      ) : (
-        <ContactDetails contact={contact} />
-      )}
+      {tab === "timeline" ? timelineHeader : <ContactDetails contact={contact} />}
     </Column>
   );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <ContactTopBar contact={contact} isOpaque={isScrolled} />
+      {timeline.isSearching ? (
+        <TopBar title={contact.name} />
+      ) : (
+        <ContactTopBar contact={contact} isOpaque={isScrolled} />
+      )}
       <FlashList
         data={tab === "timeline" ? timeline.rows : []}
         keyExtractor={(row) => row.key}

@@ -34,7 +34,7 @@ export function OriginSection({ contact }: { contact: Contact }): ReactNode {
       />
       {place ? (
         <ListRow
-          leading={<IconBadge icon={MapPinIcon} tone="amber" />}
+          leading={<IconBadge icon={MapPinIcon} tone="violet" />}
           title={place}
           subtitle="See everyone from there"
           trailing={chevron}

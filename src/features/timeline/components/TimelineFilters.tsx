@@ -1,25 +1,43 @@
 import { getFilterKind } from "@kithline/domain/timeline/item";
 import SearchIcon from "lucide-react-native/icons/search";
 import SearchXIcon from "lucide-react-native/icons/search-x";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useMemo } from "react";
 import { Button } from "shared/components/Button";
 import { Chip, ChipScroller } from "shared/components/Chip";
 import { EmptyState } from "shared/components/EmptyState";
 import { SearchField } from "shared/components/SearchField";
-import { Column } from "shared/components/Stack";
+import { Column, Row } from "shared/components/Stack";
 import { DISPLAYED_KINDS, KIND_DISPLAYS } from "../entry-kinds";
 import type { Timeline } from "../hooks/use-timeline";
 import { EMPTY_TIMELINE_FILTER } from "../timeline-rows";
 
 export function TimelineFilters({ timeline }: { timeline: Timeline }): ReactNode {
-  const { items, rows, filter, setFilter } = timeline;
-  const [isSearching, setIsSearching] = useState(filter.query !== "");
+  const { items, rows, filter, setFilter, isSearching, setIsSearching } = timeline;
   const presentKinds = useMemo(() => new Set(items.map(getFilterKind)), [items]);
-  if (items.length === 1 && rows.length > 0) return null;
+  if (items.length === 1 && rows.length > 0 && !isSearching) return null;
+
+  function closeSearch(): void {
+    setIsSearching(false);
+    setFilter({ ...filter, query: "" });
+  }
 
   const kinds = DISPLAYED_KINDS.filter((kind) => presentKinds.has(kind) || kind === filter.kind);
   return (
     <>
+      {isSearching && (
+        <Row gutter gap="md">
+          <Column fill>
+            <SearchField
+              autoFocus={filter.query === ""}
+              label="Search this timeline"
+              placeholder="Summary or place"
+              value={filter.query}
+              onChangeText={(query) => setFilter({ ...filter, query })}
+            />
+          </Column>
+          <Button variant="link" label="Cancel" onPress={closeSearch} />
+        </Row>
+      )}
       <ChipScroller>
         {!isSearching && (
           <Chip icon={SearchIcon} label="Search" onPress={() => setIsSearching(true)} />
@@ -33,17 +51,6 @@ export function TimelineFilters({ timeline }: { timeline: Timeline }): ReactNode
           />
         ))}
       </ChipScroller>
-      {isSearching && (
-        <Column gutter>
-          <SearchField
-            autoFocus={filter.query === ""}
-            label="Search this timeline"
-            placeholder="Summary or place"
-            value={filter.query}
-            onChangeText={(query) => setFilter({ ...filter, query })}
-          />
-        </Column>
-      )}
       {rows.length === 0 && (
         <EmptyState icon={SearchXIcon} title="Nothing matches" message="Try another word or kind.">
           <Button

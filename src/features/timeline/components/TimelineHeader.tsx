@@ -46,9 +46,11 @@ export function TimelineHeader({
   ];
   return (
     <Column gap="xs">
-      <Panel isPadded={false} style={styles.summary}>
-        <StatRow stats={stats} valueVariant="small" />
-      </Panel>
+      {!timeline.isSearching && (
+        <Panel isPadded={false} style={styles.summary}>
+          <StatRow stats={stats} valueVariant="small" />
+        </Panel>
+      )}
       <TimelineFilters timeline={timeline} />
     </Column>
   );

@@ -41,7 +41,7 @@ export function TimelineRow({
         <IconBadge icon={icon} tone={tone} size={BADGE_SIZE} />
         {hasConnector && <View style={styles.connector} />}
       </View>
-      <Column fill style={styles.content}>
+      <Column fill style={[styles.content, hasConnector && styles.connectedContent]}>
         <Row gap="sm" align="baseline" justify="space-between">
           <Text weight="medium">{title}</Text>
           <Text variant="caption" color="hint" style={styles.time}>
@@ -73,7 +73,12 @@ const CONNECTOR_WIDTH = 2;
 const CONNECTOR_OFFSET = (BADGE_SIZE - CONNECTOR_WIDTH) / 2;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: "row", gap: spacing.md, minHeight: 52, paddingHorizontal: layout.gutter },
+  row: {
+    flexDirection: "row",
+    gap: spacing.md,
+    minHeight: layout.touchTarget,
+    paddingHorizontal: layout.gutter,
+  },
   leading: { width: BADGE_SIZE, alignItems: "center" },
   connector: {
     flex: 1,
@@ -81,7 +86,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginVertical: spacing.xs,
     backgroundColor: colors.hairline,
   },
-  content: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  content: { paddingVertical: spacing.xs },
+  connectedContent: { paddingBottom: spacing.lg },
   time: { flexShrink: 0 },
   inset: { paddingLeft: layout.gutter + CONNECTOR_OFFSET },
   insetContent: {

@@ -22,6 +22,8 @@ export interface Timeline {
   rows: readonly TimelineListRow[];
   filter: TimelineFilter;
   setFilter: (filter: TimelineFilter) => void;
+  isSearching: boolean;
+  setIsSearching: (isSearching: boolean) => void;
 }
 
 export function useTimeline(contact: Contact): Timeline {
@@ -29,10 +31,11 @@ export function useTimeline(contact: Contact): Timeline {
   const isLoading = useIsLoading(timelineCollection);
   const entries = useRecordsBy(timelineCollection, "contactId", contact.id);
   const [filter, setFilter] = useState(EMPTY_TIMELINE_FILTER);
+  const [isSearching, setIsSearching] = useState(false);
   const items = useMemo(() => listTimelineItems(contact, entries), [contact, entries]);
   const rows = useMemo(
     () => (isLoading ? [] : buildTimelineRows(items, filter, getDayNumber(now.toMillis()))),
     [filter, isLoading, items, now],
   );
-  return { isLoading, now, items, rows, filter, setFilter };
+  return { isLoading, now, items, rows, filter, setFilter, isSearching, setIsSearching };
 }

@@ -1,0 +1,141 @@
+import { contactRoutes } from "@kithline/domain/contacts/routes";
+import { timelineRoutes } from "@kithline/domain/timeline/routes";
+import { getInstantDaysAgo } from "../../dev/seed/seed-step";
+import { getControl, getField, getText, tap } from "../support/app-actions";
+import { expect, test } from "../support/browser-fixtures";
+import { setNetworkMode } from "../support/browser-network";
+import { recordOpenedUrls, returnToApp } from "../support/external-apps";
+import { listInteractions, saveContact, saveEntry } from "../support/timeline-records";
+
+test("a meeting logged offline for two people survives a restart and reaches a second device", async ({
+  openApp,
+  server,
+}) => {
+  const ana = await server.createMember();
+  await saveContact(ana);
+  await saveContact(ana, { name: "Ivy Chen" });
+  const page = await openApp(ana);
+  const secondPage = await openApp(ana);
+  await tap(secondPage, "History");
+  await tap(page, "Open Ben Adler");
+  await setNetworkMode(page, "offline");
+
+  await tap(page, "Log");
+  await getField(page, "Summary").fill("Agreed on a pilot.");
+  await tap(page, "Add people");
+  await tap(page, /^Ivy Chen/, "checkbox");
+  await tap(page, "Done");
+  await tap(page, "Meeting");
+  await expect(getText(page, "Meeting logged for 2 people.")).toBeVisible();
+  await page.reload();
+  await expect(getText(page, "Agreed on a pilot.")).toBeVisible();
+  expect(await listInteractions(ana)).toEqual([]);
+  await setNetworkMode(page, "online");
+
+  await expect(getControl(secondPage, /^Meeting with 2 people.*Agreed on a pilot/)).toBeVisible();
+});
+
+test("last spoke ignores a backdated entry and follows a deletion and its Undo", async ({
+  openApp,
+  server,
+}) => {
+  const ana = await server.createMember();
+  const ben = await saveContact(ana, { connectedAt: getInstantDaysAgo(400) });
+  await saveEntry(ana, ben, { at: getInstantDaysAgo(1), summary: "Budget approved." });
+  const page = await openApp(ana);
+  await tap(page, "Open Ben Adler");
+
+  await tap(page, "Log");
+  await tap(page, "Change date");
+  await getField(page, "When").fill(getInstantDaysAgo(160).slice(0, 16));
+  await tap(page, "Meeting");
+  await expect(getText(page, "5 months without contact")).toBeVisible();
+  await expect(getControl(page, "Last spoke: Yesterday", "group")).toBeVisible();
+
+  await tap(page, /Budget approved/);
+  await tap(page, "Delete");
+  await expect(getControl(page, "Last spoke: 5 months ago", "group")).toBeVisible();
+  await tap(page, "Undo");
+  await expect(getControl(page, "Last spoke: Yesterday", "group")).toBeVisible();
+});
+
+test("the 500th-oldest entry can be found and edited", async ({ openApp, server }) => {
+  const ana = await server.createMember();
+  const ben = await saveContact(ana, { connectedAt: getInstantDaysAgo(600) });
+  for (let age = 1; age < 500; age += 1) await saveEntry(ana, ben, { at: getInstantDaysAgo(age) });
+  const { id } = await saveEntry(ana, ben, { at: getInstantDaysAgo(500), summary: "Café visit" });
+  const page = await openApp(ana);
+  await tap(page, "Open Ben Adler");
+
+  await tap(page, "Search");
+  await getField(page, "Search this timeline").fill("CAFE");
+  await tap(page, /Café visit/);
+  await getField(page, "Summary").fill("Café visit, with a demo");
+  await tap(page, "Meeting", "radio");
+  await tap(page, "Save");
+
+  await expect
+    .poll(() => ana.api.call(timelineRoutes.getEntry, { id }))
+    .toMatchObject({ kind: "meeting", summary: "Café visit, with a demo" });
+});
+
+test("23:30 in a zone behind UTC is the same day on every screen", async ({ openApp, server }) => {
+  const at = "2024-01-01T07:30:00.000Z";
+  const ana = await server.createMember();
+  await saveEntry(ana, await saveContact(ana, { connectedAt: at, place: "Pier 9" }), { at });
+  const page = await openApp(ana, { timezoneId: "America/Los_Angeles" });
+  const dayHeading = /^Sunday,? 31 December 2023$/;
+
+  await tap(page, "History");
+  await expect(getText(page, dayHeading)).toBeVisible();
+  await tap(page, /^Call with Ben Adler 23:30/);
+  await expect(getText(page, "Connected since 31 Dec 2023")).toBeVisible();
+  await expect(getText(page, "2023")).toBeVisible();
+  await tap(page, "Call 31 Dec");
+  await expect(getField(page, "When")).toHaveValue("2023-12-31T23:30");
+  await tap(page, "Save");
+  await tap(page, "Details", "tab");
+  await tap(page, /^Pier 9/);
+  await expect(getText(page, dayHeading)).toBeVisible();
+});
+
+test("how we connected and the notes can be corrected", async ({ openApp, server }) => {
+  const ana = await server.createMember();
+  const ben = await saveContact(ana, { source: "import" });
+  const ivy = await saveContact(ana, { name: "Ivy Chen" });
+  const page = await openApp(ana);
+  await tap(page, "Open Ben Adler");
+
+  await tap(page, /^Added from an import/);
+  await getField(page, "Date").fill("2022-03-14");
+  await getField(page, "Where you met").fill("Design Week");
+  await tap(page, "By hand", "radio");
+  await tap(page, "Choose");
+  await tap(page, /^Ivy Chen/);
+  await tap(page, "Save");
+  await expect(getControl(page, "Met at Design Week 14 Mar Introduced by Ivy Chen.")).toBeVisible();
+  await tap(page, "Details", "tab");
+  await tap(page, "Add notes");
+  await getField(page, "Notes").fill("Prefers calls.");
+  await tap(page, "Save");
+
+  await expect
+    .poll(() => ana.api.call(contactRoutes.getContact, { id: ben.id }))
+    .toMatchObject({ source: "manual", introducedById: ivy.id, notes: "Prefers calls." });
+});
+
+test("coming back from WhatsApp offers to log the message", async ({ openApp, server }) => {
+  const ana = await server.createMember();
+  await saveContact(ana, { phone: "+44 7700 900142" });
+  const page = await openApp(ana);
+  const openedUrls = await recordOpenedUrls(page);
+  await tap(page, "Open Ben Adler");
+
+  await tap(page, "Message");
+  await tap(page, /^WhatsApp/);
+  await expect.poll(() => openedUrls).toEqual(["whatsapp://send?phone=447700900142"]);
+  await returnToApp(page);
+  await tap(page, "Log message");
+
+  await expect.poll(() => listInteractions(ana)).toMatchObject([{ kind: "message" }]);
+});
