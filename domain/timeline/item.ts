@@ -10,6 +10,8 @@ export interface TimelineItem {
   /** The entry's id, or the contact's id for a connection. */
   id: string;
   kind: ItemKind;
+  /** The kind of the underlying entry. `null` for a connection that has none. */
+  entryKind: EntryKind | null;
   at: string;
   summary: string;
   place: string | null;
@@ -18,17 +20,20 @@ export interface TimelineItem {
 
 export function buildConnectionItem(contact: Contact, originEntry?: TimelineEntry): TimelineItem {
   const { id, connectedAt: at, place } = contact;
-  return { id, kind: "connection", at, summary: originEntry?.summary ?? "", place, contact };
+  return {
+    id,
+    kind: "connection",
+    entryKind: originEntry?.kind ?? null,
+    at,
+    summary: originEntry?.summary ?? "",
+    place,
+    contact,
+  };
 }
 
 export function buildEntryItem(contact: Contact, entry: TimelineEntry): TimelineItem {
   const { id, kind, at, summary, place } = entry;
-  return { id, kind, at, summary, place, contact };
-}
-
-/** An origin that includes the first scan is filtered as a scan. */
-export function getFilterKind({ kind, contact }: TimelineItem): ItemKind {
-  return kind === "connection" && contact.originEntryId ? "scan" : kind;
+  return { id, kind, entryKind: kind, at, summary, place, contact };
 }
 
 /** Orders newest first. On equal instants a connection is older, then name and id decide. */

@@ -1,12 +1,7 @@
 import type { Contact, ContactSource } from "@kithline/domain/contacts/contact";
 import { getOrInsert } from "@kithline/domain/objects";
 import { foldText } from "@kithline/domain/text";
-import {
-  getFilterKind,
-  type ItemKind,
-  parseSearchTerms,
-  type TimelineItem,
-} from "@kithline/domain/timeline/item";
+import { type ItemKind, parseSearchTerms, type TimelineItem } from "@kithline/domain/timeline/item";
 
 /** A new criterion needs a field here, a predicate below, and a control in `HistoryFilterSheet`. */
 export interface HistoryFilter {
@@ -45,7 +40,7 @@ export function createItemPredicate({ kind, source, place, query }: HistoryFilte
   const placeText = foldText(place.trim());
   const terms = parseSearchTerms(query);
   const predicates: ItemPredicate[] = [];
-  if (kind) predicates.push((item) => item.kind === kind || getFilterKind(item) === kind);
+  if (kind) predicates.push((item) => item.kind === kind || item.entryKind === kind);
   if (source) predicates.push((item) => item.contact.source === source);
   if (placeText)
     predicates.push((item) => item.place !== null && foldText(item.place).includes(placeText));

@@ -42,6 +42,11 @@ test("the first scan and the origin are one item", () => {
   ]);
 });
 
+test("an origin from a shared-back card is not a scan", () => {
+  const originItems = listTimelineItems(contact, [{ ...entries[0], kind: "meeting" }]);
+  expect(originItems).toMatchObject([{ kind: "connection", entryKind: "meeting" }]);
+});
+
 test("a gap spans entries that are not conversations", () => {
   expect(listRowLabels()).toEqual([
     "year/2026",

@@ -5,7 +5,6 @@ import {
   buildConnectionItem,
   buildEntryItem,
   compareItems,
-  getFilterKind,
   type ItemKind,
   parseSearchTerms,
   type TimelineItem,
@@ -58,7 +57,7 @@ export function buildTimelineRows(
   let newerDayNumber = currentDayNumber;
 
   for (const item of items) {
-    if (kind && getFilterKind(item) !== kind) continue;
+    if (kind && item.entryKind !== kind) continue;
     if (!terms.every((term) => foldText(`${item.summary} ${item.place ?? ""}`).includes(term)))
       continue;
 

@@ -14,6 +14,11 @@ import { ListRow } from "shared/components/ListRow";
 import { showErrorToast, showToast } from "shared/components/Toast";
 import { useOpenUrl } from "shared/hooks/use-open-url";
 
+const METHODS = [
+  { channel: "call", label: "Phone", icon: PhoneIcon, tone: "blue", listAddresses: listPhones },
+  { channel: "email", label: "Email", icon: MailIcon, tone: "red", listAddresses: listEmails },
+] as const;
+
 function CopyButton({ text }: { text: string }): ReactNode {
   const { sharing } = useServices();
   return (
@@ -31,26 +36,18 @@ export function ContactMethodsSection({ contact }: { contact: Contact }): ReactN
   const openUrl = useOpenUrl();
   return (
     <>
-      {listPhones(contact).map((address, index) => (
-        <ListRow
-          key={index}
-          leading={<IconBadge icon={PhoneIcon} tone="blue" />}
-          title={address}
-          subtitle="Phone"
-          actions={<CopyButton text={address} />}
-          onPress={() => openChannel({ channel: "call", address })}
-        />
-      ))}
-      {listEmails(contact).map((address, index) => (
-        <ListRow
-          key={index}
-          leading={<IconBadge icon={MailIcon} tone="red" />}
-          title={address}
-          subtitle="Email"
-          actions={<CopyButton text={address} />}
-          onPress={() => openChannel({ channel: "email", address })}
-        />
-      ))}
+      {METHODS.map(({ channel, label, icon, tone, listAddresses }) =>
+        listAddresses(contact).map((address, index) => (
+          <ListRow
+            key={index}
+            leading={<IconBadge icon={icon} tone={tone} />}
+            title={address}
+            subtitle={label}
+            actions={<CopyButton text={address} />}
+            onPress={() => openChannel({ channel, address })}
+          />
+        )),
+      )}
       {contact.socialLinks.map(({ type, url }, index) => (
         <ListRow
           key={index}

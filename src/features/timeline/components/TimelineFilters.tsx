@@ -1,4 +1,3 @@
-import { getFilterKind } from "@kithline/domain/timeline/item";
 import SearchIcon from "lucide-react-native/icons/search";
 import SearchXIcon from "lucide-react-native/icons/search-x";
 import { type ReactNode, useMemo } from "react";
@@ -13,7 +12,7 @@ import { EMPTY_TIMELINE_FILTER } from "../timeline-rows";
 
 export function TimelineFilters({ timeline }: { timeline: Timeline }): ReactNode {
   const { items, rows, filter, setFilter, isSearching, setIsSearching } = timeline;
-  const presentKinds = useMemo(() => new Set(items.map(getFilterKind)), [items]);
+  const presentKinds = useMemo(() => new Set(items.map((item) => item.entryKind)), [items]);
   if (items.length === 1 && rows.length > 0 && !isSearching) return null;
 
   function closeSearch(): void {

@@ -60,7 +60,7 @@ function EditableRow({ item, hasConnector, now }: EditableRowProps): ReactNode {
         {...commonProps}
         title={formatOrigin(contact)}
         paragraphs={[
-          contact.originEntryId && KIND_DISPLAYS.scan.caption,
+          item.entryKind && KIND_DISPLAYS[item.entryKind].caption,
           contact.source === "import" ? place : null,
           introducer && `Introduced by ${introducer.name}.`,
           summary,
