@@ -8,7 +8,7 @@ import { getControl, getField, getText, tap } from "../support/app-actions";
 import { test } from "../support/browser-fixtures";
 import { recordOpenedUrls, returnToApp } from "../support/external-apps";
 import type { TestServer } from "../support/test-server";
-import { saveContact } from "../support/timeline-records";
+import { saveContact, saveEntry } from "../support/timeline-records";
 import { captureScreen } from "./capture-screen";
 
 async function seedAna(server: TestServer) {
