@@ -9,32 +9,50 @@ export interface CsvRow {
   isMalformed: boolean;
 }
 
-// Longer than the longest row that a contact can fill.
-const WINDOW_LENGTH = 256 * 1024;
+interface ParsedWindow {
+  rows: string[][];
+  /** How many characters `rows` took. */
+  length: number;
+  hasMisplacedQuote: boolean;
+}
+
+// A window is parsed without yielding. The long one holds the longest row that a contact can fill.
+const WINDOW_LENGTH = 8 * 1024;
+const LONG_WINDOW_LENGTH = 256 * 1024;
 // Each malformed row costs a scan of one window.
 const MAX_MALFORMED_ROWS = 100;
 // People divide a sheet with rows of dashes, and pasted text brings its code fence along.
 const BLANK_OR_RULE = /^[-=_*`~ ]*$/;
 
-/** Returns the whole rows at the start of `window`, up to the first malformed one. */
+/** Returns the whole rows in a window of `text`, up to the first malformed one. */
 function parseWindow(
-  window: string,
+  text: string,
+  offset: number,
+  windowLength: number,
   delimiter: string,
-  isLastWindow: boolean,
-): { rows: string[][]; length: number } {
-  const parsed = { rows: [] as string[][], length: 0 };
+): ParsedWindow {
+  const window = text.slice(offset, offset + windowLength);
+  const isLastWindow = offset + windowLength >= text.length;
+  const parsed: ParsedWindow = { rows: [], length: 0, hasMisplacedQuote: false };
   Papa.parse<string[]>(window, {
     delimiter,
     newline: "\n",
     fastMode: false,
     step({ data, errors, meta }, parser) {
       const isCutOff = !isLastWindow && meta.cursor >= window.length;
+      parsed.hasMisplacedQuote = errors[0]?.code === "InvalidQuotes";
       if (errors.length > 0 || isCutOff) return parser.abort();
       parsed.rows.push(data);
       parsed.length = meta.cursor;
     },
   });
   return parsed;
+}
+
+function parseNextRows(text: string, offset: number, delimiter: string): ParsedWindow {
+  const parsed = parseWindow(text, offset, WINDOW_LENGTH, delimiter);
+  if (parsed.length > 0 || parsed.hasMisplacedQuote) return parsed;
+  return parseWindow(text, offset, LONG_WINDOW_LENGTH, delimiter);
 }
 
 /**
@@ -45,12 +63,7 @@ export function* parseCsvRows(text: string, delimiter: string): Generator<CsvRow
   let rowNumber = 0;
   let malformedRowCount = 0;
   for (let offset = 0; offset < text.length;) {
-    const windowEnd = offset + WINDOW_LENGTH;
-    const { rows, length } = parseWindow(
-      text.slice(offset, windowEnd),
-      delimiter,
-      windowEnd >= text.length,
-    );
+    const { rows, length } = parseNextRows(text, offset, delimiter);
     for (const row of rows) {
       rowNumber += 1;
       const cells = row.map((cell) => cell.trim());
