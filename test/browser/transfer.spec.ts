@@ -72,7 +72,7 @@ test("an unknown column is assigned by hand, and an ambiguous date is asked abou
   await tap(page, /^Outfit/);
   await tap(page, "Company", "radio");
   await tap(page, "Done");
-  await expect(getControl(page, "Choose how dates read")).toBeDisabled();
+  await expect(getControl(page, "Answer the date question")).toBeDisabled();
   await tap(page, /^4 Mar/, "radio");
   await tap(page, "Import 1 contact");
 

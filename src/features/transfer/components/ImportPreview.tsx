@@ -42,7 +42,7 @@ export function ImportPreview({ chosen, onCancel, onSaved }: ImportPreviewProps)
     if (isPending) return "Checking for duplicates";
     if (selectedCount === 0)
       return plan?.newPeople.length ? "Choose who to import" : "Nobody new to import";
-    return ambiguousDate && !dateOrder ? "Choose how dates read" : undefined;
+    return ambiguousDate && !dateOrder ? "Answer the date question" : undefined;
   }
   const disabledLabel = getDisabledLabel();
 

@@ -22,7 +22,8 @@ function getWarning({ draft, similarContactName }: ImportCandidate): string | un
 function describePerson({ draft }: ImportCandidate): string {
   const { name, email, phone, connectedAt } = draft;
   const detail = [formatHeadline(draft), email, phone].find((text) => text && text !== name);
-  return joinNonEmpty([detail, connectedAt && formatDate(connectedAt)], " · ");
+  const nonBreakingDate = connectedAt && formatDate(connectedAt).replace(/ /g, "\u00a0");
+  return joinNonEmpty([detail, nonBreakingDate], " · ");
 }
 
 export function PreviewRow({

@@ -60,7 +60,7 @@ export function SourceChooser({
               Bring your network in
             </Text>
             <Text variant="small" color="secondary" align="center">
-              Any CSV or vCard file works. You see who is in it before anyone is added.
+              Choose a CSV or vCard file. You see who is in it before anyone is added.
             </Text>
           </Column>
         </Column>
