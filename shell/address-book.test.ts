@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { addressBook } from "./address-book";
 
 jest.mock("expo-contacts", () => ({
-  ...jest.requireActual<object>("expo-contacts/src/types/Contact.props"),
+  ContactField: { FULL_NAME: "fullName", NOTE: "note", BIRTHDAY: "birthday" },
   Contact: { getAllDetails: jest.fn() },
   requestPermissionsAsync: jest.fn(),
 }));
