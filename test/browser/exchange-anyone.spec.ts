@@ -1,6 +1,5 @@
 import { readFile } from "node:fs/promises";
 import { buildAppLink } from "@kithline/domain/codes/codes";
-import { profileRoutes } from "@kithline/domain/profile/routes";
 import { toBuffer as renderQrCode } from "qrcode";
 import { TEST_ACCOUNTS } from "../../dev/test-accounts";
 import { getControl, getField, getText, signIn, tap } from "../support/app-actions";

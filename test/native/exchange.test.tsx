@@ -5,7 +5,7 @@ import { profileRoutes } from "@kithline/domain/profile/routes";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
 import { act, screen } from "@testing-library/react-native";
 import { createMemoryServer, type MemoryServer } from "../stand-ins/memory-server";
-import { press, renderApp, showToCamera } from "./render-app";
+import { press, renderApp, showToCamera, typeInto } from "./render-app";
 
 test("scanning a member's code and tapping Add saves the contact", async () => {
   const server = createMemoryServer();
@@ -160,4 +160,20 @@ test("my own code says That's you", async () => {
   await showToCamera(buildAppLink(ana.user.shareToken));
 
   expect(screen.getByText("That's you")).toBeOnTheScreen();
+});
+
+test("a profile link that a contact already has is logged on that contact", async () => {
+  const { server, ana, saveContact } = createMembers();
+  const url = "https://www.linkedin.com/in/tomas";
+  const contact = saveContact({ socialLinks: [{ type: "linkedin", url }] });
+  await renderApp(server, ana);
+  await press("Scan");
+  await showToCamera(url);
+
+  await press("Same person", "radio");
+  await press("Update contact");
+
+  expect(server.listRecords(ana.user.id, timelineCollection)).toMatchObject([
+    { contactId: contact.id },
+  ]);
 });

@@ -1,6 +1,5 @@
 import { type Suggestion, suggestionCollection } from "@kithline/domain/exchange/suggestion";
 import { and, eq, sql } from "drizzle-orm";
-import type { MemberContext } from "../../context";
 import { equalsAny } from "../../db/columns";
 import { definePreparedQuery } from "../../db/database";
 import type { Repository } from "../../sync/repository";

@@ -1,5 +1,6 @@
 import CameraOffIcon from "lucide-react-native/icons/camera-off";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { useServices } from "core/services/use-services";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
@@ -34,7 +35,7 @@ export function CameraUnavailable({
           : "Another app may be using it. You can still type the code shown under the QR."
       }
     >
-      <Column fill gap="sm">
+      <Column gap="sm" style={styles.actions}>
         {isDenied && <Button label="Open settings" onPress={openSettings} />}
         <Button variant="secondary" label="Type the code" onPress={onEnterCode} />
         <Button variant="secondary" label="Scan a picture" onPress={onChoosePicture} />
@@ -42,3 +43,5 @@ export function CameraUnavailable({
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ actions: { width: 264 } });

@@ -62,11 +62,18 @@ export function DetailsPreview({
     showSavedToast(result, editedDetails.name);
   }
 
+  // A bare profile link has no name, and the matching contact already does.
+  function setIsSamePerson(isSamePerson: boolean): void {
+    samePerson.setIsSamePerson(isSamePerson);
+    const savedName = samePerson.match?.person.name;
+    if (isSamePerson && savedName && !form.values.name) form.setValue("name", savedName);
+  }
+
   return (
     <Sheet title={title} description={description}>
       <Column>
         <DetailsFields form={form} />
-        <SamePersonQuestion choice={samePerson} />
+        <SamePersonQuestion choice={{ ...samePerson, setIsSamePerson }} />
         <MeetingFields form={meeting} />
       </Column>
       <Notice message={form.submitError ?? form.fieldErrorSummary} />

@@ -1,7 +1,7 @@
 import MapPinIcon from "lucide-react-native/icons/map-pin";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
-import { layout } from "core/theme/theme";
+import { layout, spacing } from "core/theme/theme";
 import { PlaceField } from "features/places";
 import { DetailLine } from "shared/components/DetailLine";
 import { Column } from "shared/components/Stack";
@@ -17,7 +17,7 @@ export function MeetingFields({ form }: { form: MeetingForm }): ReactNode {
   }
 
   return (
-    <Column gap={isEditingPlace ? "md" : "xs"}>
+    <Column gap="xs" style={isEditingPlace && styles.editingPlace}>
       {isEditingPlace ? (
         <PlaceField
           autoFocus
@@ -47,4 +47,7 @@ export function MeetingFields({ form }: { form: MeetingForm }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ emptyNote: { minHeight: 0, height: layout.controlHeight - 2 } });
+const styles = StyleSheet.create({
+  editingPlace: { gap: spacing.md, marginTop: spacing.md },
+  emptyNote: { minHeight: 0, height: layout.controlHeight - 2 },
+});

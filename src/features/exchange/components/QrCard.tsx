@@ -1,7 +1,7 @@
 import type { Card } from "@kithline/domain/profile/card";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { spacing } from "core/theme/theme";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { layout, spacing } from "core/theme/theme";
 import { Avatar } from "shared/components/Avatar";
 import { Banner } from "shared/components/Banner";
 import { Panel } from "shared/components/Panel";
@@ -10,15 +10,21 @@ import { Column } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
 import { formatHeadline } from "shared/utils/format";
 
+const QR_SIZES = { regular: 252, dense: 300 };
+
 interface QrCardProps {
   card: Card;
   qrValue: string;
+  /** Draws the code larger, where there is room, so that its small modules still scan. */
+  isDense: boolean;
   /** Shown under the code. */
   children: ReactNode;
 }
 
-export function QrCard({ card, qrValue, children }: QrCardProps): ReactNode {
+export function QrCard({ card, qrValue, isDense, children }: QrCardProps): ReactNode {
   const headline = formatHeadline(card);
+  const availableWidth = useWindowDimensions().width - 4 * layout.gutter;
+  const qrSize = Math.min(isDense ? QR_SIZES.dense : QR_SIZES.regular, availableWidth);
   return (
     <Panel isPadded={false}>
       <Banner height={72} />
@@ -34,7 +40,7 @@ export function QrCard({ card, qrValue, children }: QrCardProps): ReactNode {
             </Text>
           )}
         </Column>
-        <QrCode label="My QR code" value={qrValue} size={252} />
+        <QrCode label="My QR code" value={qrValue} size={qrSize} />
         {children}
       </Column>
     </Panel>

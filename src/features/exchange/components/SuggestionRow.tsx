@@ -2,7 +2,7 @@ import { dismissSuggestion } from "@kithline/domain/exchange/commands";
 import type { Suggestion } from "@kithline/domain/exchange/suggestion";
 import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { spacing } from "core/theme/theme";
 import { Button } from "shared/components/Button";
@@ -16,6 +16,9 @@ import { useAppDispatch } from "store/use-store";
 import { useSuggestionForm } from "../hooks/use-suggestion-form";
 import { SuggestionSheet } from "./SuggestionSheet";
 
+// Below this, the avatar and both buttons leave too little room for the name.
+const MIN_AVATAR_WINDOW_WIDTH = 360;
+
 interface SuggestionRowProps {
   suggestion: Suggestion;
   hasDivider: boolean;
@@ -24,6 +27,7 @@ interface SuggestionRowProps {
 export function SuggestionRow({ suggestion, hasDivider }: SuggestionRowProps): ReactNode {
   const { id, memberId, details } = suggestion;
   const dispatch = useAppDispatch();
+  const isNarrow = useWindowDimensions().width < MIN_AVATAR_WINDOW_WIDTH;
   const confirm = useConfirm();
   const { openDrawer } = useDrawer();
   const { samePerson, addContact } = useSuggestionForm(suggestion);
@@ -61,6 +65,7 @@ export function SuggestionRow({ suggestion, hasDivider }: SuggestionRowProps): R
   return (
     <PersonRow
       person={details}
+      {...(isNarrow && { leading: null })}
       subtitle={memberId ? "Shared their card" : "Sent their details"}
       actions={actions}
       hasDivider={hasDivider}

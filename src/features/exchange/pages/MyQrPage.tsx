@@ -98,7 +98,7 @@ export function MyQrPage(): ReactNode {
           />
         </Row>
         <View ref={cardRef} collapsable={false}>
-          <QrCard card={card} qrValue={qrValue}>
+          <QrCard card={card} qrValue={qrValue} isDense={form === "offline"}>
             <Touchable
               aria-label={`Copy ${clipboard.label.toLowerCase()} ${formattedCode}`}
               onPress={() => copyCode.run()}

@@ -1,3 +1,4 @@
+import { toast } from "@backpackapp-io/react-native-toast";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useServices } from "core/services/use-services";
@@ -10,6 +11,8 @@ export function ScannerPage(): ReactNode {
 
   function handleScan(text: string): void {
     services.playHaptic("success");
+    // The previous person's toast would cover this preview's controls.
+    toast.remove();
     openDrawer(<ScannedCodeSheet text={text} />, { hasClearBackdrop: true });
   }
 
