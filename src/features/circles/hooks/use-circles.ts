@@ -1,0 +1,8 @@
+import type { Circle } from "@kithline/domain/circles/circle";
+import { selectCircles } from "store/records/circle-selectors";
+import { useAppSelector } from "store/use-store";
+
+/** My circles, sorted by name. */
+export function useCircles(): readonly Circle[] {
+  return useAppSelector(selectCircles);
+}

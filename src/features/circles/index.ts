@@ -1,0 +1,1 @@
+export { useCircles } from "./hooks/use-circles";

@@ -1,0 +1,1 @@
+export { MediaTile } from "./components/MediaTile";
