@@ -25,6 +25,52 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "circle_members" (
+	"circle_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"shares_card" boolean DEFAULT false NOT NULL,
+	"inviter_id" uuid,
+	"was_removed" boolean DEFAULT false NOT NULL,
+	"joined_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "circle_members_user_id_circle_id_pk" PRIMARY KEY("user_id","circle_id")
+);
+--> statement-breakpoint
+CREATE TABLE "circle_posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"circle_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"media_id" uuid NOT NULL,
+	"media_type" text NOT NULL,
+	"caption" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "circles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"visibility" text DEFAULT 'private' NOT NULL,
+	"event_id" uuid,
+	"invite_code" text,
+	"search_text" text,
+	"member_count" integer DEFAULT 1 NOT NULL,
+	"feed_version" integer DEFAULT 0 NOT NULL,
+	"members_version" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "circles_invite_code_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "detached_circles" (
+	"id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "detached_circles_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "contact_aliases" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -155,6 +201,13 @@ CREATE TABLE "record_counts" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_members" ADD CONSTRAINT "circle_members_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_members" ADD CONSTRAINT "circle_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_members" ADD CONSTRAINT "circle_members_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_posts" ADD CONSTRAINT "circle_posts_circle_id_circles_id_fk" FOREIGN KEY ("circle_id") REFERENCES "public"."circles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_posts" ADD CONSTRAINT "circle_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circles" ADD CONSTRAINT "circles_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "detached_circles" ADD CONSTRAINT "detached_circles_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contact_aliases" ADD CONSTRAINT "contact_aliases_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_linked_user_id_users_id_fk" FOREIGN KEY ("linked_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -170,6 +223,13 @@ ALTER TABLE "applied_writes" ADD CONSTRAINT "applied_writes_user_id_users_id_fk"
 ALTER TABLE "feed_versions" ADD CONSTRAINT "feed_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_counts" ADD CONSTRAINT "record_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "circle_members_circle_id_status_user_id_index" ON "circle_members" USING btree ("circle_id","status","user_id");--> statement-breakpoint
+CREATE INDEX "circle_members_inviter_id_index" ON "circle_members" USING btree ("inviter_id");--> statement-breakpoint
+CREATE INDEX "circle_posts_circle_id_created_at_id_index" ON "circle_posts" USING btree ("circle_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "circle_posts_author_id_index" ON "circle_posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "circle_posts_media_id_index" ON "circle_posts" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "circles_owner_id_index" ON "circles" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "circles_search_text_index" ON "circles" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "contact_aliases_owner_id_contact_id_index" ON "contact_aliases" USING btree ("owner_id","contact_id");--> statement-breakpoint
 CREATE INDEX "contacts_owner_id_id_index" ON "contacts" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "contacts_linked_user_id_owner_id_index" ON "contacts" USING btree ("linked_user_id","owner_id") WHERE "contacts"."linked_user_id" is not null;--> statement-breakpoint
