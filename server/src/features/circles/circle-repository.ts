@@ -23,6 +23,7 @@ const getJoinedCirclesQuery = definePreparedQuery((db) => {
     .select({
       ...columns,
       sharesCard: viewer.sharesCard,
+      isDetached: sql<boolean>`false`,
       contactUserIds: sql<string[]>`ARRAY(
         SELECT member.user_id::text FROM circle_members member
         JOIN contacts ON contacts.linked_user_id = member.user_id

@@ -23,16 +23,23 @@ export function MediaViewer({ media, onClose }: MediaViewerProps): ReactNode {
         <StatusBar style="light" />
         <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
           <IconButton icon={XIcon} label="Close" style={styles.closeButton} onPress={onClose} />
-          {media.mediaType === "video" ? (
-            <Video source={{ uri: media.mediaUrl }} controls paused={false} style={styles.media} />
-          ) : (
-            <Image
-              accessibilityLabel="Photo"
-              source={media.mediaUrl}
-              contentFit="contain"
-              style={styles.media}
-            />
-          )}
+          <View style={styles.media}>
+            {media.mediaType === "video" ? (
+              <Video
+                source={{ uri: media.mediaUrl }}
+                controls
+                paused={false}
+                style={styles.media}
+              />
+            ) : (
+              <Image
+                accessibilityLabel="Photo"
+                source={media.mediaUrl}
+                contentFit="contain"
+                style={styles.media}
+              />
+            )}
+          </View>
         </View>
       </ThemeContext>
     </Modal>
