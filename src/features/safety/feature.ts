@@ -1,3 +1,15 @@
 import type { AppFeature } from "core/features/feature";
+import { ContactSafetyMenuItems } from "./components/SafetyMenuItems";
+import { SafetySettings } from "./components/SafetySettings";
+import { BlockedMembersPage } from "./pages/BlockedMembersPage";
 
-export const safetyFeature: AppFeature = {};
+declare module "core/navigation/routes" {
+  interface StackRoutes {
+    BlockedMembers: undefined;
+  }
+}
+
+export const safetyFeature: AppFeature = {
+  pages: { BlockedMembers: { component: BlockedMembersPage, path: "blocked" } },
+  slots: { settings: SafetySettings, contactMenu: ContactSafetyMenuItems },
+};

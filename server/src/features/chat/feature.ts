@@ -1,3 +1,38 @@
+import { markRead, sendMessage, setUnreadEmail } from "@kithline/domain/chat/commands";
+import { unreadEmailSettingCollection } from "@kithline/domain/chat/email-setting";
+import { chatRoutes } from "@kithline/domain/chat/routes";
 import type { ServerFeature } from "../../feature";
+import { handleRoute } from "../../http/route-handler";
+import { handleCommand } from "../../sync/command-handler";
+import { createOwnedRepository } from "../../sync/owned-repository";
+import { conversationRepository, listConversations } from "./conversation-repository";
+import { buildVisibleMessageCondition, listAllMessages, listMessages } from "./messages";
+import { advanceReadSequence, markConversationsRemoved } from "./participants";
+import { enqueueMessage } from "./send-queue";
+import { messagesTable, unreadEmailSettingsTable } from "./tables";
 
-export const chatFeature: ServerFeature = {};
+export const chatFeature: ServerFeature = {
+  repositories: [
+    conversationRepository,
+    createOwnedRepository(unreadEmailSettingCollection, unreadEmailSettingsTable),
+  ],
+  handlers: [
+    handleRoute(chatRoutes.listConversations, (request) =>
+      listConversations(request, request.input.cursor),
+    ),
+    handleRoute(chatRoutes.listMessages, (request) =>
+      listMessages(request, request.input.conversationId, request.input.cursor),
+    ),
+    {
+      ...handleRoute(sendMessage.route, (request) => enqueueMessage(request, request.input)),
+      socketEvent: sendMessage.socketEvent,
+    },
+    handleCommand(markRead, { execute: advanceReadSequence }),
+    handleCommand(setUnreadEmail),
+  ],
+  mediaUses: [
+    { mediaIdColumn: messagesTable.mediaId, buildViewerCondition: buildVisibleMessageCondition },
+  ],
+  beforeAccountDeletion: markConversationsRemoved,
+  exportUnsyncedData: async (context) => ({ messages: await listAllMessages(context) }),
+};

@@ -1,0 +1,33 @@
+import type { ReportTarget } from "@kithline/domain/safety/report";
+import { and, eq } from "drizzle-orm";
+import type { MemberContext } from "../../context";
+import { messagesTable } from "../chat/tables";
+import { usersTable } from "../profile/tables";
+import type { ReportRow } from "./tables";
+
+type ReportedContent = Pick<ReportRow, "reportedUserId" | "content" | "mediaId">;
+
+/** Resolves to no row when the reporter may not see the target. A block does not prevent a report. */
+export async function selectReportedContent(
+  { db, userId }: MemberContext,
+  { targetType, targetId }: ReportTarget,
+): Promise<ReportedContent[]> {
+  switch (targetType) {
+    case "member": {
+      const { id, name, photoMediaId } = usersTable;
+      return db
+        .select({ reportedUserId: id, content: name, mediaId: photoMediaId })
+        .from(usersTable)
+        .where(eq(id, targetId));
+    }
+    case "message": {
+      const { id, senderId, recipientId, text, mediaId } = messagesTable;
+      return db
+        .select({ reportedUserId: senderId, content: text, mediaId })
+        .from(messagesTable)
+        .where(and(eq(id, targetId), eq(recipientId, userId)));
+    }
+    case "post":
+      return [];
+  }
+}

@@ -1,0 +1,3 @@
+export { SafetyMenuItems } from "./components/SafetyMenuItems";
+export { useBlocking } from "./hooks/use-blocking";
+export { useReportSheet } from "./hooks/use-report-sheet";
