@@ -5,6 +5,7 @@ import { addressBook } from "./address-book";
 
 jest.mock("expo-contacts", () => ({
   ContactField: { FULL_NAME: "fullName", NOTE: "note", BIRTHDAY: "birthday" },
+  ContactsSortOrder: { GivenName: "givenName" },
   Contact: { getAllDetails: jest.fn() },
   requestPermissionsAsync: jest.fn(),
 }));
