@@ -6,7 +6,7 @@ import { createTextSchema, emailSchema } from "../validation";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-export const signInEmailSchema = z
+const signInEmailSchema = z
   .string()
   .transform((text) => text.replace(/\s/g, "").toLowerCase())
   .pipe(emailSchema);
