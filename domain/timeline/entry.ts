@@ -5,7 +5,12 @@ import type { Collection } from "../sync/collection";
 export const INTERACTION_KINDS = ["message", "call", "email", "meeting", "scan", "note"] as const;
 
 /** The kinds that record something other than the owner being in touch. */
-const ACTIVITY_KINDS = ["role_change"] as const;
+const ACTIVITY_KINDS = [
+  "role_change",
+  "message_received",
+  "reminder_done",
+  "shared_event",
+] as const;
 
 export const ENTRY_KINDS = [...INTERACTION_KINDS, ...ACTIVITY_KINDS] as const;
 

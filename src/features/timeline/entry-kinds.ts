@@ -1,12 +1,15 @@
 import type { EntryKind } from "@kithline/domain/timeline/entry";
 import type { LucideIcon } from "lucide-react-native";
 import BriefcaseIcon from "lucide-react-native/icons/briefcase";
+import CheckIcon from "lucide-react-native/icons/check";
 import CoffeeIcon from "lucide-react-native/icons/coffee";
+import InboxIcon from "lucide-react-native/icons/inbox";
 import MailIcon from "lucide-react-native/icons/mail";
 import MessageSquareIcon from "lucide-react-native/icons/message-square";
 import PhoneIcon from "lucide-react-native/icons/phone";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import StickyNoteIcon from "lucide-react-native/icons/sticky-note";
+import TicketIcon from "lucide-react-native/icons/ticket";
 import type { Tone } from "core/theme/theme";
 
 interface KindDisplay {
@@ -47,6 +50,21 @@ export const KIND_DISPLAYS: Record<EntryKind, KindDisplay> = {
     tone: "violet",
     preposition: "for",
   },
+  message_received: {
+    label: "Message received",
+    plural: "Received",
+    icon: InboxIcon,
+    tone: "neutral",
+    preposition: "from",
+  },
+  reminder_done: {
+    label: "Reminder done",
+    plural: "Reminders",
+    icon: CheckIcon,
+    tone: "accent",
+    preposition: "for",
+  },
+  shared_event: { label: "Shared event", plural: "Events", icon: TicketIcon, tone: "violet" },
 };
 
 export const DISPLAYED_KINDS = Object.keys(KIND_DISPLAYS) as EntryKind[];
