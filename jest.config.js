@@ -4,6 +4,7 @@ const COMPILED_PACKAGES = [
   "@react-native",
   "expo",
   "@expo",
+  "@exodus",
   "@react-navigation",
   "@gorhom",
   "@backpackapp-io",

@@ -5,9 +5,6 @@ import { darkTheme } from "core/theme/theme";
 import { createMemoryServer } from "../stand-ins/memory-server";
 import { flushUpdates, press, renderApp, typeInto } from "./render-app";
 
-// On Android, importing the picker requires its native module.
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
-
 const EMAIL = "ana@example.com";
 const APPLE_CREDENTIAL = { identityToken: "token", nonce: "0123456789abcdef" };
 

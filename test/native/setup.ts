@@ -18,3 +18,15 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 
 jest.mock("expo-camera", () => require("../stand-ins/camera"));
+
+// On Android, importing the picker requires its native module.
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+
+// The library takes a global Buffer to mean Node's full TextDecoder. A phone has neither.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const encoding = jest.requireActual("@exodus/bytes/encoding-lite.js");
+  globalThis.Buffer = nodeBuffer;
+  return encoding;
+});

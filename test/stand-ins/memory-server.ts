@@ -122,7 +122,7 @@ export function createMemoryServer() {
       listUsers().find((user) => user.signInEmail === email) ?? { signInEmail: email },
     );
   });
-  setHandler(accountRoutes.signInWithApple, ({ name = "" }) => saveMember({ name }));
+  setHandler(accountRoutes.signInWithApple, ({ name }) => saveMember({ suggestedName: name }));
   setHandler(accountRoutes.signOut, () => undefined);
   setHandler(accountRoutes.deleteAccount, (_input, userId) => void tablesByUserId.delete(userId));
   setHandler(syncRoutes.pullChanges, (_input, userId) => ({
