@@ -1,3 +1,9 @@
 import type { AppFeature } from "core/features/feature";
 
+declare module "core/navigation/routes" {
+  interface StackRoutes {
+    Door: { eventId: string };
+  }
+}
+
 export const doorFeature: AppFeature = {};
