@@ -149,6 +149,23 @@ CREATE TABLE "suggestions" (
 	"met_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "goals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"every_days" integer NOT NULL,
+	"active" boolean NOT NULL,
+	"last_met_at" timestamp with time zone,
+	"last_entry_id" uuid,
+	"baseline_at" timestamp with time zone,
+	"counted_contact_ids" uuid[] NOT NULL,
+	"ignored_entry_ids" uuid[] NOT NULL,
+	"skipped_at" timestamp with time zone,
+	"due_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -194,6 +211,22 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_sign_in_email_unique" UNIQUE("sign_in_email"),
 	CONSTRAINT "users_apple_subject_unique" UNIQUE("apple_subject"),
 	CONSTRAINT "users_share_token_unique" UNIQUE("share_token")
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"contact_id" uuid,
+	"event_id" uuid,
+	"event_title" text,
+	"interaction_id" uuid,
+	"title" text NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"status" text NOT NULL,
+	"snoozed_until" timestamp with time zone,
+	"closed_at" timestamp with time zone,
+	"goal_id" uuid,
+	"round_start_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "blocked_members" (
@@ -274,11 +307,13 @@ ALTER TABLE "contacts" ADD CONSTRAINT "contacts_owner_id_users_id_fk" FOREIGN KE
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_linked_user_id_users_id_fk" FOREIGN KEY ("linked_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_grants" ADD CONSTRAINT "card_grants_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_grants" ADD CONSTRAINT "card_grants_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_members" ADD CONSTRAINT "blocked_members_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_members" ADD CONSTRAINT "blocked_members_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -308,11 +343,17 @@ CREATE INDEX "contacts_photo_media_id_index" ON "contacts" USING btree ("photo_m
 CREATE INDEX "contacts_deleted_at_index" ON "contacts" USING btree ("deleted_at") WHERE "contacts"."deleted_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "suggestions_owner_id_member_id_index" ON "suggestions" USING btree ("owner_id","member_id");--> statement-breakpoint
 CREATE INDEX "suggestions_member_id_index" ON "suggestions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "goals_owner_id_id_index" ON "goals" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE INDEX "goals_owner_id_target_type_index" ON "goals" USING btree ("owner_id","target_type");--> statement-breakpoint
+CREATE UNIQUE INDEX "goals_target_id_owner_id_index" ON "goals" USING btree ("target_id","owner_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "card_grants_member_id_index" ON "card_grants" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "users_search_text_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_photo_media_id_index" ON "users" USING btree ("photo_media_id");--> statement-breakpoint
+CREATE INDEX "reminders_owner_id_id_index" ON "reminders" USING btree ("owner_id","id");--> statement-breakpoint
+CREATE INDEX "reminders_owner_id_contact_id_index" ON "reminders" USING btree ("owner_id","contact_id");--> statement-breakpoint
+CREATE INDEX "reminders_owner_id_goal_id_index" ON "reminders" USING btree ("owner_id","goal_id");--> statement-breakpoint
 CREATE INDEX "blocked_members_owner_id_index" ON "blocked_members" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "blocked_members_member_id_index" ON "blocked_members" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
