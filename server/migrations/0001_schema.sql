@@ -140,6 +140,46 @@ CREATE TABLE "contacts" (
 	"deleted_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"organizer_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone NOT NULL,
+	"venue" text NOT NULL,
+	"capacity" integer,
+	"description" text NOT NULL,
+	"circle_id" uuid NOT NULL,
+	"join_code" text NOT NULL,
+	"is_join_open" boolean NOT NULL,
+	"cancelled_at" timestamp with time zone,
+	CONSTRAINT "events_join_code_unique" UNIQUE("join_code")
+);
+--> statement-breakpoint
+CREATE TABLE "shared_events" (
+	"event_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "shared_events_event_id_owner_id_member_id_pk" PRIMARY KEY("event_id","owner_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"holder_user_id" uuid,
+	"holder_name" text NOT NULL,
+	"code" text NOT NULL,
+	"status" text NOT NULL,
+	"checked_in_at" timestamp with time zone,
+	"voided_at" timestamp with time zone,
+	"voided_by" text,
+	"dismissed_at" timestamp with time zone,
+	"contact_id" uuid,
+	"email" text,
+	"email_status" text,
+	CONSTRAINT "tickets_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "suggestions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -305,6 +345,12 @@ ALTER TABLE "detached_circles" ADD CONSTRAINT "detached_circles_owner_id_users_i
 ALTER TABLE "contact_aliases" ADD CONSTRAINT "contact_aliases_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_linked_user_id_users_id_fk" FOREIGN KEY ("linked_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_events" ADD CONSTRAINT "shared_events_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_events" ADD CONSTRAINT "shared_events_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_events" ADD CONSTRAINT "shared_events_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_holder_user_id_users_id_fk" FOREIGN KEY ("holder_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suggestions" ADD CONSTRAINT "suggestions_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -341,6 +387,13 @@ CREATE UNIQUE INDEX "contacts_linked_user_id_owner_id_index" ON "contacts" USING
 CREATE INDEX "contacts_introduced_by_id_index" ON "contacts" USING btree ("introduced_by_id") WHERE "contacts"."introduced_by_id" is not null;--> statement-breakpoint
 CREATE INDEX "contacts_photo_media_id_index" ON "contacts" USING btree ("photo_media_id") WHERE "contacts"."photo_media_id" is not null;--> statement-breakpoint
 CREATE INDEX "contacts_deleted_at_index" ON "contacts" USING btree ("deleted_at") WHERE "contacts"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "events_organizer_id_index" ON "events" USING btree ("organizer_id");--> statement-breakpoint
+CREATE INDEX "events_end_at_index" ON "events" USING btree ("end_at");--> statement-breakpoint
+CREATE INDEX "shared_events_owner_id_index" ON "shared_events" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "shared_events_member_id_index" ON "shared_events" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "tickets_event_id_id_index" ON "tickets" USING btree ("event_id","id");--> statement-breakpoint
+CREATE INDEX "tickets_holder_user_id_event_id_index" ON "tickets" USING btree ("holder_user_id","event_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_active_holder_index" ON "tickets" USING btree ("event_id","holder_user_id") WHERE "tickets"."status" <> 'void';--> statement-breakpoint
 CREATE UNIQUE INDEX "suggestions_owner_id_member_id_index" ON "suggestions" USING btree ("owner_id","member_id");--> statement-breakpoint
 CREATE INDEX "suggestions_member_id_index" ON "suggestions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "goals_owner_id_id_index" ON "goals" USING btree ("owner_id","id");--> statement-breakpoint
