@@ -46,15 +46,13 @@ export function handleCommand<R extends Route, Context, ApplyResult, Result = Ap
       const result = key
         ? await executeOnce(commandRequest, command.name, key, () => execute(commandRequest))
         : await execute(commandRequest);
+      // Saving first runs the triggers, so that the response has current derived fields.
+      await write.flushRecords(request.userId);
       return options.respond?.(commandRequest, result);
     });
   }
 
-  return {
-    route: command.route,
-    socketEvent: command.socketEvent,
-    handle: handle,
-  };
+  return { route: command.route, socketEvent: command.socketEvent, handle };
 }
 
 /** A `respond` option for a command that returns the id of the record that it wrote. */

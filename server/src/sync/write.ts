@@ -23,6 +23,8 @@ export interface Write extends ServerContext {
   now: string;
   /** Locks a member's records and opens them. Their changes are saved at commit. */
   lockRecords(userId: string): Promise<RecordTransaction>;
+  /** Saves a member's changes before commit. That `RecordTransaction` is then for reading only. */
+  flushRecords(userId: string): Promise<void>;
   /** Puts records that were changed with plain SQL into these members' change feeds. */
   markChanged(userIds: readonly string[], collection: Collection, ids: readonly string[]): void;
   afterCommit(callback: AfterCommitCallback): void;
@@ -87,12 +89,15 @@ async function runTransaction<Result>(
       recordsByUserId.set(userId, records);
       return records;
     },
+    async flushRecords(userId) {
+      const records = recordsByUserId.get(userId);
+      recordsByUserId.delete(userId);
+      if (records) await saveRecords({ ...write, userId }, records, feedChanges);
+    },
   };
 
   const result = await work(write);
-  for (const [userId, records] of recordsByUserId) {
-    await saveRecords({ ...write, userId }, records, feedChanges);
-  }
+  for (const userId of recordsByUserId.keys()) await write.flushRecords(userId);
   await feedChanges.save(client);
   await client.query("COMMIT");
 
