@@ -1,5 +1,5 @@
 import { type Dispatch, type ReactNode, useCallback, useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import type { DrawerAction, DrawerLayer } from "./drawer-state";
 import { DrawerContext, type DrawerControls, DrawerLayerContext } from "./use-drawer";
 
@@ -9,7 +9,11 @@ export function useDrawerControls(
 ): DrawerControls {
   return useMemo(
     () => ({
-      openDrawer: (content, options) => dispatch({ type: "open", content, options }),
+      openDrawer: (content, options) => {
+        // An open keyboard would cover the sheet.
+        Keyboard.dismiss();
+        dispatch({ type: "open", content, options });
+      },
       closeDrawer: () => dispatch({ type: "close", layerId }),
     }),
     [dispatch, layerId],

@@ -62,7 +62,7 @@ export function DrawerSheet({
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={!isClosing}
       aria-label="Sheet"
       {...buildInertProps(isClosing)}
       style={[styles.overlay, isClosing && styles.untouchable]}

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { Keyboard } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
@@ -45,8 +44,5 @@ function ConfirmSheet({
 /** Returns a function that asks before a destructive action. */
 export function useConfirm(): (confirmation: Confirmation) => void {
   const { openDrawer } = useDrawer();
-  return (confirmation) => {
-    Keyboard.dismiss();
-    openDrawer(<ConfirmSheet {...confirmation} />);
-  };
+  return (confirmation) => openDrawer(<ConfirmSheet {...confirmation} />);
 }
