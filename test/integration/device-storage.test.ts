@@ -2,6 +2,7 @@ import { accountRoutes } from "@kithline/domain/accounts/routes";
 import { createContact, updateContact } from "@kithline/domain/contacts/commands";
 import { contactCollection } from "@kithline/domain/contacts/contact";
 import { createId } from "@kithline/domain/ids";
+import { profileRoutes } from "@kithline/domain/profile/routes";
 import { signInWithVerifiedEmail } from "@kithline/server/features/accounts/sign-in";
 import { afterAll, expect, onTestFinished, test, vi } from "vitest";
 import { signOut, startSession } from "store/session/thunks";
@@ -106,4 +107,16 @@ test("syncing one edit rewrites one bucket", async () => {
 
   const writtenKeys = setMany.mock.calls.flatMap(([entries]) => entries.map(([key]) => key));
   expect(writtenKeys.filter((key) => /\/replica\/\w+\//.test(key))).toHaveLength(1);
+});
+
+test("an offline sign-out revokes the session when the connection returns", async () => {
+  const { member, device } = await startDeviceWithUnsentWrite();
+  await device.store.dispatch(signOut());
+  await member.api.call(profileRoutes.getProfile, {});
+
+  device.setNetworkMode("online");
+
+  await expect
+    .poll(() => member.api.call(profileRoutes.getProfile, {}).catch((error) => error.status))
+    .toBe(401);
 });

@@ -15,7 +15,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 }));
 
 // FlashList draws nothing until it is measured, and Jest has no layout.
-jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+jest.mock("@shopify/flash-list", () => require("../stand-ins/flash-list"));
 
 jest.mock("expo-camera", () => require("../stand-ins/camera"));
 

@@ -4,6 +4,7 @@ import { snapshotPublished } from "store/sync/slice";
 import { SyncEngine } from "store/sync/sync-engine";
 import type { AppThunk } from "store/types";
 import { sessionEnded, sessionStarted } from "./actions";
+import { revokeSession } from "./revoke-session";
 import { selectUser } from "./slice";
 
 function activateSession(session: Session): AppThunk {
@@ -50,10 +51,10 @@ export function expireSession(): AppThunk<Promise<void>> {
 }
 
 export function signOut(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { api }) => {
-    // Sign-out works offline. The token is erased from the device whether or not this arrives.
-    api.call(accountRoutes.signOut, {}).catch(() => undefined);
-    return dispatch(endSession("all"));
+  return async (dispatch, _getState, { services }) => {
+    const token = await services.tokenVault.readToken();
+    await dispatch(endSession("all"));
+    void revokeSession(services, token);
   };
 }
 
