@@ -2,6 +2,7 @@ import * as z from "zod";
 import { createPageSchema } from "../api/pagination";
 import type { ParsedInput, Route } from "../api/route";
 import { LIMITS } from "../limits";
+import { cardSchema } from "../profile/card";
 import { createTextSchema, idSchema } from "../validation";
 import { conversationSchema } from "./conversation";
 import { MESSAGE_KINDS, messageSchema } from "./message";
@@ -12,6 +13,13 @@ const sequenceSchema = z.coerce.number<number | string>().pipe(z.int32().min(0))
 export const messageTextSchema = createTextSchema("A message", LIMITS.textLength);
 
 export const chatRoutes = {
+  getMember: {
+    method: "GET",
+    path: "/members/:memberId",
+    summary: "Read a member's public card",
+    params: z.object({ memberId: idSchema }),
+    response: cardSchema,
+  },
   listConversations: {
     method: "GET",
     path: "/conversations",

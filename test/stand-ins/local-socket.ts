@@ -5,6 +5,7 @@ import type { ApiTransport, SocketConnection } from "core/services/data-services
 /** A local emitter in place of Socket.IO. It acknowledges at once, or on demand after `holdAcks`. */
 export function createLocalSocket(transport: ApiTransport) {
   const emitter = new EventEmitter();
+  const emittedEvents: { event: string; payload: object }[] = [];
   let ackGate = Promise.resolve();
 
   const connectSocket = (token: string): SocketConnection => ({
@@ -15,6 +16,7 @@ export function createLocalSocket(transport: ApiTransport) {
     async emitWithAck(event, input) {
       const command = allCommands.find((candidate) => candidate.socketEvent === event);
       if (!command) throw new Error(`No command has the socket event "${event}"`);
+      emittedEvents.push({ event, payload: input });
       await ackGate;
       const { status, data } = await transport.sendRequest({
         route: command.route,
@@ -31,6 +33,8 @@ export function createLocalSocket(transport: ApiTransport) {
   return {
     connectSocket,
     emitFromServer: (event: string, payload?: unknown) => emitter.emit(event, payload),
+    listEmittedPayloads: (event: string) =>
+      emittedEvents.filter((item) => item.event === event).map((item) => item.payload),
     /** Returns the function that releases the held acknowledgements. */
     holdAcks() {
       let releaseAcks = () => {};

@@ -1,5 +1,7 @@
 import type { Card } from "@kithline/domain/profile/card";
 import type { AppFeature } from "core/features/feature";
+import { MessageAllMenuItem, NewBroadcastMenuItem } from "./components/BroadcastMenuItems";
+import { BroadcastPage } from "./pages/BroadcastPage";
 
 declare module "core/navigation/routes" {
   interface StackRoutes {
@@ -7,4 +9,7 @@ declare module "core/navigation/routes" {
   }
 }
 
-export const broadcastFeature: AppFeature = {};
+export const broadcastFeature: AppFeature = {
+  pages: { Broadcast: { component: BroadcastPage } },
+  slots: { newMenu: NewBroadcastMenuItem, contactGroupMenu: MessageAllMenuItem },
+};

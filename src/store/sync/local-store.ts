@@ -90,11 +90,12 @@ export class LocalStore {
     this.publish({});
   }
 
-  /** A refusal rolls the entry's effect back, and `undefined` applies it again. */
-  setRefusal(entryId: string, refusal: OutboxEntry["refusal"]): Promise<void> {
+  /** A refusal rolls the entries' effects back, and `undefined` applies them again. */
+  setRefusal(entryIds: readonly string[], refusal: OutboxEntry["refusal"]): Promise<void> {
     return this.runExclusively(async () => {
-      const entry = this.outbox.entries.find(({ id }) => id === entryId);
-      if (entry) await this.outbox.save([{ ...entry, refusal }]);
+      const entries = this.outbox.entries.filter(({ id }) => entryIds.includes(id));
+      if (entries.length === 0) return;
+      await this.outbox.save(entries.map((entry) => ({ ...entry, refusal })));
       this.publish({ tables: await this.replayOutbox() });
     });
   }

@@ -21,6 +21,13 @@ export function selectCommandEntries<R extends Route, Context>(
   state: RootState,
   command: Command<R, Context>,
 ): CommandEntry<R, Context>[] {
-  const entries = selectOutboxEntries(state).filter((entry) => entry.commandName === command.name);
-  return entries as CommandEntry<R, Context>[];
+  return filterCommandEntries(selectOutboxEntries(state), command);
+}
+
+export function filterCommandEntries<R extends Route, Context>(
+  entries: readonly OutboxEntry[],
+  command: Command<R, Context>,
+): CommandEntry<R, Context>[] {
+  const commandEntries = entries.filter((entry) => entry.commandName === command.name);
+  return commandEntries as CommandEntry<R, Context>[];
 }

@@ -40,7 +40,7 @@ export class SyncEngine {
         this.localStore.markAcknowledged(id);
         this.puller.schedulePull();
       },
-      onRefused: ({ id }, { code, message }) => this.localStore.setRefusal(id, { code, message }),
+      onRefused: ({ id }, { code, message }) => this.localStore.setRefusal([id], { code, message }),
     });
 
     this.subscriptions = [
@@ -63,8 +63,8 @@ export class SyncEngine {
     return results;
   }
 
-  async retryEntry(entryId: string): Promise<void> {
-    await this.localStore.setRefusal(entryId, undefined);
+  async retryEntries(entryIds: readonly string[]): Promise<void> {
+    await this.localStore.setRefusal(entryIds, undefined);
     this.sender.retryNow();
   }
 

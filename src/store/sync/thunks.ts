@@ -59,8 +59,12 @@ export function syncNow(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { engine }) => engine?.syncNow();
 }
 
+export function retryOutboxEntries(entryIds: readonly string[]): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, dependencies) => getEngine(dependencies).retryEntries(entryIds);
+}
+
 export function retryOutboxEntry(entryId: string): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, dependencies) => getEngine(dependencies).retryEntry(entryId);
+  return retryOutboxEntries([entryId]);
 }
 
 /** Drops refused writes, or cancels waiting ones such as an upload. */

@@ -1,13 +1,21 @@
 import { conversationCollection } from "@kithline/domain/chat/conversation";
 import { CHAT_EVENTS } from "@kithline/domain/chat/message";
-import { logSentMessages } from "@kithline/domain/chat/timeline-entries";
-import { and, eq, max, sql } from "drizzle-orm";
+import {
+  buildChatEntry,
+  getLocalDate,
+  logSentMessages,
+} from "@kithline/domain/chat/timeline-entries";
+import { timelineCollection } from "@kithline/domain/timeline/entry";
+import { and, eq, isNull, max, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import { equalsAny } from "../../db/columns";
 import { definePreparedQuery } from "../../db/database";
 import { selectJsonRows } from "../../db/json-rows";
 import { getUserRoom } from "../../sockets/rooms";
 import type { Write } from "../../sync/write";
+import { contactsTable } from "../contacts/tables";
+import { usersTable } from "../profile/tables";
+import { timelineEntriesTable } from "../timeline/tables";
 import { presentMessage } from "./messages";
 import { type MessageRow, messagesTable, participantsTable } from "./tables";
 
@@ -43,6 +51,30 @@ const getInsertMessagesQuery = definePreparedQuery((db) =>
   db.insert(messagesTable).select(selectJsonRows(messagesTable)).prepare("insert_messages"),
 );
 
+const getSenderContactsQuery = definePreparedQuery((db) =>
+  db
+    .select({ id: contactsTable.id, ownerId: contactsTable.ownerId, timeZone: usersTable.timeZone })
+    .from(contactsTable)
+    .innerJoin(usersTable, eq(usersTable.id, contactsTable.ownerId))
+    .where(
+      and(
+        eq(contactsTable.linkedUserId, sql.placeholder("senderId")),
+        equalsAny(contactsTable.ownerId, sql.placeholder("recipientIds")),
+        isNull(contactsTable.deletedAt),
+      ),
+    )
+    .prepare("select_sender_contacts"),
+);
+
+const getInsertEntriesQuery = definePreparedQuery((db) =>
+  db
+    .insert(timelineEntriesTable)
+    .select(selectJsonRows(timelineEntriesTable))
+    .onConflictDoNothing()
+    .returning({ id: timelineEntriesTable.id, ownerId: timelineEntriesTable.ownerId })
+    .prepare("insert_received_message_entries"),
+);
+
 async function assignSequences(
   { db }: Write,
   senderId: string,
@@ -67,6 +99,24 @@ async function startConversations({ db }: Write, rows: readonly MessageRow[]): P
     ]);
   if (participants.length === 0) return;
   await getInsertParticipantsQuery(db).execute({ rows: JSON.stringify(participants) });
+}
+
+/** A received message is no interaction and sets off no trigger, so one insert serves everyone. */
+async function logReceivedMessages(
+  write: Write,
+  senderId: string,
+  recipientIds: readonly string[],
+): Promise<void> {
+  const { db, now: at } = write;
+  const contacts = await getSenderContactsQuery(db).execute({ senderId, recipientIds });
+  if (contacts.length === 0) return;
+  const entries = contacts.map((contact) => {
+    const date = getLocalDate(at, contact.timeZone);
+    return buildChatEntry(contact, { kind: "message_received", at, date });
+  });
+  const insertedRows = await getInsertEntriesQuery(db).execute({ rows: JSON.stringify(entries) });
+  for (const { id, ownerId } of insertedRows)
+    write.markChanged([ownerId], timelineCollection, [id]);
 }
 
 function emitMessageEvents({ sockets, config }: ServerContext, row: MessageRow): void {
@@ -101,6 +151,7 @@ export async function insertMessages(
 
   const recipientIds = rows.map((row) => row.recipientId);
   await logSentMessages(await write.lockRecords(senderId), recipientIds);
+  await logReceivedMessages(write, senderId, recipientIds);
 
   for (const row of rows) {
     write.markChanged([senderId, row.recipientId], conversationCollection, [row.conversationId]);

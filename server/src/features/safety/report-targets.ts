@@ -2,6 +2,8 @@ import type { ReportTarget } from "@kithline/domain/safety/report";
 import { and, eq } from "drizzle-orm";
 import type { MemberContext } from "../../context";
 import { messagesTable } from "../chat/tables";
+import { buildActiveMemberCondition } from "../circles/circle-access";
+import { circlePostsTable } from "../circles/tables";
 import { usersTable } from "../profile/tables";
 import type { ReportRow } from "./tables";
 
@@ -27,7 +29,12 @@ export async function selectReportedContent(
         .from(messagesTable)
         .where(and(eq(id, targetId), eq(recipientId, userId)));
     }
-    case "post":
-      return [];
+    case "post": {
+      const { id, circleId, authorId, caption, mediaId } = circlePostsTable;
+      return db
+        .select({ reportedUserId: authorId, content: caption, mediaId })
+        .from(circlePostsTable)
+        .where(and(eq(id, targetId), buildActiveMemberCondition(circleId, userId)));
+    }
   }
 }

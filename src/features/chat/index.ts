@@ -1,0 +1,2 @@
+export { TextBubble } from "./components/TextBubble";
+export { useMessageContact } from "./hooks/use-message-contact";
