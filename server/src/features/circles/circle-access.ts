@@ -1,12 +1,20 @@
 import { circleCollection } from "@kithline/domain/circles/circle";
-import { createNotFoundError, DomainError } from "@kithline/domain/errors";
+import type { MemberStatus } from "@kithline/domain/circles/member";
+import { assertCircleOwner } from "@kithline/domain/circles/rules";
+import { createNotFoundError } from "@kithline/domain/errors";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import type { MemberContext, ServerContext } from "../../context";
+import { equalsAny } from "../../db/columns";
 import type { Write } from "../../sync/write";
 import { circleMembersTable, type CircleRow, circlesTable } from "./tables";
 
-export function buildActiveMemberCondition(circleId: string | AnyPgColumn, userId: string): SQL {
+export type MemberWrite = Write & MemberContext;
+
+export function buildActiveMemberCondition(
+  circleId: string | AnyPgColumn,
+  userId: string | AnyPgColumn,
+): SQL {
   const members = circleMembersTable;
   return sql`EXISTS (SELECT 1 FROM ${members} WHERE ${members.circleId} = ${circleId}
     AND ${members.userId} = ${userId} AND ${members.status} = 'active')`;
@@ -35,19 +43,27 @@ export async function lockCircle({ db }: Write, circleId: string): Promise<Circl
   return circle;
 }
 
-export function assertOwner(circle: CircleRow, userId: string): void {
-  if (circle.ownerId !== userId) {
-    throw new DomainError(403, "not_owner", "Only the circle's owner can do that.");
-  }
+/** Checks membership in a second statement, so that it sees a removal that held the lock. */
+export async function lockJoinedCircle(write: MemberWrite, circleId: string): Promise<CircleRow> {
+  await lockCircle(write, circleId);
+  return getJoinedCircle(write, circleId);
 }
 
-export async function listActiveMemberIds(
+export async function lockOwnedCircle(write: MemberWrite, circleId: string): Promise<CircleRow> {
+  const circle = await lockJoinedCircle(write, circleId);
+  assertCircleOwner(circle, write.userId);
+  return circle;
+}
+
+export async function listMemberIds(
   { db }: ServerContext,
   circleId: string,
+  statuses: readonly MemberStatus[],
 ): Promise<string[]> {
+  const members = circleMembersTable;
   const rows = await db
-    .select({ userId: circleMembersTable.userId })
-    .from(circleMembersTable)
-    .where(and(eq(circleMembersTable.circleId, circleId), eq(circleMembersTable.status, "active")));
+    .select({ userId: members.userId })
+    .from(members)
+    .where(and(eq(members.circleId, circleId), equalsAny(members.status, statuses)));
   return rows.map((row) => row.userId);
 }

@@ -1,3 +1,4 @@
+import type { PageQuery } from "@kithline/domain/api/pagination";
 import { buildCircle, type Circle, circleCollection } from "@kithline/domain/circles/circle";
 import {
   type MutualCircles,
@@ -64,6 +65,20 @@ export const circleRepository: Repository<Circle> = {
   // so its change needs the change feed and no storage.
   save: () => Promise.resolve(),
 };
+
+/** Selects `limit + 1` ids of the member's joined and detached circles, as `buildPage` expects. */
+export async function listCircleIds(
+  { db, userId }: MemberContext,
+  { cursor, limit }: PageQuery,
+): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    SELECT id FROM (
+      SELECT circle_id AS id FROM circle_members WHERE user_id = ${userId} AND status = 'active'
+      UNION SELECT id FROM detached_circles WHERE owner_id = ${userId}
+    ) AS own_circles
+    WHERE ${cursor ? sql`id > ${cursor}` : sql`true`} ORDER BY id LIMIT ${limit + 1}`);
+  return rows.map((row) => row.id);
+}
 
 const getMutualCirclesQuery = definePreparedQuery((db) => {
   const { userId, circleId, status } = circleMembersTable;

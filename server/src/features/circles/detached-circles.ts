@@ -1,7 +1,9 @@
-import { and, arrayContains, eq, sql } from "drizzle-orm";
+import type { Circle } from "@kithline/domain/circles/circle";
+import { and, arrayContains, eq, type SQL, sql } from "drizzle-orm";
 import { equalsAny } from "../../db/columns";
 import type { Write } from "../../sync/write";
 import { contactsTable } from "../contacts/tables";
+import { listCircleGoalOwnerIds } from "../goals/circle-goals";
 import { type CircleRow, detachedCirclesTable } from "./tables";
 
 /** Gives a private copy of `circle` to each of `userIds` who has filed contacts or a goal on it. */
@@ -19,7 +21,11 @@ export async function detachCircle(
         arrayContains(contactsTable.circleIds, [circle.id]),
       ),
     );
-  const ownerIds = filers.map((row) => row.ownerId);
+  const referrerIds = new Set([
+    ...filers.map((row) => row.ownerId),
+    ...(await listCircleGoalOwnerIds(write, circle.id)),
+  ]);
+  const ownerIds = userIds.filter((userId) => referrerIds.has(userId));
   await write.db
     .insert(detachedCirclesTable)
     .select(
@@ -29,12 +35,24 @@ export async function detachCircle(
     .onConflictDoNothing();
 }
 
+function buildCopyCondition(circleId: string, ownerId: string): SQL | undefined {
+  return and(eq(detachedCirclesTable.id, circleId), eq(detachedCirclesTable.ownerId, ownerId));
+}
+
+export async function updateDetachedCircle(
+  { db }: Write,
+  { id, ownerId, name, description }: Circle,
+): Promise<void> {
+  await db
+    .update(detachedCirclesTable)
+    .set({ name, description })
+    .where(buildCopyCondition(id, ownerId));
+}
+
 export async function deleteDetachedCircle(
   { db }: Write,
   circleId: string,
   ownerId: string,
 ): Promise<void> {
-  await db
-    .delete(detachedCirclesTable)
-    .where(and(eq(detachedCirclesTable.id, circleId), eq(detachedCirclesTable.ownerId, ownerId)));
+  await db.delete(detachedCirclesTable).where(buildCopyCondition(circleId, ownerId));
 }

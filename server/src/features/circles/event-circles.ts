@@ -47,7 +47,7 @@ export async function addEventCircleMember(
 ): Promise<void> {
   const circle = await lockCircle(write, circleId);
   if (!circle) throw createNotFoundError(circleCollection.label);
-  assertNotRemoved((await findMembership(write, circleId, userId))?.status);
+  assertNotRemoved(await findMembership(write, circleId, userId));
   await activateMember(write, circle, userId);
 }
 

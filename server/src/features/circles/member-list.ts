@@ -1,14 +1,15 @@
 import { buildPage, type Page } from "@kithline/domain/api/pagination";
+import type { ParsedInput } from "@kithline/domain/api/route";
 import type { CircleMember } from "@kithline/domain/circles/member";
 import type { circleRoutes } from "@kithline/domain/circles/routes";
-import type { ParsedInput } from "@kithline/domain/api/route";
+import { assertCircleOwner } from "@kithline/domain/circles/rules";
 import type { Card } from "@kithline/domain/profile/card";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import type { MemberContext } from "../../context";
 import { buildNotBlockedCondition, loadCards } from "../profile/cards";
 import { usersTable } from "../profile/tables";
-import { assertOwner, getJoinedCircle } from "./circle-access";
+import { getJoinedCircle } from "./circle-access";
 import { circleMembersTable, type CircleRow } from "./tables";
 
 /** A block hides two members from each other, but the owner must be able to moderate everyone. */
@@ -27,10 +28,10 @@ export function buildHiddenCard(userId: string): Card {
 
 export async function listMembers(
   viewer: MemberContext,
-  { id, status, cursor, limit }: ParsedInput<typeof circleRoutes.listMembers>,
+  { id, status, q, cursor, limit }: ParsedInput<typeof circleRoutes.listMembers>,
 ): Promise<Page<CircleMember>> {
   const circle = await getJoinedCircle(viewer, id);
-  if (status !== "active") assertOwner(circle, viewer.userId);
+  if (status !== "active") assertCircleOwner(circle, viewer.userId);
 
   const { userId, joinedAt, sharesCard } = circleMembersTable;
   const sortKey = sql`users.id <> ${circle.ownerId}, lower(users.name), users.id`;
@@ -44,6 +45,7 @@ export async function listMembers(
         eq(circleMembersTable.circleId, id),
         eq(circleMembersTable.status, status),
         buildListedMemberCondition(circle, viewer.userId, userId),
+        q ? sql`strpos(lower(users.name), lower(${q})) > 0` : undefined,
         cursor ? isAfterCursor : undefined,
       ),
     )

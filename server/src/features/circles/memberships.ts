@@ -1,13 +1,12 @@
-import { circleCollection } from "@kithline/domain/circles/circle";
-import type { MemberStatus } from "@kithline/domain/circles/member";
+import { circleInvitationCollection } from "@kithline/domain/circles/invitation";
 import { createConflictError, DomainError } from "@kithline/domain/errors";
 import { formatLimit, LIMITS } from "@kithline/domain/limits";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import type { Write } from "../../sync/write";
-import { listActiveMemberIds } from "./circle-access";
+import { advanceMembersVersion, recordMemberChange } from "./circle-changes";
 import { deleteDetachedCircle, detachCircle } from "./detached-circles";
-import { circleMembersTable, type CircleRow, circlesTable } from "./tables";
+import { circleMembersTable, type CircleRow } from "./tables";
 
 // Every function here that writes needs the lock of `lockCircle`.
 
@@ -27,21 +26,28 @@ export async function findMembership(
   return membership;
 }
 
-export function assertNotRemoved(status: MemberStatus | undefined): void {
-  if (status === "removed") {
+export function assertNotRemoved(membership: MembershipRow | undefined): void {
+  if (membership?.status === "removed") {
     throw new DomainError(403, "removed_from_circle", "The owner removed you from this circle.");
   }
 }
 
-async function addToMemberCount(write: Write, circle: CircleRow, delta: number): Promise<void> {
+/** Inserts or updates the rows of `userIds`, which must not be empty. */
+export async function saveMemberships(
+  write: Write,
+  circleId: string,
+  userIds: readonly string[],
+  fields: Pick<MembershipRow, "status"> & Partial<MembershipRow>,
+): Promise<void> {
+  const values = { joinedAt: write.now, ...fields };
   await write.db
-    .update(circlesTable)
-    .set({
-      memberCount: sql`${circlesTable.memberCount} + ${delta}`,
-      membersVersion: sql`${circlesTable.membersVersion} + 1`,
-    })
-    .where(eq(circlesTable.id, circle.id));
-  write.markChanged(await listActiveMemberIds(write, circle.id), circleCollection, [circle.id]);
+    .insert(circleMembersTable)
+    .values(userIds.map((userId) => ({ ...values, circleId, userId })))
+    .onConflictDoUpdate({
+      target: [circleMembersTable.userId, circleMembersTable.circleId],
+      set: values,
+    });
+  write.markChanged(userIds, circleInvitationCollection, [circleId]);
 }
 
 export async function activateMember(
@@ -49,29 +55,24 @@ export async function activateMember(
   circle: CircleRow,
   userId: string,
 ): Promise<void> {
-  const isNew = (await findMembership(write, circle.id, userId))?.status !== "active";
-  if (isNew && circle.memberCount >= LIMITS.membersPerCircle) {
+  const membership = await findMembership(write, circle.id, userId);
+  const wasActive = membership?.status === "active";
+  if (!wasActive && circle.memberCount >= LIMITS.membersPerCircle) {
     const message = `A circle holds at most ${formatLimit(LIMITS.membersPerCircle)} members.`;
     throw createConflictError("limit_reached", message);
   }
-  const fields = {
+  await saveMemberships(write, circle.id, [userId], {
     status: "active",
     sharesCard: circle.eventId !== null,
     inviterId: null,
     wasRemoved: false,
-    ...(isNew && { joinedAt: write.now }),
-  } as const;
-  await write.db
-    .insert(circleMembersTable)
-    .values({ circleId: circle.id, userId, joinedAt: write.now, ...fields })
-    .onConflictDoUpdate({
-      target: [circleMembersTable.userId, circleMembersTable.circleId],
-      set: fields,
-    });
+    joinedAt: wasActive ? membership.joinedAt : write.now,
+  });
   await deleteDetachedCircle(write, circle.id, userId);
-  await addToMemberCount(write, circle, isNew ? 1 : 0);
+  await recordMemberChange(write, circle, userId, wasActive ? 0 : 1);
 }
 
+/** Ends a membership, an invitation or a request. An earlier removal stays in force. */
 export async function endMembership(
   write: Write,
   circle: CircleRow,
@@ -81,8 +82,19 @@ export async function endMembership(
     .delete(circleMembersTable)
     .where(buildMembershipCondition(circle.id, userId))
     .returning();
-  if (membership?.status !== "active") return;
-  await detachCircle(write, circle, [userId]);
-  await addToMemberCount(write, circle, -1);
-  write.markChanged([userId], circleCollection, [circle.id]);
+  if (!membership) return;
+  if (membership.wasRemoved) await saveRemoval(write, circle.id, userId);
+
+  if (membership.status === "active") {
+    await detachCircle(write, circle, [userId]);
+    await recordMemberChange(write, circle, userId, -1);
+  } else {
+    write.markChanged([userId], circleInvitationCollection, [circle.id]);
+    await advanceMembersVersion(write, circle);
+  }
+}
+
+/** Keeps a non-member out until the owner invites them. */
+export function saveRemoval(write: Write, circleId: string, userId: string): Promise<void> {
+  return saveMemberships(write, circleId, [userId], { status: "removed", wasRemoved: true });
 }

@@ -95,5 +95,5 @@ export const detachedCirclesTable = pgTable(
     description: text("description").notNull(),
     createdAt: instant("created_at").notNull(),
   },
-  (table) => [primaryKey({ columns: [table.ownerId, table.id] })],
+  (table) => [primaryKey({ columns: [table.ownerId, table.id] }), index().on(table.id)],
 );

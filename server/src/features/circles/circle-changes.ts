@@ -1,0 +1,80 @@
+import { circleCollection } from "@kithline/domain/circles/circle";
+import { circleInvitationCollection } from "@kithline/domain/circles/invitation";
+import { and, eq, sql } from "drizzle-orm";
+import type { Job } from "../../jobs/jobs";
+import { runWrite, type Write } from "../../sync/write";
+import { contactsTable } from "../contacts/tables";
+import { buildActiveMemberCondition, listMemberIds } from "./circle-access";
+import { type CircleRow, circlesTable } from "./tables";
+
+// Telling every member about every join is quadratic, so a larger circle batches it.
+const MAX_MEMBERS_NOTIFIED_AT_ONCE = 100;
+
+export async function markCircleChanged(write: Write, circleId: string): Promise<void> {
+  write.markChanged(await listMemberIds(write, circleId, ["active"]), circleCollection, [circleId]);
+}
+
+export async function markInvitationsChanged(write: Write, circleId: string): Promise<void> {
+  const userIds = await listMemberIds(write, circleId, ["invited", "requested"]);
+  write.markChanged(userIds, circleInvitationCollection, [circleId]);
+}
+
+export const notifyCircleMembersJob: Job<{ circleId: string }> = {
+  name: "notifyCircleMembers",
+  run: (context, { circleId }) =>
+    runWrite(context, [], (write) => markCircleChanged(write, circleId)),
+};
+
+/** The job key makes all calls within the delay share one run. */
+async function scheduleMemberNotification({ db }: Write, circleId: string): Promise<void> {
+  const { name } = notifyCircleMembersJob;
+  await db.execute(sql`SELECT graphile_worker.add_job(${name}, ${JSON.stringify({ circleId })},
+    run_at := now() + interval '30 seconds',
+    job_key := ${`${name}:${circleId}`}, job_key_mode := 'preserve_run_at')`);
+}
+
+export async function recordFeedChange(write: Write, circleId: string): Promise<void> {
+  await write.db
+    .update(circlesTable)
+    .set({ feedVersion: sql`${circlesTable.feedVersion} + 1` })
+    .where(eq(circlesTable.id, circleId));
+  await markCircleChanged(write, circleId);
+}
+
+/** Tells only the owner, who alone sees invitations and requests. */
+export async function advanceMembersVersion(
+  write: Write,
+  circle: CircleRow,
+  memberCountDelta = 0,
+): Promise<void> {
+  await write.db
+    .update(circlesTable)
+    .set({
+      memberCount: sql`${circlesTable.memberCount} + ${memberCountDelta}`,
+      membersVersion: sql`${circlesTable.membersVersion} + 1`,
+    })
+    .where(eq(circlesTable.id, circle.id));
+  write.markChanged([circle.ownerId], circleCollection, [circle.id]);
+}
+
+/** Records that `userId` joined or left. Those who have them as a contact always hear at once. */
+export async function recordMemberChange(
+  write: Write,
+  circle: CircleRow,
+  userId: string,
+  memberCountDelta: number,
+): Promise<void> {
+  await advanceMembersVersion(write, circle, memberCountDelta);
+  write.markChanged([userId], circleCollection, [circle.id]);
+  if (circle.memberCount <= MAX_MEMBERS_NOTIFIED_AT_ONCE)
+    return markCircleChanged(write, circle.id);
+
+  const { ownerId, linkedUserId } = contactsTable;
+  const contacts = await write.db
+    .select({ ownerId })
+    .from(contactsTable)
+    .where(and(eq(linkedUserId, userId), buildActiveMemberCondition(circle.id, ownerId)));
+  const contactOwnerIds = contacts.map((contact) => contact.ownerId);
+  write.markChanged(contactOwnerIds, circleCollection, [circle.id]);
+  await scheduleMemberNotification(write, circle.id);
+}
