@@ -381,6 +381,7 @@ CREATE INDEX "circle_posts_author_id_index" ON "circle_posts" USING btree ("auth
 CREATE INDEX "circle_posts_media_id_index" ON "circle_posts" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "circles_owner_id_index" ON "circles" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "circles_search_text_index" ON "circles" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "detached_circles_id_index" ON "detached_circles" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "contact_aliases_owner_id_contact_id_index" ON "contact_aliases" USING btree ("owner_id","contact_id");--> statement-breakpoint
 CREATE INDEX "contacts_owner_id_id_index" ON "contacts" USING btree ("owner_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "contacts_linked_user_id_owner_id_index" ON "contacts" USING btree ("linked_user_id","owner_id") WHERE "contacts"."linked_user_id" is not null;--> statement-breakpoint
