@@ -62,3 +62,26 @@ test("following listChangesSince reproduces the table", () => {
   });
   fc.assert(property, { seed: 1 });
 });
+
+test("each version of a table finds its own records, whichever version is read first", () => {
+  const property = fc.property(batchesArbitrary, fc.boolean(), (batches, isNewestFirst) => {
+    let table = emptyTable;
+    const versions = batches.map((updates) => (table = table.applyUpdates(updates)));
+
+    for (const version of isNewestFirst ? versions.reverse() : versions) {
+      for (const record of GROUP_IDS.flatMap((groupId) => version.findBy("groupId", groupId))) {
+        expect(record).toBe(version.get(record.id));
+      }
+    }
+  });
+  fc.assert(property, { seed: 1 });
+});
+
+test("a group keeps its identity when a record of another group changes", () => {
+  const putRecord = (table, id, groupId) => table.applyUpdates(new Map([[id, { id, groupId }]]));
+  const table = putRecord(putRecord(emptyTable, "1", "first"), "1", "first");
+
+  const nextTable = putRecord(table, "2", "second");
+
+  expect(nextTable.findBy("groupId", "first")).toBe(table.findBy("groupId", "first"));
+});

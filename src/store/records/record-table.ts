@@ -1,7 +1,7 @@
-import { getOrInsert } from "@kithline/domain/objects";
 import type { Collection, SyncedRecord } from "@kithline/domain/sync/collection";
-import { getIndexValue, type RecordChange } from "@kithline/domain/sync/record-transaction";
+import type { RecordChange } from "@kithline/domain/sync/record-transaction";
 import { BucketMap } from "./bucket-map";
+import { type RecordIndex, updateIndex } from "./record-index";
 
 const NO_RECORDS: readonly never[] = [];
 
@@ -11,12 +11,12 @@ export class RecordTable<Item extends SyncedRecord = SyncedRecord, Index extends
 
   private constructor(
     private readonly recordsById: BucketMap<Item>,
-    private readonly indexes: ReadonlyMap<string, BucketMap<readonly Item[]>>,
+    private readonly indexes: ReadonlyMap<string, RecordIndex<Item>>,
     readonly size: number,
   ) {}
 
   static createEmpty({ bucketCount, indexes }: Collection): RecordTable {
-    const emptyIndex = BucketMap.createEmpty<readonly SyncedRecord[]>(bucketCount);
+    const emptyIndex: RecordIndex<SyncedRecord> = BucketMap.createEmpty(bucketCount);
     const indexEntries = indexes.map((index) => [index, emptyIndex] as const);
     return new RecordTable(BucketMap.createEmpty(bucketCount), new Map(indexEntries), 0);
   }
@@ -31,7 +31,12 @@ export class RecordTable<Item extends SyncedRecord = SyncedRecord, Index extends
 
   /** The result is in no particular order, and keeps its identity until one of them changes. */
   findBy(index: Index, value: string): readonly Item[] {
-    return this.indexes.get(index)?.get(value) ?? NO_RECORDS;
+    const group = this.indexes.get(index)?.get(value);
+    if (group?.isStale) {
+      group.records = group.records.map((record) => this.recordsById.get(record.id) ?? record);
+      group.isStale = false;
+    }
+    return group?.records ?? NO_RECORDS;
   }
 
   /** Lists every record, in no particular order. */
@@ -60,33 +65,16 @@ export class RecordTable<Item extends SyncedRecord = SyncedRecord, Index extends
   /** `updates` maps an id to its new record, or to `undefined` to remove it. */
   applyUpdates(updates: ReadonlyMap<string, Item | undefined>): RecordTable<Item, Index> {
     let { size } = this;
-    updates.forEach((record, id) => {
-      size += (record ? 1 : 0) - (this.get(id) ? 1 : 0);
+    const changes: RecordChange<Item>[] = [];
+    updates.forEach((after, id) => {
+      const before = this.get(id);
+      size += (after ? 1 : 0) - (before ? 1 : 0);
+      changes.push({ id, before, after });
     });
     const indexes = new Map(this.indexes);
-    this.indexes.forEach((groups, index) => {
-      indexes.set(index, groups.applyUpdates(this.buildIndexUpdates(index as Index, updates)));
-    });
+    this.indexes.forEach((groups, index) =>
+      indexes.set(index, updateIndex(groups, index, changes)),
+    );
     return new RecordTable(this.recordsById.applyUpdates(updates), indexes, size);
-  }
-
-  private buildIndexUpdates(
-    index: Index,
-    updates: ReadonlyMap<string, Item | undefined>,
-  ): Map<string, Item[]> {
-    const groups = new Map<string, Item[]>();
-    const getGroup = (record: Item | undefined): Item[] | undefined => {
-      const value = record && getIndexValue(record, index);
-      if (!value) return undefined;
-      return getOrInsert(groups, value, () =>
-        this.findBy(index, value).filter(({ id }) => !updates.has(id)),
-      );
-    };
-    updates.forEach((record, id) => {
-      // Rebuilding the old record's group is what removes it from there.
-      getGroup(this.get(id));
-      if (record) getGroup(record)?.push(record);
-    });
-    return groups;
   }
 }
