@@ -4,7 +4,7 @@ import { type BarcodeSettings, CameraView } from "expo-camera";
 import FlashlightIcon from "lucide-react-native/icons/flashlight";
 import ImageIcon from "lucide-react-native/icons/image";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useServices } from "core/services/use-services";
 import { fixedColors, radius, spacing } from "core/theme/theme";
 import { createThemedStyles } from "core/theme/use-theme";
@@ -20,16 +20,21 @@ const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["qr"] };
 interface CodeCameraProps {
   /** Drawn over the top of the camera view. */
   header: ReactNode;
+  /** Drawn over the bottom of the camera view, in place of the hint. */
+  footer: ReactNode;
   isPaused: boolean;
   onScan: (text: string) => void;
+  onOutOfView: ((text: string) => void) | undefined;
   onEnterCode: () => void;
   onChoosePicture: () => void;
 }
 
 export function CodeCamera({
   header,
+  footer,
   isPaused,
   onScan,
+  onOutOfView,
   onEnterCode,
   onChoosePicture,
 }: CodeCameraProps): ReactNode {
@@ -39,7 +44,7 @@ export function CodeCamera({
   const access = useCameraAccess();
   const [hasMountError, setHasMountError] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const handleBarcode = useDistinctScans(isPaused, onScan);
+  const handleBarcode = useDistinctScans(isPaused || !isFocused, onScan, onOutOfView);
   const decoder = useQuery({
     queryKey: ["codeDecoder"],
     queryFn: () => services.prepareCodeDecoder().then(() => true),
@@ -50,11 +55,14 @@ export function CodeCamera({
     return (
       <Column fill style={styles.background}>
         {header}
-        <CameraUnavailable
-          isDenied={access === "denied"}
-          onEnterCode={onEnterCode}
-          onChoosePicture={onChoosePicture}
-        />
+        <ScrollView style={styles.fill} contentContainerStyle={styles.scrollContent}>
+          <CameraUnavailable
+            isDenied={access === "denied"}
+            onEnterCode={onEnterCode}
+            onChoosePicture={onChoosePicture}
+          />
+        </ScrollView>
+        {footer}
       </Column>
     );
   }
@@ -71,13 +79,15 @@ export function CodeCamera({
         />
       )}
       <View style={styles.header}>{header}</View>
-      <Column gutter align="center" gap="xxl" style={styles.guide}>
+      <Column fill gutter align="center" style={footer ? styles.compactGuide : styles.guide}>
         <View style={styles.viewfinder} />
         {!isPaused && (
           <>
-            <Text weight="medium" align="center">
-              Point at a QR code
-            </Text>
+            {!footer && (
+              <Text weight="medium" align="center">
+                Point at a QR code
+              </Text>
+            )}
             <Row wrap gap="sm" justify="center">
               <Button
                 role="switch"
@@ -99,17 +109,22 @@ export function CodeCamera({
           </>
         )}
       </Column>
+      {footer}
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   background: { backgroundColor: colors.page, overflow: "hidden" },
+  fill: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
   header: { zIndex: 1 },
-  guide: { paddingTop: spacing.xxxl },
+  guide: { gap: spacing.xxl, paddingTop: spacing.xxxl },
+  compactGuide: { gap: spacing.lg, justifyContent: "center", paddingVertical: spacing.md },
   viewfinder: {
-    width: 232,
     height: 232,
+    aspectRatio: 1,
+    flexShrink: 1,
     borderRadius: radius.sheet,
     borderWidth: 3,
     borderColor: tones.accent.foreground,

@@ -7,11 +7,12 @@ import { useDrawer, useIsDrawerOpen } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { useServices } from "core/services/use-services";
 import { darkTheme } from "core/theme/theme";
-import { ThemeContext } from "core/theme/use-theme";
+import { ThemeContext, useTheme } from "core/theme/use-theme";
 import { IconButton } from "shared/components/IconButton";
 import { showToast } from "shared/components/Toast";
 import { TopBar } from "shared/components/TopBar";
 import { useAsyncAction } from "shared/hooks/use-async-action";
+import { setLastScannedText } from "shared/utils/last-scan";
 import { CodeCamera } from "./CodeCamera";
 import { CodeEntrySheet } from "./CodeEntrySheet";
 
@@ -21,21 +22,37 @@ interface ScannerViewProps {
   status?: ReactNode;
   /** Receives the text of each scanned or typed code. Scanning pauses while the drawer is open. */
   onScan: (text: string) => void;
+  /** Receives the text of the last scanned code once it has left the camera's view. */
+  onOutOfView?: (text: string) => void;
+  /** Shows results under the camera, in the member's theme, for scanning without the drawer. */
+  panel?: ReactNode;
 }
 
 /** The camera with its top bar and manual entry. It is dark in both themes. */
-export function ScannerView({ title, status, onScan }: ScannerViewProps): ReactNode {
+export function ScannerView({
+  title,
+  status,
+  onScan,
+  onOutOfView,
+  panel,
+}: ScannerViewProps): ReactNode {
+  const theme = useTheme();
   const services = useServices();
   const { goBack } = useAppNavigation();
   const { openDrawer } = useDrawer();
   const isDrawerOpen = useIsDrawerOpen();
   const isFocused = useIsFocused();
-  const openCodeEntry = (): void => openDrawer(<CodeEntrySheet onSubmit={onScan} />);
+  const openCodeEntry = (): void => openDrawer(<CodeEntrySheet onSubmit={handleScan} />);
+
+  function handleScan(text: string): void {
+    if (!panel) setLastScannedText(text);
+    onScan(text);
+  }
 
   const scanPicture = useAsyncAction(
     async () => {
       const texts = await services.scanSavedPicture();
-      if (texts?.[0]) onScan(texts[0]);
+      if (texts?.[0]) handleScan(texts[0]);
       else if (texts) showToast("No QR code found. Try a sharper or closer picture.");
     },
     () => showToast("That picture couldn't be read."),
@@ -56,8 +73,10 @@ export function ScannerView({ title, status, onScan }: ScannerViewProps): ReactN
       {isFocused && <StatusBar style="light" />}
       <CodeCamera
         header={header}
+        footer={panel ? <ThemeContext value={theme}>{panel}</ThemeContext> : null}
         isPaused={isDrawerOpen}
-        onScan={onScan}
+        onScan={handleScan}
+        onOutOfView={onOutOfView}
         onEnterCode={openCodeEntry}
         onChoosePicture={() => scanPicture.run()}
       />
