@@ -1,3 +1,10 @@
 import type { DomainModule } from "../sync/module";
+import { checkInTickets, undoCheckIn } from "./commands";
+import { conflictCollection } from "./conflict";
+import { doorRoutes } from "./routes";
 
-export const doorModule: DomainModule = {};
+export const doorModule: DomainModule = {
+  routes: doorRoutes,
+  collections: [conflictCollection],
+  commands: [checkInTickets, undoCheckIn],
+};
