@@ -140,6 +140,20 @@ CREATE TABLE "contacts" (
 	"deleted_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "ticket_scans" (
+	"event_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"ticket_id" uuid,
+	"reported_at" timestamp with time zone NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"outcome" text NOT NULL,
+	"reason" text,
+	"is_admitted" boolean NOT NULL,
+	"undone_at" timestamp with time zone,
+	CONSTRAINT "ticket_scans_event_id_id_pk" PRIMARY KEY("event_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"organizer_id" uuid NOT NULL,
@@ -345,6 +359,8 @@ ALTER TABLE "detached_circles" ADD CONSTRAINT "detached_circles_owner_id_users_i
 ALTER TABLE "contact_aliases" ADD CONSTRAINT "contact_aliases_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_linked_user_id_users_id_fk" FOREIGN KEY ("linked_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_scans" ADD CONSTRAINT "ticket_scans_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_scans" ADD CONSTRAINT "ticket_scans_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shared_events" ADD CONSTRAINT "shared_events_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shared_events" ADD CONSTRAINT "shared_events_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -388,6 +404,7 @@ CREATE UNIQUE INDEX "contacts_linked_user_id_owner_id_index" ON "contacts" USING
 CREATE INDEX "contacts_introduced_by_id_index" ON "contacts" USING btree ("introduced_by_id") WHERE "contacts"."introduced_by_id" is not null;--> statement-breakpoint
 CREATE INDEX "contacts_photo_media_id_index" ON "contacts" USING btree ("photo_media_id") WHERE "contacts"."photo_media_id" is not null;--> statement-breakpoint
 CREATE INDEX "contacts_deleted_at_index" ON "contacts" USING btree ("deleted_at") WHERE "contacts"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "ticket_scans_ticket_id_index" ON "ticket_scans" USING btree ("ticket_id");--> statement-breakpoint
 CREATE INDEX "events_organizer_id_index" ON "events" USING btree ("organizer_id");--> statement-breakpoint
 CREATE INDEX "events_end_at_index" ON "events" USING btree ("end_at");--> statement-breakpoint
 CREATE INDEX "shared_events_owner_id_index" ON "shared_events" USING btree ("owner_id");--> statement-breakpoint
