@@ -167,7 +167,11 @@ export const eventRoutes = {
     summary: "List who joined the event's circle. Whole cards go only to fellow members",
     params: idParamsSchema,
     query: pageQuerySchema,
-    response: createPageSchema(cardSchema),
+    response: z.object({
+      items: z.array(cardSchema),
+      next: z.string().nullable(),
+      totalCount: z.number(),
+    }),
   },
   exportAttendees: {
     method: "POST",

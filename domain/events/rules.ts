@@ -4,8 +4,19 @@ import type { EventRecord } from "./event";
 
 export const END_BEFORE_START_MESSAGE = "The end must be after the start.";
 
+export function isValidPeriod({ startAt, endAt }: Pick<EventRecord, "startAt" | "endAt">): boolean {
+  return endAt > startAt;
+}
+
+export function isEventOver(
+  event: Pick<EventRecord, "endAt" | "cancelledAt">,
+  now: string,
+): boolean {
+  return event.cancelledAt !== null || event.endAt <= now;
+}
+
 export function assertValidPeriod(event: Pick<EventRecord, "startAt" | "endAt">): void {
-  if (event.endAt <= event.startAt) throw createValidationError(END_BEFORE_START_MESSAGE);
+  if (!isValidPeriod(event)) throw createValidationError(END_BEFORE_START_MESSAGE);
 }
 
 export function assertNotCancelled({ cancelledAt }: Pick<EventRecord, "cancelledAt">): void {

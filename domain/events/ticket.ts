@@ -14,7 +14,8 @@ export const ticketSchema = z.object({
   status: z.enum(TICKET_STATUSES),
   checkedInAt: z.string().nullable(),
   voidedAt: z.string().nullable(),
-  /** Only for the organizer, and only on an unclaimed ticket whose link goes out by email. */
+  /** This and `emailStatus` are only on unclaimed tickets, which only the organizer sees. */
+  contactId: z.string().nullish(),
   emailStatus: z.enum(TICKET_EMAIL_STATUSES).nullish(),
 });
 

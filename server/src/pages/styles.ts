@@ -40,6 +40,9 @@ main, .stack { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px }
 .badge.large .icon { width: 36px; height: 36px }
 .row { display: flex; align-items: center; gap: 12px; padding: 10px 16px; border-top: 1px solid var(--hairline) }
 .row .small { display: block }
+.qr { width: 264px; max-width: 100%; margin: auto; overflow: hidden; border-radius: 12px }
+.qr svg { display: block }
+.stub { border-top: 2px dashed var(--edge) }
 .message { padding: 20vh 16px }
 .button { display: flex; align-items: center; justify-content: center; gap: 8px; min-height: 48px;
   padding: 4px 16px; border: 1px solid var(--edge); border-radius: 8px; background: var(--page);

@@ -1,11 +1,10 @@
-import { buildPage, type Page, type PageQuery } from "@kithline/domain/api/pagination";
+import { buildPage, type PageQuery } from "@kithline/domain/api/pagination";
 import type { ParsedInput, RouteResponse } from "@kithline/domain/api/route";
 import { createNotFoundError, DomainError } from "@kithline/domain/errors";
 import { eventCollection, type EventRecord } from "@kithline/domain/events/event";
 import { saveAttendees } from "@kithline/domain/events/save-attendees";
 import type { eventRoutes } from "@kithline/domain/events/routes";
 import { LIMITS } from "@kithline/domain/limits";
-import type { Card } from "@kithline/domain/profile/card";
 import { and, eq, gt, ne, type SQL } from "drizzle-orm";
 import type { MemberContext } from "../../context";
 import { equalsAny } from "../../db/columns";
@@ -38,6 +37,15 @@ async function getAttendance(
   return { event, isCircleMember: false };
 }
 
+function buildAttendeeCondition(circleId: string, viewerId: string): SQL | undefined {
+  return and(
+    eq(circleMembersTable.circleId, circleId),
+    eq(circleMembersTable.status, "active"),
+    eq(circleMembersTable.sharesCard, true),
+    buildNotBlockedCondition(memberId, viewerId),
+  );
+}
+
 async function listAttendeeIds(
   { db, userId }: MemberContext,
   circleId: string,
@@ -47,15 +55,7 @@ async function listAttendeeIds(
   const rows = await db
     .select({ memberId })
     .from(circleMembersTable)
-    .where(
-      and(
-        eq(circleMembersTable.circleId, circleId),
-        eq(circleMembersTable.status, "active"),
-        eq(circleMembersTable.sharesCard, true),
-        buildNotBlockedCondition(memberId, userId),
-        condition,
-      ),
-    )
+    .where(and(buildAttendeeCondition(circleId, userId), condition))
     .orderBy(memberId)
     .limit(limit);
   return rows.map((row) => row.memberId);
@@ -64,12 +64,14 @@ async function listAttendeeIds(
 export async function listAttendees(
   viewer: MemberContext,
   { id, cursor, limit }: PageQuery & { id: string },
-): Promise<Page<Card>> {
+): Promise<RouteResponse<typeof eventRoutes.listAttendees>> {
   const { event, isCircleMember } = await getAttendance(viewer, id);
   const isAfterCursor = cursor ? gt(memberId, cursor) : undefined;
   const attendeeIds = await listAttendeeIds(viewer, event.circleId, isAfterCursor, limit + 1);
   const cards = await loadCards(viewer, attendeeIds, isCircleMember ? "full" : "public");
-  return buildPage([...cards.values()], limit, (card) => card.id);
+  const isAttendee = buildAttendeeCondition(event.circleId, viewer.userId);
+  const totalCount = await viewer.db.$count(circleMembersTable, isAttendee);
+  return { ...buildPage([...cards.values()], limit, (card) => card.id), totalCount };
 }
 
 export function exportAttendees(

@@ -1,5 +1,5 @@
 import { parseCode } from "@kithline/domain/codes/codes";
-import { createCodeExpiredError, createNotFoundError } from "@kithline/domain/errors";
+import { createCodeExpiredError, createNotFoundError, DomainError } from "@kithline/domain/errors";
 import { ticketCollection } from "@kithline/domain/events/ticket";
 import { and, eq } from "drizzle-orm";
 import type { ServerContext } from "../../context";
@@ -11,6 +11,14 @@ export interface CodeTarget {
   event: EventWithOrganizer;
   /** `undefined` for a join code. */
   ticket: TicketRow | undefined;
+}
+
+export function createVoidTicketError(): DomainError {
+  return new DomainError(
+    410,
+    "ticket_void",
+    "This ticket is void. Ask the organizer for a new one.",
+  );
 }
 
 /** Looks up a join code or a ticket code. To a blocked `viewerId`, it looks like an expired code. */

@@ -4,6 +4,7 @@ import { handleRoute } from "../../http/route-handler";
 import { exportAttendees, listAttendees } from "./attendees";
 import { deleteMemberEvents } from "./event-deletion";
 import { eventHandlers } from "./event-handlers";
+import { registerEventPages } from "./event-page-routes";
 import { eventRepository } from "./event-repository";
 import { emailGuestNoticeJob } from "./guest-notices";
 import { joinEvent, leaveEvent, previewEvent } from "./joining";
@@ -16,6 +17,7 @@ export const eventFeature: ServerFeature = {
   repositories: [eventRepository, ticketRepository],
   jobs: [emailTicketJob, emailGuestNoticeJob, recordSharedEventsJob],
   beforeAccountDeletion: deleteMemberEvents,
+  registerRawRoutes: registerEventPages,
   handlers: [
     ...eventHandlers,
     ...ticketHandlers,

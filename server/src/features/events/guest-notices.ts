@@ -1,4 +1,5 @@
 import { buildWebLink } from "@kithline/domain/codes/codes";
+import { isEventOver } from "@kithline/domain/events/rules";
 import { and, eq, isNull, type SQL } from "drizzle-orm";
 import type { Job } from "../../jobs/jobs";
 import type { MailMessage } from "../../mail/mailer";
@@ -32,7 +33,7 @@ export async function enqueueNotices(
   buildMessage: MessageBuilder,
   ticketCondition?: SQL,
 ): Promise<void> {
-  if (event.cancelledAt || event.endAt <= write.now) return;
+  if (isEventOver(event, write.now)) return;
   const { id, code, email, emailStatus, holderUserId } = ticketsTable;
   const tickets = await write.db
     .select({ id, code, email, emailStatus, signInEmail: usersTable.signInEmail })

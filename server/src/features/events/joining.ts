@@ -16,7 +16,7 @@ import { consumeRateLimit, type RateLimit } from "../../security/rate-limits";
 import { runWrite, type Write } from "../../sync/write";
 import { addEventCircleMember, removeEventCircleMember } from "../circles/event-circles";
 import { assertCapacityFor, lockEvent } from "./event-access";
-import { type CodeTarget, resolveCode } from "./event-codes";
+import { type CodeTarget, createVoidTicketError, resolveCode } from "./event-codes";
 import { getVisibleEvent } from "./event-repository";
 import { enqueueSharedEvents } from "./shared-events";
 import { eventsTable, type TicketRow, ticketsTable } from "./tables";
@@ -29,14 +29,6 @@ const LEAVE_LIMIT: RateLimit = {
   windowSeconds: 3_600,
   message: "You have left too many events.",
 };
-
-function createVoidedError(): DomainError {
-  return new DomainError(
-    410,
-    "ticket_void",
-    "This ticket is void. Ask the organizer for a new one.",
-  );
-}
 
 /**
  * Throws unless the code admits the guest: 410 when it must not show the event either, else 409.
@@ -52,11 +44,11 @@ async function checkAdmission(
     .where(and(eq(ticketsTable.eventId, event.id), eq(ticketsTable.holderUserId, guest.userId)));
   const ownTicket = ownTickets.find(isActiveTicket);
 
-  if (ticket && !isActiveTicket(ticket)) throw createVoidedError();
+  if (ticket && !isActiveTicket(ticket)) throw createVoidTicketError();
   if (!ticket && !ownTicket) {
     if (!event.isJoinOpen) throw createCodeExpiredError();
     // Otherwise an open join code would undo the organizer's decision.
-    if (ownTickets.some(({ voidedBy }) => voidedBy === "organizer")) throw createVoidedError();
+    if (ownTickets.some(({ voidedBy }) => voidedBy === "organizer")) throw createVoidTicketError();
   }
   assertNotCancelled(event);
 

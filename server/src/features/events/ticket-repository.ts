@@ -12,7 +12,9 @@ import { eventsTable, type TicketRow, ticketsTable } from "./tables";
 export function convertTicketRow(row: TicketRow): Ticket {
   const { id, eventId, holderUserId, holderName, code, status, checkedInAt, voidedAt } = row;
   const ticket = { id, eventId, holderUserId, holderName, code, status, checkedInAt, voidedAt };
-  return row.emailStatus ? { ...ticket, emailStatus: row.emailStatus } : ticket;
+  return holderUserId
+    ? ticket
+    : { ...ticket, contactId: row.contactId, emailStatus: row.emailStatus };
 }
 
 async function findVisibleTickets(

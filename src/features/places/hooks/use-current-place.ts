@@ -17,6 +17,8 @@ const CURRENT_PLACE: Preference<RememberedPlace | null> = {
 interface CurrentPlace {
   place: string | null;
   eventId: string | null;
+  /** The calendar day that a place is remembered for. */
+  isoDate: string | null;
   /** Without `eventId`, the current event is kept only when `place` is unchanged. */
   rememberPlace: (place: string | null, eventId?: string) => void;
 }
@@ -33,5 +35,10 @@ export function useCurrentPlace(): CurrentPlace {
     setRemembered(place ? { place, eventId: eventId ?? keptEventId, isoDate } : null);
   }
 
-  return { place: current?.place ?? null, eventId: current?.eventId ?? null, rememberPlace };
+  return {
+    place: current?.place ?? null,
+    eventId: current?.eventId ?? null,
+    isoDate,
+    rememberPlace,
+  };
 }

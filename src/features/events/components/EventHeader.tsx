@@ -1,0 +1,73 @@
+import type { EventRecord } from "@kithline/domain/events/event";
+import CalendarXIcon from "lucide-react-native/icons/calendar-x";
+import ScanLineIcon from "lucide-react-native/icons/scan-line";
+import TicketPlusIcon from "lucide-react-native/icons/ticket-plus";
+import UsersIcon from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+import { useDrawer } from "core/drawer/use-drawer";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { Button } from "shared/components/Button";
+import { Notice } from "shared/components/Notice";
+import { Column, Row } from "shared/components/Stack";
+import { useNow } from "shared/hooks/use-now";
+import { formatInstant } from "shared/utils/dates";
+import { formatCount } from "shared/utils/format";
+import { useEventPeople } from "../hooks/use-event-people";
+import { EventDetails } from "./EventDetails";
+import { IssueTicketsSheet } from "./IssueTicketsSheet";
+
+function PeopleNotice({ event }: { event: EventRecord }): ReactNode {
+  const { openPage } = useAppNavigation();
+  const { met, added } = useEventPeople(event);
+  if (met.length + added.length === 0) return null;
+  const count = formatCount(met.length || added.length, "person", "people");
+  return (
+    <Notice
+      tone="accent"
+      icon={UsersIcon}
+      message={met.length > 0 ? `You met ${count} here.` : `You added ${count}.`}
+      action={{
+        label: "People I met",
+        onPress: () => openPage("EventPeople", { eventId: event.id }),
+      }}
+    />
+  );
+}
+
+export function EventHeader({
+  event,
+  isOrganizer,
+}: {
+  event: EventRecord;
+  isOrganizer: boolean;
+}): ReactNode {
+  const { openDrawer } = useDrawer();
+  const { openPage } = useAppNavigation();
+  const hasStarted = event.startAt <= formatInstant(useNow("minute"));
+  return (
+    <Column gutter gap="md">
+      <EventDetails event={event} titleVariant="display" />
+      {event.cancelledAt !== null && (
+        <Notice icon={CalendarXIcon} message="This event was cancelled." />
+      )}
+      {hasStarted && !event.cancelledAt && <PeopleNotice event={event} />}
+      {isOrganizer && !event.cancelledAt && (
+        <Row gap="sm">
+          <Button
+            fill
+            variant="secondary"
+            icon={TicketPlusIcon}
+            label="Issue tickets"
+            onPress={() => openDrawer(<IssueTicketsSheet eventId={event.id} />)}
+          />
+          <Button
+            fill
+            icon={ScanLineIcon}
+            label="Scan tickets"
+            onPress={() => openPage("Door", { eventId: event.id })}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}

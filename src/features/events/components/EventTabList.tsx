@@ -1,0 +1,87 @@
+import { foldText } from "@kithline/domain/text";
+import { FlashList } from "@shopify/flash-list";
+import SearchIcon from "lucide-react-native/icons/search";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { spacing } from "core/theme/theme";
+import { EmptyState } from "shared/components/EmptyState";
+import { SearchField } from "shared/components/SearchField";
+import { Column } from "shared/components/Stack";
+
+const MIN_SEARCHABLE_COUNT = 9;
+
+interface EventTabListProps<Item> {
+  header: ReactNode;
+  /** Shown under the header, inside the page's gutter. */
+  summary: ReactNode;
+  items: readonly Item[];
+  /** Items are sorted by this text and searched in it. Pass a function that keeps its identity. */
+  getSearchText: (item: Item) => string;
+  searchLabel: string;
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+}
+
+export function EventTabList<Item extends { id: string }>({
+  header,
+  summary,
+  items,
+  getSearchText,
+  searchLabel,
+  renderItem,
+  emptyState,
+}: EventTabListProps<Item>): ReactNode {
+  const [searchText, setSearchText] = useState("");
+  const sortedRows = useMemo(
+    () =>
+      items
+        .map((item) => {
+          const text = foldText(getSearchText(item));
+          // Padding the digits sorts "Guest 2" before "Guest 10".
+          const sortKey = `${text.replace(/\d+/g, (digits) => digits.padStart(5, "0"))} ${item.id}`;
+          return { item, text, sortKey };
+        })
+        .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1)),
+    [getSearchText, items],
+  );
+  const matchingRows = useMemo(() => {
+    const words = foldText(searchText).split(/\s+/);
+    return sortedRows.filter(({ text }) => words.every((word) => text.includes(word)));
+  }, [searchText, sortedRows]);
+
+  // A search takes the whole page, so that the keyboard does not cover its results.
+  const isSearching = searchText !== "";
+  const listHeader = (
+    <Column gap="md" style={styles.header}>
+      {!isSearching && header}
+      <Column gutter gap="md">
+        {!isSearching && summary}
+        {(isSearching || items.length >= MIN_SEARCHABLE_COUNT) && (
+          <SearchField
+            label={searchLabel}
+            placeholder={searchLabel}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )}
+      </Column>
+    </Column>
+  );
+  const noMatches = (
+    <EmptyState icon={SearchIcon} title="No matches" message="Try part of their name." />
+  );
+
+  return (
+    <FlashList
+      data={matchingRows}
+      keyExtractor={(row) => row.item.id}
+      renderItem={({ item: row }) => renderItem(row.item)}
+      ListHeaderComponent={listHeader}
+      ListEmptyComponent={isSearching ? noMatches : emptyState}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

@@ -1,0 +1,1 @@
+export { EventCodeSheet as GuestTicketSheet } from "./components/EventCodeSheet";

@@ -1,0 +1,72 @@
+import type { EventRecord } from "@kithline/domain/events/event";
+import EllipsisIcon from "lucide-react-native/icons/ellipsis";
+import { type ReactNode, useState } from "react";
+import { useDrawer } from "core/drawer/use-drawer";
+import { Slot } from "core/features/Slot";
+import type { PageProps } from "core/navigation/routes";
+import { ChipScroller } from "shared/components/Chip";
+import { IconButton } from "shared/components/IconButton";
+import { Page } from "shared/components/Page";
+import { PillTabs } from "shared/components/PillTabs";
+import { Column } from "shared/components/Stack";
+import { useUser } from "store/session/use-user";
+import { AboutTab } from "../components/AboutTab";
+import { AttendeesTab } from "../components/AttendeesTab";
+import { EventHeader } from "../components/EventHeader";
+import { EventLoader } from "../components/EventLoader";
+import { EventMenu } from "../components/EventMenu";
+import { type EventTabProps, EventTabScroll } from "../components/EventTabScroll";
+import { MyTicketTab } from "../components/MyTicketTab";
+import { TicketsTab } from "../components/TicketsTab";
+import { useAttendeeRefresh } from "../hooks/use-attendee-refresh";
+
+const SHARED_TABS = [
+  { label: "Attendees", value: AttendeesTab },
+  { label: "About", value: AboutTab },
+];
+const GUEST_TABS = [{ label: "Ticket", value: MyTicketTab }, ...SHARED_TABS];
+const ORGANIZER_TABS = [
+  { label: "Tickets", value: TicketsTab },
+  { label: "Check-ins", value: CheckInsTab },
+  ...SHARED_TABS,
+];
+
+function CheckInsTab({ event, header }: EventTabProps): ReactNode {
+  return (
+    <EventTabScroll header={header}>
+      <Slot name="eventCheckIns" eventId={event.id} />
+    </EventTabScroll>
+  );
+}
+
+function EventView({ event }: { event: EventRecord }): ReactNode {
+  const { openDrawer } = useDrawer();
+  const isOrganizer = useUser().id === event.organizerId;
+  const [Tab, setTab] = useState(() => (isOrganizer ? TicketsTab : MyTicketTab));
+  useAttendeeRefresh(event.circleId);
+
+  const header = (
+    <Column gap="md">
+      <EventHeader event={event} isOrganizer={isOrganizer} />
+      <ChipScroller>
+        <PillTabs
+          label="Sections"
+          options={isOrganizer ? ORGANIZER_TABS : GUEST_TABS}
+          value={Tab}
+          onChange={(tab) => setTab(() => tab)}
+        />
+      </ChipScroller>
+    </Column>
+  );
+  const openMenu = (): void => openDrawer(<EventMenu event={event} isOrganizer={isOrganizer} />);
+
+  return (
+    <Page title="Event" right={<IconButton icon={EllipsisIcon} label="More" onPress={openMenu} />}>
+      <Tab event={event} header={header} />
+    </Page>
+  );
+}
+
+export function EventPage({ route }: PageProps<"Event">): ReactNode {
+  return <EventLoader {...route.params}>{(event) => <EventView event={event} />}</EventLoader>;
+}

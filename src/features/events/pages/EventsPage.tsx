@@ -1,0 +1,87 @@
+import { eventCollection } from "@kithline/domain/events/event";
+import { FlashList } from "@shopify/flash-list";
+import CalendarIcon from "lucide-react-native/icons/calendar";
+import PlusIcon from "lucide-react-native/icons/plus";
+import TicketIcon from "lucide-react-native/icons/ticket";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useDrawer } from "core/drawer/use-drawer";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { spacing } from "core/theme/theme";
+import { Button } from "shared/components/Button";
+import { EmptyState } from "shared/components/EmptyState";
+import { PillTabs } from "shared/components/PillTabs";
+import { SkeletonList } from "shared/components/Skeleton";
+import { Column, Row } from "shared/components/Stack";
+import { useNow } from "shared/hooks/use-now";
+import { formatInstant } from "shared/utils/dates";
+import { useIsLoading } from "store/records/use-records";
+import { useAppSelector } from "store/use-store";
+import { EventCodeEntrySheet } from "../components/EventCodeEntrySheet";
+import { EventRow } from "../components/EventRow";
+import { selectEvents } from "../event-selectors";
+
+const PERIODS = [
+  { value: "upcoming", label: "Upcoming" },
+  { value: "past", label: "Past" },
+] as const;
+
+const EMPTY_TEXTS = {
+  upcoming: {
+    title: "No upcoming events",
+    message: "Create one to issue tickets, or join one with the code from its organizer.",
+  },
+  past: {
+    title: "No past events",
+    message: "Events move here when they end, with the people you met there.",
+  },
+};
+
+export function EventsPage(): ReactNode {
+  const { openPage } = useAppNavigation();
+  const { openDrawer } = useDrawer();
+  const now = useNow("minute");
+  const [period, setPeriod] = useState<"upcoming" | "past">("upcoming");
+  const isLoading = useIsLoading(eventCollection);
+  const allEvents = useAppSelector(selectEvents);
+  const nowInstant = formatInstant(now);
+  const events =
+    period === "upcoming"
+      ? allEvents.filter(({ endAt }) => endAt > nowInstant)
+      : allEvents.filter(({ endAt }) => endAt <= nowInstant).reverse();
+
+  const joinButton = (
+    <Button
+      variant={events.length > 0 ? "link" : "secondary"}
+      icon={TicketIcon}
+      label="Join with a code"
+      onPress={() => openDrawer(<EventCodeEntrySheet />)}
+    />
+  );
+  const emptyState = (
+    <EmptyState icon={CalendarIcon} {...EMPTY_TEXTS[period]}>
+      {period === "upcoming" && joinButton}
+    </EmptyState>
+  );
+
+  return (
+    <Column fill gap="sm">
+      <Row gutter gap="sm" justify="space-between">
+        <PillTabs label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+        <Button size="small" icon={PlusIcon} label="Create" onPress={() => openPage("NewEvent")} />
+      </Row>
+      <FlashList
+        key={period}
+        data={events}
+        keyExtractor={(event) => event.id}
+        renderItem={({ item }) => <EventRow event={item} now={now} />}
+        ListEmptyComponent={isLoading ? <SkeletonList /> : emptyState}
+        ListFooterComponent={events.length > 0 ? joinButton : null}
+        ListFooterComponentStyle={styles.footer}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingVertical: spacing.sm } });
