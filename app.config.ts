@@ -35,6 +35,8 @@ const config: ExpoConfig = {
       category: ["BROWSABLE", "DEFAULT"],
       data: CODE_PATH_PREFIXES.map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
     })),
+    // Without it, Android 12 and later may deliver a reminder late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_CONTACTS",
@@ -74,6 +76,8 @@ const config: ExpoConfig = {
     ],
     ["expo-secure-store", { faceIDPermission: false }],
     "expo-apple-authentication",
+    "./plugins/without-push-entitlement.cjs",
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
   ],
 };
 

@@ -16,6 +16,7 @@ import { externalApps } from "./external-apps";
 import { playHaptic } from "./haptics";
 import { subscribeToLinks } from "./incoming-links";
 import { mediaPicker } from "./media-picker";
+import { notifier } from "./notifier";
 import { scanSavedPicture } from "./picture-scanner";
 import { sharing } from "./sharing";
 import { storage } from "./storage";
@@ -38,6 +39,7 @@ export function createDeviceServices(serverUrl: string): AppServices {
     documentPicker,
     externalApps,
     mediaPicker,
+    notifier,
     playHaptic,
     prepareCodeDecoder,
     requestAppleCredential,

@@ -4,6 +4,8 @@ import { type Persistor, persistReducer, persistStore, type Storage } from "redu
 import { ApiClient } from "shared/api/api-client";
 import { clockOffsetMeasured } from "./device/slice";
 import { reachabilityChanged } from "./network/slice";
+import { startNotificationListeners } from "./reminders/listeners";
+import { refreshNotifications } from "./reminders/thunks";
 import { PERSISTED_SLICES, rootReducer } from "./root-reducer";
 import { startLocaleListener } from "./session/locale-listener";
 import { expireSession, restoreSession } from "./session/thunks";
@@ -36,6 +38,7 @@ export async function openStore(services: DataServices): Promise<OpenedStore> {
     extra: dependencies,
   });
   startLocaleListener(listeners.startListening);
+  startNotificationListeners(listeners.startListening);
 
   const persistConfig = {
     key: "kithline",
@@ -62,7 +65,12 @@ export async function openStore(services: DataServices): Promise<OpenedStore> {
   });
   await store.dispatch(restoreSession());
 
+  const refreshSchedule = (): void => void store.dispatch(refreshNotifications());
+  const unsubscribeFromForeground = services.subscribeToForeground(refreshSchedule);
+  refreshSchedule();
+
   async function close(): Promise<void> {
+    unsubscribeFromForeground();
     listeners.clearListeners();
     await Promise.all([dependencies.engine?.stop("none"), persistor.flush()]);
   }

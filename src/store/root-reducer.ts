@@ -2,13 +2,20 @@ import { combineSlices } from "@reduxjs/toolkit";
 import { deviceSlice } from "./device/slice";
 import { networkSlice } from "./network/slice";
 import { preferencesSlice } from "./preferences/slice";
+import { notificationsSlice } from "./reminders/slice";
 import { sessionReducer } from "./session/slice";
 import { syncReducer } from "./sync/slice";
 
-export const rootReducer = combineSlices(deviceSlice, networkSlice, preferencesSlice, {
-  session: sessionReducer,
-  sync: syncReducer,
-});
+export const rootReducer = combineSlices(
+  deviceSlice,
+  networkSlice,
+  notificationsSlice,
+  preferencesSlice,
+  {
+    session: sessionReducer,
+    sync: syncReducer,
+  },
+);
 
 /** The small slices that redux-persist stores. Records and the outbox store themselves. */
 export const PERSISTED_SLICES = ["device", "preferences", "session"];

@@ -4,6 +4,7 @@ import type {
   KeyValueStorage,
   TokenVault,
 } from "core/services/data-services";
+import { createRecordingNotifier } from "./recording-notifier";
 
 export function createListenerSet<Value = void>() {
   const listeners = new Set<(value: Value) => void>();
@@ -54,13 +55,15 @@ export function createMemoryDevice() {
   const connectivity = createListenerSet<boolean>();
   const foreground = createListenerSet();
   const clock = { skewMs: 0 };
+  const getDeviceTime = () => Date.now() + clock.skewMs;
   const services: Omit<DataServices, "serverUrl" | "transport" | "connectSocket"> = {
     storage: createMemoryStorage(storedValues),
     tokenVault: createMemoryTokenVault(),
     attachments: createMemoryAttachments(),
+    notifier: createRecordingNotifier(getDeviceTime),
     subscribeToConnectivity: connectivity.subscribe,
     subscribeToForeground: foreground.subscribe,
-    getDeviceTime: () => Date.now() + clock.skewMs,
+    getDeviceTime,
     getDeviceLocale: () => ({ region: null, timeZone: "UTC" }),
   };
   return { services, storedValues, connectivity, foreground, clock };

@@ -1,5 +1,6 @@
 import type { CodeKind } from "@kithline/domain/codes/codes";
 import type { Contact } from "@kithline/domain/contacts/contact";
+import type { TimelineEntry } from "@kithline/domain/timeline/entry";
 import type { LucideIcon } from "lucide-react-native";
 import { type ComponentType, createContext } from "react";
 import type { PageProps, StackParams, TabParams } from "core/navigation/routes";
@@ -26,6 +27,8 @@ export interface SlotProps {
   contactDetails: { contact: Contact };
   /** `MenuItem` rows that act on several contacts: a selection, a place or an event. */
   contactGroupMenu: { contacts: readonly Contact[] };
+  /** Buttons in the sheet that edits a timeline entry. */
+  entryActions: { entry: Omit<TimelineEntry, "ownerId"> };
   /** `MenuItem` rows in a circle's More menu. */
   circleMenu: { circleId: string };
   /** `MenuItem` rows in an event's More menu. */

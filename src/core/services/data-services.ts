@@ -1,5 +1,6 @@
 import type { Route } from "@kithline/domain/api/route";
 import type { MediaType } from "@kithline/domain/media/media";
+import type { Notifier } from "./notifier";
 
 export type Unsubscribe = () => void;
 
@@ -80,6 +81,7 @@ export interface DataServices {
   storage: KeyValueStorage;
   tokenVault: TokenVault;
   attachments: AttachmentStorage;
+  notifier: Notifier;
   subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe;
   subscribeToForeground(listener: () => void): Unsubscribe;
   /** The device's clock in epoch milliseconds. */

@@ -6,16 +6,23 @@ import { Badge } from "shared/components/Badge";
 import { PersonRow } from "shared/components/PersonRow";
 import { Text } from "shared/components/Text";
 import { countDaysSince, formatDuration, formatTimeAgo } from "shared/utils/dates";
+import { getDayNumber } from "shared/utils/day-numbers";
 import { formatHeadline } from "shared/utils/format";
 import { useRecordsBy } from "store/records/use-records";
+import { isGoalDue, selectGoalForTarget } from "store/reminders/goal-selectors";
 import { explainMatch } from "store/search/match-reason";
 import type { SearchQuery } from "store/search/search-text";
+import { useAppSelector } from "store/use-store";
 import { MatchReasonText } from "./MatchReasonText";
 
 const NEW_CONTACT_DAYS = 2;
 
 function ContactRecency({ contact, now }: { contact: Contact; now: DateTime }): ReactNode {
   const { source, connectedAt, lastSpokeAt } = contact;
+  const goal = useAppSelector((state) => selectGoalForTarget(state, contact.id));
+  if (goal && isGoalDue(goal, getDayNumber(now.toMillis()))) {
+    return <Badge tone="amber" label="Due" />;
+  }
   if (source !== "import" && countDaysSince(connectedAt, now) < NEW_CONTACT_DAYS) {
     return <Badge tone="accent" label="New" />;
   }

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { layout, spacing } from "core/theme/theme";
 import { PlaceField } from "features/places";
 import { DetailLine } from "shared/components/DetailLine";
+import { FollowUpChips } from "shared/components/FollowUpChips";
 import { Column } from "shared/components/Stack";
 import { TextField } from "shared/components/TextField";
 import type { MeetingForm } from "../hooks/use-meeting-form";
@@ -43,11 +44,17 @@ export function MeetingFields({ form }: { form: MeetingForm }): ReactNode {
         onFocus={form.markTouched}
         onChangeText={form.setNote}
       />
+      {!form.hasSavedFollowUp && (
+        <Column style={styles.followUp}>
+          <FollowUpChips value={form.followUpDays} onChange={form.setFollowUpDays} />
+        </Column>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   editingPlace: { gap: spacing.md, marginTop: spacing.md },
+  followUp: { marginTop: spacing.sm },
   emptyNote: { minHeight: 0, height: layout.controlHeight - 2 },
 });

@@ -1,4 +1,3 @@
-import BellIcon from "lucide-react-native/icons/bell";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import ScanLineIcon from "lucide-react-native/icons/scan-line";
 import type { ReactNode } from "react";
@@ -7,7 +6,6 @@ import { Slot } from "core/features/Slot";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { spacing } from "core/theme/theme";
 import { Button } from "shared/components/Button";
-import { EmptyState } from "shared/components/EmptyState";
 import { Column, Row } from "shared/components/Stack";
 
 export function HomePage(): ReactNode {
@@ -27,11 +25,6 @@ export function HomePage(): ReactNode {
         </Row>
         <Slot name="homeNotices" />
       </Column>
-      <EmptyState
-        icon={BellIcon}
-        title="No reminders yet"
-        message="Set a reminder to follow up with someone, and it will show up here when it is due."
-      />
       <Slot name="homeSections" />
     </ScrollView>
   );

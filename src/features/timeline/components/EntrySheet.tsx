@@ -4,6 +4,7 @@ import type { TimelineEntry } from "@kithline/domain/timeline/entry";
 import { entryPatchSchema } from "@kithline/domain/timeline/routes";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
+import { Slot } from "core/features/Slot";
 import { PlaceField } from "features/places";
 import { Button } from "shared/components/Button";
 import { ChipSelect } from "shared/components/ChipSelect";
@@ -68,6 +69,7 @@ export function EntrySheet({ entry }: { entry: Omit<TimelineEntry, "ownerId"> })
         onChange={(value) => form.setValue("at", value)}
       />
       <PlaceField label="Where" {...form.getTextFieldProps("place")} />
+      <Slot name="entryActions" entry={entry} />
       <Notice message={form.submitError ?? deletion.errorMessage} />
       <Row gap="sm">
         <Button

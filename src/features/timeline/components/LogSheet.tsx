@@ -4,22 +4,22 @@ import { summarySchema } from "@kithline/domain/timeline/routes";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import UsersIcon from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
-import { spacing } from "core/theme/theme";
 import { ContactPickerSheet } from "features/contacts";
 import { DateTimeField } from "shared/components/DateTimeField";
 import { DetailLine } from "shared/components/DetailLine";
 import { FieldLabel } from "shared/components/Field";
-import { IconBadge } from "shared/components/IconBadge";
+import { FollowUpChips } from "shared/components/FollowUpChips";
+import { IconChoiceRow } from "shared/components/IconChoiceRow";
 import { Notice } from "shared/components/Notice";
 import { Sheet } from "shared/components/Sheet";
-import { Column, Row } from "shared/components/Stack";
-import { Text } from "shared/components/Text";
-import { Touchable } from "shared/components/Touchable";
+import { Column } from "shared/components/Stack";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { useSheetDiscardGuard } from "shared/hooks/use-discard-guard";
 import { formatCount, formatList } from "shared/utils/format";
+import { buildFollowUpCalls } from "store/reminders/follow-up";
+import { submitCommands } from "store/sync/thunks";
+import { useAppDispatch } from "store/use-store";
 import { KIND_DISPLAYS, MANUAL_KINDS } from "../entry-kinds";
 import { useLogEntries } from "../hooks/use-log-entries";
 import { useMountInstant } from "../hooks/use-mount-instant";
@@ -35,15 +35,20 @@ function formatNames(contacts: readonly Contact[]): string {
 
 /** Tapping a kind saves at once, so the optional fields come before the kinds. */
 export function LogSheet({ initialContacts }: { initialContacts: readonly Contact[] }): ReactNode {
+  const dispatch = useAppDispatch();
   const { openDrawer, closeDrawer } = useDrawer();
   const logEntries = useLogEntries();
   const now = useMountInstant();
   const [contacts, setContacts] = useState(initialContacts);
   const [summary, setSummary] = useState("");
   const [customInstant, setCustomInstant] = useState<string>();
+  const [followUpDays, setFollowUpDays] = useState<number | null>(null);
   const summaryError = summarySchema.safeParse(summary).error?.issues[0]?.message;
   const save = useAsyncAction(async (kind: EntryKind) => {
     await logEntries(contacts, { kind, at: customInstant ?? now, summary });
+    const contactIds = contacts.map((contact) => contact.id);
+    const followUps = dispatch(buildFollowUpCalls(contactIds, followUpDays));
+    if (followUps.length > 0) await dispatch(submitCommands(followUps));
     closeDrawer();
   });
   useSheetDiscardGuard(summary.trim() !== "");
@@ -85,28 +90,15 @@ export function LogSheet({ initialContacts }: { initialContacts: readonly Contac
           />
         )}
       </Column>
+      <FollowUpChips value={followUpDays} onChange={setFollowUpDays} />
       <Notice message={save.errorMessage} />
       <FieldLabel label="Tap to save as" />
-      <Row wrap align="flex-start">
-        {MANUAL_KINDS.map((kind) => {
-          const { label, icon, tone } = KIND_DISPLAYS[kind];
-          return (
-            <Touchable
-              key={kind}
-              disabled={save.isPending || contacts.length === 0 || Boolean(summaryError)}
-              style={styles.kind}
-              onPress={() => save.run(kind)}
-            >
-              <IconBadge icon={icon} tone={tone} size={48} />
-              <Text variant="caption" weight="medium">
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </Row>
+      <IconChoiceRow
+        values={MANUAL_KINDS}
+        displays={KIND_DISPLAYS}
+        disabled={save.isPending || contacts.length === 0 || Boolean(summaryError)}
+        onChoose={save.run}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ kind: { flexGrow: 1, alignItems: "center", gap: spacing.xs } });

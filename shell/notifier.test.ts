@@ -1,0 +1,48 @@
+import * as Notifications from "expo-notifications";
+import { notifier } from "./notifier";
+
+jest.mock("expo-notifications", () => {
+  const requestsById = new Map();
+  return {
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: "date" },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    scheduleNotificationAsync: async (request) => requestsById.set(request.identifier, request),
+    getAllScheduledNotificationsAsync: async () => [...requestsById.values()],
+    getPermissionsAsync: jest.fn(),
+    getLastNotificationResponse: () => ({ notification: { request: { identifier: "launch" } } }),
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationResponseReceivedListener: jest.fn(),
+  };
+});
+
+test("rescheduling moves the date trigger and keeps the text", async () => {
+  const notification = { id: "reminder", title: "Send the deck", body: "Ivy Chen" };
+  const date = new Date("2030-01-02T09:00:00Z");
+  await notifier.schedule({ ...notification, date: new Date("2030-01-01T09:00:00Z") });
+  await notifier.reschedule(notification.id, date);
+
+  expect(await notifier.listScheduled()).toEqual([{ ...notification, date }]);
+  expect(await Notifications.getAllScheduledNotificationsAsync()).toMatchObject([
+    { trigger: { type: "date", date } },
+  ]);
+});
+
+test.each([
+  [{ granted: true, canAskAgain: true }, "granted"],
+  [{ granted: false, canAskAgain: true }, "undetermined"],
+  [{ granted: false, canAskAgain: false }, "denied"],
+])("the permission %j reads as %s", async (status, expectedState) => {
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(status);
+
+  expect(await notifier.permissionState()).toBe(expectedState);
+});
+
+test("the tap that launched the app is reported and then cleared", () => {
+  const listener = jest.fn();
+  notifier.subscribeToTaps(listener);
+
+  expect(listener).toHaveBeenCalledWith("launch");
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});

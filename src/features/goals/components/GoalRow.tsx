@@ -1,0 +1,91 @@
+import type { Goal } from "@kithline/domain/goals/goal";
+import { joinNonEmpty } from "@kithline/domain/text";
+import CircleDashedIcon from "lucide-react-native/icons/circle-dashed";
+import TargetIcon from "lucide-react-native/icons/target";
+import UserIcon from "lucide-react-native/icons/user";
+import type { DateTime } from "luxon";
+import type { ReactNode } from "react";
+import { useDrawer } from "core/drawer/use-drawer";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
+import type { Tone } from "core/theme/theme";
+import { Avatar } from "shared/components/Avatar";
+import { Badge } from "shared/components/Badge";
+import { IconBadge } from "shared/components/IconBadge";
+import { ListRow } from "shared/components/ListRow";
+import { MenuItem } from "shared/components/MenuItem";
+import { formatDay, formatInstant } from "shared/utils/dates";
+import { getDayNumber } from "shared/utils/day-numbers";
+import { getGoalStatus, type GoalStatus, selectGoalTarget } from "store/reminders/goal-selectors";
+import { useAppSelector } from "store/use-store";
+import { formatFrequency } from "../frequencies";
+import { GoalSheet } from "./GoalSheet";
+
+const STATUS_BADGES: Record<GoalStatus, { label: string; tone: Tone }> = {
+  overdue: { label: "Overdue", tone: "red" },
+  dueToday: { label: "Due today", tone: "amber" },
+  dueSoon: { label: "Due soon", tone: "amber" },
+  onTrack: { label: "On track", tone: "accent" },
+  paused: { label: "Paused", tone: "neutral" },
+};
+
+interface GoalRowProps {
+  goal: Goal;
+  now: DateTime;
+}
+
+function GoalStatusBadge({ goal, now }: GoalRowProps): ReactNode {
+  return <Badge {...STATUS_BADGES[getGoalStatus(goal, getDayNumber(now.toMillis()))]} />;
+}
+
+function formatNextDate({ active, dueAt }: Goal, now: DateTime): string | undefined {
+  if (!active) return undefined;
+  const isOverdue = dueAt < formatInstant(now.startOf("day"));
+  return `${isOverdue ? "Due" : "Next"}: ${formatDay(dueAt, now)}`;
+}
+
+/** A goal among others, named after its contact or circle. */
+export function GoalRow({ goal, now }: GoalRowProps): ReactNode {
+  const { openDrawer } = useDrawer();
+  const { openPage } = useAppNavigation();
+  const target = useAppSelector((state) => selectGoalTarget(state, goal));
+  if (!target) return null;
+
+  const isCircle = goal.targetType === "circle";
+  function openTarget(): void {
+    if (isCircle) openPage("Circle", { circleId: goal.targetId });
+    else openPage("Contact", { contactId: goal.targetId });
+  }
+  const icon = isCircle ? CircleDashedIcon : UserIcon;
+  const sheet = (
+    <GoalSheet goal={goal} name={target.name}>
+      <MenuItem
+        icon={icon}
+        label={isCircle ? "Open circle" : "Open contact"}
+        onPress={openTarget}
+      />
+    </GoalSheet>
+  );
+  return (
+    <ListRow
+      leading={isCircle ? <IconBadge icon={icon} tone="violet" /> : <Avatar person={target} />}
+      title={target.name}
+      subtitle={joinNonEmpty([formatFrequency(goal.everyDays), formatNextDate(goal, now)], " · ")}
+      trailing={<GoalStatusBadge goal={goal} now={now} />}
+      onPress={() => openDrawer(sheet)}
+    />
+  );
+}
+
+/** A goal on the page of its contact, whose name is `name`. */
+export function ContactGoalRow({ goal, now, name }: GoalRowProps & { name: string }): ReactNode {
+  const { openDrawer } = useDrawer();
+  return (
+    <ListRow
+      leading={<IconBadge icon={TargetIcon} tone="accent" />}
+      title={formatFrequency(goal.everyDays)}
+      subtitle={formatNextDate(goal, now)}
+      trailing={<GoalStatusBadge goal={goal} now={now} />}
+      onPress={() => openDrawer(<GoalSheet goal={goal} name={name} />)}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { buildCircle, circleCollection } from "@kithline/domain/circles/circle";
+import { contactCollection } from "@kithline/domain/contacts/contact";
+import { createGoal } from "@kithline/domain/goals/commands";
+import { createId } from "@kithline/domain/ids";
+import { createReminder } from "@kithline/domain/reminders/commands";
+import { timelineCollection } from "@kithline/domain/timeline/entry";
+import { act, screen } from "@testing-library/react-native";
+import { DateTime } from "luxon";
+import { createMemoryServer } from "../stand-ins/memory-server";
+import { createRecordingNotifier } from "../stand-ins/recording-notifier";
+import { buildTestContact, getInstantDaysAgo } from "../support/contact-records";
+import { buildGoalInput, buildReminderInput } from "../support/reminder-records";
+import { flushUpdates, press, renderApp } from "./render-app";
+
+const DUE_TIME = DateTime.now().startOf("day").set({ hour: 16 });
+
+/** Opens Home at 10:00, with a reminder about Ivy at 16:00 and an overdue circle goal. */
+async function openHome(permissionState = "granted") {
+  const server = createMemoryServer();
+  const session = server.saveMember({ name: "Ana Reyes" });
+  const { id: ownerId, createdAt } = session.user;
+  const circle = buildCircle({ id: createId(), ownerId, name: "Founders", createdAt });
+  const filing = { ownerId, circleIds: [circle.id] };
+  const ivy = buildTestContact({ ...filing, name: "Ivy Chen", lastSpokeAt: getInstantDaysAgo(9) });
+  const ben = buildTestContact({
+    ...filing,
+    name: "Ben Adler",
+    lastSpokeAt: getInstantDaysAgo(90),
+  });
+  server.putRecords(ownerId, circleCollection, [circle]);
+  server.putRecords(ownerId, contactCollection, [ivy, ben]);
+  const reminder = buildReminderInput({ contactId: ivy.id, dueAt: DUE_TIME.toUTC().toISO() });
+  await server.applyCommand(createReminder, reminder, ownerId);
+  const goal = buildGoalInput(circle.id, { targetType: "circle" });
+  await server.applyCommand(createGoal, goal, ownerId);
+
+  const clock = { now: DUE_TIME.set({ hour: 10 }) };
+  const getDeviceTime = () => clock.now.toMillis();
+  const notifier = createRecordingNotifier(getDeviceTime);
+  notifier.permission.state = permissionState;
+  const app = await renderApp(server, session, { notifier, getDeviceTime });
+  await screen.findByText("Send the proposal");
+  await flushUpdates();
+  const listEntries = () => server.listRecords(ownerId, timelineCollection);
+  return { ...app, clock, notifier, reminder, ben, listEntries };
+}
+
+test("snoozing for 1 day moves the notification to tomorrow", async () => {
+  const { notifier } = await openHome();
+  expect(await notifier.listScheduled()).toMatchObject([{ date: DUE_TIME.toJSDate() }]);
+  await press(/Send the proposal/);
+  await press("Snooze");
+  await press(/^1 day Tomorrow/);
+
+  expect(screen.queryByRole("button", { name: /Send the proposal/ })).toBeNull();
+  expect(await notifier.listScheduled()).toMatchObject([
+    { date: DUE_TIME.plus({ days: 1 }).toJSDate() },
+  ]);
+});
+
+test("tapping a notification opens its contact", async () => {
+  const { notifier, reminder } = await openHome();
+  act(() => notifier.emitTap(reminder.id));
+
+  expect(await screen.findByRole("heading", { name: "Ivy Chen" })).toBeTruthy();
+});
+
+test("Home rolls over on return to the app", async () => {
+  const { clock, foreground } = await openHome();
+  clock.now = clock.now.plus({ days: 3 });
+  act(() => foreground.emit());
+
+  expect(await screen.findByText("3 days late")).toBeTruthy();
+});
+
+test("with permission denied, the banner opens the system's settings", async () => {
+  const { services } = await openHome("denied");
+  await press("Turn on");
+
+  expect(services.externalApps.openSystemSettings).toHaveBeenCalled();
+});
+
+test("Done on a circle's reminder logs a call with whom I have not spoken to longest", async () => {
+  const { ben, listEntries } = await openHome();
+  await press(/How about Ben Adler/);
+  await press("Done");
+  await press("Call");
+
+  expect(listEntries()).toMatchObject([{ contactId: ben.id, kind: "call" }]);
+});
