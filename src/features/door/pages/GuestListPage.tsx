@@ -1,8 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
+import type { Ticket } from "@kithline/domain/events/ticket";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
 import SearchIcon from "lucide-react-native/icons/search";
 import UsersIcon from "lucide-react-native/icons/users";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useRef, useState } from "react";
 import type { PageProps } from "core/navigation/routes";
 import { EmptyState } from "shared/components/EmptyState";
 import { Notice } from "shared/components/Notice";
@@ -41,10 +42,16 @@ export function GuestListPage({ route }: PageProps<"GuestList">): ReactNode {
   const isOnline = useAppSelector(selectIsOnline);
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<GuestFilter>(route.params.filter ? "issued" : "all");
+  const listRef = useRef<FlashListRef<Ticket>>(null);
   const tickets = useEventTickets(eventId);
   const guests = useMemo(() => listGuests(tickets), [tickets]);
   const matches = useMemo(() => searchGuests(guests, filter, query), [filter, guests, query]);
   if (!event) return <EventUnavailable title={TITLE} isLoading={isLoading} />;
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToTop();
+  }
 
   const emptyState = query.trim() ? (
     <EmptyState
@@ -71,7 +78,7 @@ export function GuestListPage({ route }: PageProps<"GuestList">): ReactNode {
           label="Search guests"
           placeholder="Search by name"
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
         />
         <PillTabs
           label="Guests to show"
@@ -83,13 +90,14 @@ export function GuestListPage({ route }: PageProps<"GuestList">): ReactNode {
       {matches.length === 0 ? (
         emptyState
       ) : (
-        // The key starts each new set of results at its top.
         <FlashList
-          key={`${filter}/${query}`}
+          key={filter}
+          ref={listRef}
           data={matches}
           keyExtractor={(ticket) => ticket.id}
           renderItem={({ item }) => <GuestRow ticket={item} />}
           keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
     </Page>
