@@ -191,6 +191,7 @@ CREATE TABLE "tickets" (
 	"contact_id" uuid,
 	"email" text,
 	"email_status" text,
+	"delivered_email" text,
 	CONSTRAINT "tickets_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint

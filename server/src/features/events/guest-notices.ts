@@ -34,9 +34,9 @@ export async function enqueueNotices(
   ticketCondition?: SQL,
 ): Promise<void> {
   if (isEventOver(event, write.now)) return;
-  const { id, code, email, emailStatus, holderUserId } = ticketsTable;
+  const { id, code, deliveredEmail, holderUserId } = ticketsTable;
   const tickets = await write.db
-    .select({ id, code, email, emailStatus, signInEmail: usersTable.signInEmail })
+    .select({ id, code, deliveredEmail, signInEmail: usersTable.signInEmail })
     .from(ticketsTable)
     .leftJoin(usersTable, eq(usersTable.id, holderUserId))
     .where(
@@ -50,7 +50,7 @@ export async function enqueueNotices(
     );
 
   const payloads = tickets.flatMap((ticket) => {
-    const to = ticket.emailStatus === "sent" ? ticket.email : ticket.signInEmail;
+    const to = ticket.signInEmail ?? ticket.deliveredEmail;
     if (!to) return [];
     const content = buildMessage(event, buildWebLink(write.config.PUBLIC_URL, ticket.code));
     return { ticketId: ticket.id, message: { to, ...content } };

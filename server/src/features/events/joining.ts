@@ -74,7 +74,13 @@ async function takeTicket(write: Write, userId: string, target: CodeTarget): Pro
   if (!name) throw createValidationError("Add your name to your profile first.");
   const holder = { holderUserId: userId, holderName: name };
   if (ticket) {
-    const fields = { ...holder, dismissedAt: null, email: null, emailStatus: null };
+    const fields = {
+      ...holder,
+      dismissedAt: null,
+      email: null,
+      emailStatus: null,
+      deliveredEmail: null,
+    };
     await updateTicketRows(write, event, eq(ticketsTable.id, ticket.id), fields);
   } else {
     const row = buildTicketRow({ id: createId(), eventId: event.id, ...holder });

@@ -60,6 +60,8 @@ export const ticketsTable = pgTable(
     /** Where the link of an unclaimed ticket is emailed. */
     email: text("email"),
     emailStatus: text("email_status", { enum: TICKET_EMAIL_STATUSES }),
+    /** Where the link last arrived. Changes go there, even after a later email has failed. */
+    deliveredEmail: text("delivered_email"),
   },
   (table) => [
     index().on(table.eventId, table.id),

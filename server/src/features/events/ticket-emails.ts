@@ -35,9 +35,10 @@ export const emailTicketJob: Job<{ ticketId: string }> = {
     const isSent =
       !event.cancelledAt &&
       (await sendLimitedMail(context, message, [[ORGANIZER_LIMIT, event.organizerId]])) === "sent";
-    await runWrite(context, [], (write) =>
-      updateTicketRows(write, event, isQueued, { emailStatus: isSent ? "sent" : "failed" }),
-    );
+    const fields: Partial<TicketRow> = isSent
+      ? { emailStatus: "sent", deliveredEmail: ticket.email }
+      : { emailStatus: "failed" };
+    await runWrite(context, [], (write) => updateTicketRows(write, event, isQueued, fields));
   },
 };
 

@@ -33,6 +33,7 @@ export function buildTicketRow(
     dismissedAt: null,
     contactId: null,
     email: null,
+    deliveredEmail: null,
     emailStatus: fields.email ? "queued" : null,
     ...fields,
   };
