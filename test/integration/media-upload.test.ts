@@ -19,6 +19,23 @@ async function readImageMetadata(url: string) {
   return sharp(await (await fetch(url)).arrayBuffer()).metadata();
 }
 
+function postMultipart(contentType: string, body: string) {
+  return fetch(`${server.url}/media`, {
+    method: "POST",
+    headers: { authorization: `Bearer ${member.token}`, "content-type": contentType },
+    body: Buffer.from(body, "latin1"),
+    signal: AbortSignal.timeout(10_000),
+  });
+}
+
+test.each([
+  ["HTML", "<!doctype html><p>Hello</p>"],
+  ["SVG", '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
+])("%s renamed to .jpg is refused", async (_name, content) => {
+  const body = `${FILE_HEADER}${content}\r\n--part--\r\n`;
+  expect((await postMultipart(MULTIPART_TYPE, body)).status).toBe(415);
+});
+
 test("a photo loses its location and keeps its orientation", async () => {
   const photo = await createImage(80, 40)
     .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "51/1 30/1 3230/100" } })
@@ -61,7 +78,7 @@ test.each([
   ["a truncated video", 415, /can't read/, () => video.subarray(0, 40)],
   ["an oversized image", 413, /10 MB/, () => Buffer.concat([image], LIMITS.imageBytes + 1)],
   ["an oversized video", 413, /100 MB/, () => Buffer.concat([video], LIMITS.videoBytes + 1)],
-  ["a video over a minute", 413, /60 seconds/, () => createVideo(62)],
+  ["a 61-second video", 413, /60 seconds/, () => createVideo(61)],
 ])("%s is refused and leaves no file", async (_name, status, message, createContent) => {
   const filesBefore = await listMediaFiles(server);
   await expect(uploadFile(member, await createContent())).rejects.toMatchObject({
@@ -80,12 +97,6 @@ test.each([
   ["a long unterminated file", MULTIPART_TYPE, FILE_PART + "x".repeat(500_000)],
 ])("a multipart body with %s is refused and leaves no file", async (_name, contentType, body) => {
   const filesBefore = await listMediaFiles(server);
-  const response = await fetch(`${server.url}/media`, {
-    method: "POST",
-    headers: { authorization: `Bearer ${member.token}`, "content-type": contentType },
-    body: Buffer.from(body, "latin1"),
-    signal: AbortSignal.timeout(10_000),
-  });
-  expect(response.status).toBe(400);
+  expect((await postMultipart(contentType, body)).status).toBe(400);
   expect(await listMediaFiles(server)).toEqual(filesBefore);
 });

@@ -14,13 +14,13 @@ export function createImage(width = 64, height = 64) {
 }
 
 /** A real WebM container with one frame a second. The frames themselves do not decode. */
-export async function createVideo(durationSeconds: number) {
+export async function createVideo(durationSeconds: number, frameBytes = 64) {
   const output = new Output({ format: new WebMOutputFormat(), target: new BufferTarget() });
   const source = new EncodedVideoPacketSource("vp8");
   output.addVideoTrack(source);
   await output.start();
   for (let second = 0; second < durationSeconds; second += 1) {
-    await source.add(new EncodedPacket(new Uint8Array(64), "key", second, 1), {
+    await source.add(new EncodedPacket(new Uint8Array(frameBytes), "key", second, 1), {
       decoderConfig: { codec: "vp8", codedWidth: 16, codedHeight: 16 },
     });
   }

@@ -1,6 +1,10 @@
+import { isContactInCircle } from "@kithline/domain/circles/circle";
 import type { Contact } from "@kithline/domain/contacts/contact";
+import { createSelector } from "@reduxjs/toolkit";
 import type { ReactNode } from "react";
 import { Chip, ChipScroller } from "shared/components/Chip";
+import { selectCircles } from "store/records/circle-selectors";
+import { useAppSelector } from "store/use-store";
 
 export interface ContactFilter {
   id: string;
@@ -10,11 +14,18 @@ export interface ContactFilter {
 
 export const ALL_CONTACTS_FILTER: ContactFilter = { id: "all", label: "All", includes: () => true };
 
-const FILTERS = [ALL_CONTACTS_FILTER];
+const selectContactFilters = createSelector(selectCircles, (circles): ContactFilter[] => [
+  ALL_CONTACTS_FILTER,
+  ...circles.map((circle) => ({
+    id: circle.id,
+    label: circle.name,
+    includes: (contact: Contact) => isContactInCircle(contact, circle),
+  })),
+]);
 
 /** One filter per chip. The list is filtered again whenever the selected filter's identity changes. */
 export function useContactFilters(): readonly ContactFilter[] {
-  return FILTERS;
+  return useAppSelector(selectContactFilters);
 }
 
 interface ContactFilterChipsProps {

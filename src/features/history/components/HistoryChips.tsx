@@ -4,8 +4,10 @@ import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
 import { DISPLAYED_KINDS, KIND_DISPLAYS, SOURCE_OPTIONS } from "features/timeline";
 import { Chip, ChipScroller } from "shared/components/Chip";
+import { Column } from "shared/components/Stack";
 import { formatDate } from "shared/utils/dates";
 import { EMPTY_HISTORY_FILTER, type HistoryFilter } from "../history-filter";
+import { HistoryCircleChips } from "./HistoryCircleChips";
 import { HistoryFilterSheet } from "./HistoryFilterSheet";
 
 const KIND_OPTIONS: { kind: HistoryFilter["kind"]; label: string }[] = [
@@ -38,32 +40,40 @@ interface HistoryChipsProps {
 export function HistoryChips({ filter, onChange }: HistoryChipsProps): ReactNode {
   const { openDrawer } = useDrawer();
   return (
-    <ChipScroller>
-      <Chip
-        icon={SlidersHorizontalIcon}
-        label="Filters"
-        onPress={() => openDrawer(<HistoryFilterSheet initialFilter={filter} onApply={onChange} />)}
-      />
-      {describeCriteria(filter).map(({ field, label }) =>
-        label ? (
-          <Chip
-            key={field}
-            isSelected
-            role="checkbox"
-            icon={XIcon}
-            label={label}
-            onPress={() => onChange({ [field]: EMPTY_HISTORY_FILTER[field] })}
-          />
-        ) : null,
-      )}
-      {KIND_OPTIONS.map(({ kind, label }) => (
+    <Column>
+      <ChipScroller>
         <Chip
-          key={label}
-          label={label}
-          isSelected={filter.kind === kind}
-          onPress={() => onChange({ kind })}
+          icon={SlidersHorizontalIcon}
+          label="Filters"
+          onPress={() =>
+            openDrawer(<HistoryFilterSheet initialFilter={filter} onApply={onChange} />)
+          }
         />
-      ))}
-    </ChipScroller>
+        {describeCriteria(filter).map(({ field, label }) =>
+          label ? (
+            <Chip
+              key={field}
+              isSelected
+              role="checkbox"
+              icon={XIcon}
+              label={label}
+              onPress={() => onChange({ [field]: EMPTY_HISTORY_FILTER[field] })}
+            />
+          ) : null,
+        )}
+        {KIND_OPTIONS.map(({ kind, label }) => (
+          <Chip
+            key={label}
+            label={label}
+            isSelected={filter.kind === kind}
+            onPress={() => onChange({ kind })}
+          />
+        ))}
+      </ChipScroller>
+      <HistoryCircleChips
+        selectedId={filter.circle?.id}
+        onSelect={(circle) => onChange({ circle })}
+      />
+    </Column>
   );
 }

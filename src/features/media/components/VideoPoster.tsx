@@ -1,15 +1,37 @@
 import PlayIcon from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Video from "react-native-video";
+import Video, { type BufferConfig, ViewType } from "react-native-video";
 import { fixedColors, radius } from "core/theme/theme";
+
+// By default a paused player downloads most of a one-minute video.
+const BUFFER_SECONDS = 1;
+const ANDROID_BUFFER_CONFIG: BufferConfig = {
+  minBufferMs: BUFFER_SECONDS * 1_000,
+  maxBufferMs: BUFFER_SECONDS * 1_000,
+  bufferForPlaybackMs: 500,
+  bufferForPlaybackAfterRebufferMs: 500,
+};
 
 /** A paused player draws the first frame, so the server needs no video decoder. */
 export function VideoPoster({ url }: { url: string }): ReactNode {
   return (
     <>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.frame]}>
-        <Video source={{ uri: url }} paused muted resizeMode="cover" style={styles.video} />
+        <Video
+          source={{ uri: url, bufferConfig: ANDROID_BUFFER_CONFIG }}
+          preferredForwardBufferDuration={BUFFER_SECONDS}
+          paused
+          muted
+          // These two leave another app's audio playing.
+          disableFocus
+          mixWithOthers="mix"
+          preventsDisplaySleepDuringVideoPlayback={false}
+          // Android cannot clip its default surface to the tile's corners.
+          viewType={ViewType.TEXTURE}
+          resizeMode="cover"
+          style={styles.video}
+        />
       </View>
       <View aria-hidden style={styles.playButton}>
         <PlayIcon size={24} color={fixedColors.white} fill={fixedColors.white} />
@@ -20,7 +42,8 @@ export function VideoPoster({ url }: { url: string }): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { pointerEvents: "none" },
-  video: { width: "100%", height: "100%" },
+  // The browser's player ignores `resizeMode`.
+  video: { width: "100%", height: "100%", objectFit: "cover" },
   playButton: {
     width: 56,
     height: 56,

@@ -1,0 +1,53 @@
+import type { Circle } from "@kithline/domain/circles/circle";
+import InfoIcon from "lucide-react-native/icons/info";
+import MegaphoneIcon from "lucide-react-native/icons/megaphone";
+import QrCodeIcon from "lucide-react-native/icons/qr-code";
+import type { ReactNode } from "react";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { Button } from "shared/components/Button";
+import { Notice } from "shared/components/Notice";
+import { Column, Row } from "shared/components/Stack";
+import { Text } from "shared/components/Text";
+import { formatCircleSummary } from "../circle-display";
+import { CircleBadge } from "./CircleRow";
+import { ExpandableText } from "./ExpandableText";
+
+export function CircleHeader({ circle }: { circle: Circle }): ReactNode {
+  const { id: circleId, eventId, isDetached } = circle;
+  const { openPage } = useAppNavigation();
+  return (
+    <Column gutter gap="lg">
+      <Row gap="md">
+        <CircleBadge circle={circle} size={48} />
+        <Column fill>
+          <Text weight="medium">{formatCircleSummary(circle)}</Text>
+          <ExpandableText text={circle.description} />
+        </Column>
+      </Row>
+      {isDetached && (
+        <Notice
+          tone="neutral"
+          icon={InfoIcon}
+          message="You're no longer in the shared circle. The contacts you filed and your goal are kept here."
+        />
+      )}
+      <Row gap="sm">
+        <Button
+          fill
+          icon={MegaphoneIcon}
+          label="Broadcast"
+          onPress={() => openPage("Broadcast", { circleId })}
+        />
+        {!eventId && !isDetached && (
+          <Button
+            fill
+            variant="secondary"
+            icon={QrCodeIcon}
+            label="Invite"
+            onPress={() => openPage("InviteToCircle", { circleId })}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,83 @@
+import { type Circle, circleCollection } from "@kithline/domain/circles/circle";
+import { joinNonEmpty } from "@kithline/domain/text";
+import { FlashList } from "@shopify/flash-list";
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import CircleDashedIcon from "lucide-react-native/icons/circle-dashed";
+import CompassIcon from "lucide-react-native/icons/compass";
+import PlusIcon from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { Button } from "shared/components/Button";
+import { EmptyState } from "shared/components/EmptyState";
+import { Icon } from "shared/components/Icon";
+import { SectionHeading } from "shared/components/SectionHeading";
+import { SkeletonList } from "shared/components/Skeleton";
+import { Column, Row } from "shared/components/Stack";
+import { useIsLoading } from "store/records/use-records";
+import { useAppSelector } from "store/use-store";
+import { formatCircleSummary } from "../circle-display";
+import { CircleNotices } from "../components/CircleNotices";
+import { CircleRow } from "../components/CircleRow";
+import { selectFiledContactsByCircleId } from "../filing";
+import { useCircles } from "../hooks/use-circles";
+import { useNewCircleSheet } from "../hooks/use-new-circle-sheet";
+
+function OwnCircleRow({ circle }: { circle: Circle }): ReactNode {
+  const { openPage } = useAppNavigation();
+  const filedCount = useAppSelector(
+    (state) => selectFiledContactsByCircleId(state).get(circle.id)?.length ?? 0,
+  );
+  const filedText = filedCount > 0 && `${filedCount.toLocaleString()} filed`;
+  return (
+    <CircleRow
+      circle={circle}
+      subtitle={joinNonEmpty([formatCircleSummary(circle), filedText], " · ")}
+      trailing={<Icon icon={ChevronRightIcon} color="hint" />}
+      onPress={() => openPage("Circle", { circleId: circle.id })}
+    />
+  );
+}
+
+const NO_CIRCLES = (
+  <EmptyState
+    icon={CircleDashedIcon}
+    title="No circles yet"
+    message="Group your contacts, or bring people together to share photos, videos and news."
+  />
+);
+
+export function CirclesPage(): ReactNode {
+  const circles = useCircles();
+  const isLoading = useIsLoading(circleCollection);
+  const { openPage } = useAppNavigation();
+  const openNewCircleSheet = useNewCircleSheet();
+
+  const header = (
+    <>
+      <Column gutter gap="md">
+        <Row gap="sm">
+          <Button
+            fill
+            variant="secondary"
+            icon={CompassIcon}
+            label="Discover"
+            onPress={() => openPage("DiscoverCircles")}
+          />
+          <Button fill icon={PlusIcon} label="Create" onPress={openNewCircleSheet} />
+        </Row>
+        <CircleNotices includesOwnRequests />
+      </Column>
+      {circles.length > 0 && <SectionHeading title="Your circles" />}
+    </>
+  );
+  return (
+    <FlashList
+      data={circles}
+      keyExtractor={(circle) => circle.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={isLoading ? <SkeletonList /> : NO_CIRCLES}
+      renderItem={({ item }) => <OwnCircleRow circle={item} />}
+    />
+  );
+}
