@@ -10,6 +10,8 @@ export const circleMemberSchema = z.object({
   role: z.enum(["owner", "member"]),
   status: z.enum(MEMBER_STATUSES),
   joinedAt: z.string(),
+  /** The member joined an event's circle themselves, so `card` is their whole card. */
+  sharesCard: z.boolean(),
   card: cardSchema,
 });
 

@@ -58,10 +58,9 @@ export async function listMembers(
   const publicCards = await loadCards(viewer, listUserIds(false), "public");
   const members = rows.map((row): CircleMember => ({
     circleId: id,
-    userId: row.userId,
+    ...row,
     role: row.userId === circle.ownerId ? "owner" : "member",
     status,
-    joinedAt: row.joinedAt,
     card: fullCards.get(row.userId) ?? publicCards.get(row.userId) ?? buildHiddenCard(row.userId),
   }));
   return buildPage(members, limit, (member) => member.userId);

@@ -31,7 +31,7 @@ export function ActiveMemberRow({
           <Icon icon={EllipsisIcon} color="hint" />
         </>
       }
-      onPress={() => openDrawer(<MemberMenu circle={circle} card={card} />)}
+      onPress={() => openDrawer(<MemberMenu circle={circle} member={member} />)}
     />
   );
 }

@@ -1,9 +1,9 @@
 import type { Circle } from "@kithline/domain/circles/circle";
+import type { CircleMember } from "@kithline/domain/circles/member";
 import { circleRoutes } from "@kithline/domain/circles/routes";
 import { createContact } from "@kithline/domain/contacts/commands";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import { createId } from "@kithline/domain/ids";
-import type { Card } from "@kithline/domain/profile/card";
 import { joinNonEmpty } from "@kithline/domain/text";
 import MessageIcon from "lucide-react-native/icons/message-square";
 import UserIcon from "lucide-react-native/icons/user";
@@ -22,7 +22,14 @@ import { useUser } from "store/session/use-user";
 import { callRouteAndPull, submitCommand } from "store/sync/thunks";
 import { useAppDispatch, useAppSelector } from "store/use-store";
 
-export function MemberMenu({ circle, card }: { circle: Circle; card: Card }): ReactNode {
+export function MemberMenu({
+  circle,
+  member,
+}: {
+  circle: Circle;
+  member: CircleMember;
+}): ReactNode {
+  const { card } = member;
   const { id: memberId, name } = card;
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -31,7 +38,7 @@ export function MemberMenu({ circle, card }: { circle: Circle; card: Card }): Re
   const contact = useAppSelector((state) => selectContactForMember(state, memberId));
 
   async function addContact(): Promise<void> {
-    if (circle.eventId) {
+    if (circle.eventId && member.sharesCard) {
       // Only an export keeps the whole card that the attendee shared.
       const input = { id: circle.eventId, userIds: [memberId] };
       await dispatch(callRouteAndPull(eventRoutes.exportAttendees, input));
