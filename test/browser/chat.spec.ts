@@ -2,6 +2,7 @@ import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { createId } from "@kithline/domain/ids";
 import { safetyRoutes } from "@kithline/domain/safety/routes";
 import { sendText } from "../../dev/chat-messages";
+import { putCircle } from "../../dev/circle-actions";
 import { getControl, getField, getText, tap } from "../support/app-actions";
 import { expect, test } from "../support/browser-fixtures";
 import { setNetworkMode } from "../support/browser-network";
@@ -13,7 +14,6 @@ import {
 } from "../support/chat-actions";
 import {
   addToBroadcast,
-  createFoundersCircle,
   longPressMessage,
   openBroadcast,
   openChat,
@@ -29,7 +29,7 @@ test("acceptance 10: Broadcast", async ({ openApp, server }) => {
       server.createMember({ name }),
     ),
   );
-  await createFoundersCircle(ana!, members);
+  await putCircle(ana!, members);
   const page = await openApp(ana);
   await openBroadcast(page);
   await addToBroadcast(page, "Circles", ["Founders"]);

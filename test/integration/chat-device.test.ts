@@ -2,6 +2,8 @@ import { accountRoutes } from "@kithline/domain/accounts/routes";
 import { markRead } from "@kithline/domain/chat/commands";
 import { conversationCollection } from "@kithline/domain/chat/conversation";
 import { contactCollection } from "@kithline/domain/contacts/contact";
+import { goalCollection } from "@kithline/domain/goals/goal";
+import { goalRoutes } from "@kithline/domain/goals/routes";
 import { createId } from "@kithline/domain/ids";
 import { buildCard } from "@kithline/domain/profile/card";
 import { safetyRoutes } from "@kithline/domain/safety/routes";
@@ -151,6 +153,22 @@ describe("the timeline", () => {
 
     expect(listChatEntries()).toMatchObject([{ kind: "message", at: createdAt }]);
     expect(device.listRecords(contactCollection)).toMatchObject([{ lastSpokeAt: createdAt }]);
+  });
+
+  test("a goal is met by my message and not by theirs", async () => {
+    const { ana, ivy, device } = await startAnaDevice();
+    const targetId = device.listRecords(contactCollection)[0]!.id;
+    await ana.api.call(goalRoutes.createGoal, {
+      id: createId(),
+      targetType: "contact",
+      targetId,
+      everyDays: 7,
+    });
+    const { createdAt } = await sendText(ana, ivy, "Hello");
+    await sendText(ivy, ana, "Hi");
+    await device.waitUntilSynced();
+
+    expect(device.listRecords(goalCollection)).toMatchObject([{ lastMetAt: createdAt }]);
   });
 
   test("a message written offline has the entry that the server later stores", async () => {

@@ -1,17 +1,19 @@
 import { accountRoutes } from "@kithline/domain/accounts/routes";
-import { circleRoutes } from "@kithline/domain/circles/routes";
+import { circleInvitationCollection } from "@kithline/domain/circles/invitation";
 import { createId } from "@kithline/domain/ids";
 import { profileRoutes } from "@kithline/domain/profile/routes";
 import { blockedMemberCollection } from "@kithline/domain/safety/blocked-member";
 import { safetyRoutes } from "@kithline/domain/safety/routes";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { sendImage, sendText } from "../../dev/chat-messages";
+import { putCircle, putPost } from "../../dev/circle-actions";
 import {
   createPair,
   fetchConversations,
   fetchMessageTexts,
   saveBlock,
 } from "../support/chat-actions";
+import { inviteMember } from "../support/circle-state";
 import { listContacts, listSuggestions, scanMember } from "../support/exchange-actions";
 import { readWholeFeed, waitForJobs } from "../support/server-state";
 import { startSharedServer } from "../support/shared-server";
@@ -80,6 +82,18 @@ describe("a block", () => {
     expect(await listSuggestions(ana)).toEqual([]);
   });
 
+  test("takes the member's invitation off my device", async () => {
+    const { ana, ivy } = await createPair(server);
+    await inviteMember(ivy, await putCircle(ivy), ana);
+    const device = await startTestDevice(server.url, ana);
+    onTestFinished(() => device.close());
+    expect(device.listRecords(circleInvitationCollection)).toHaveLength(1);
+
+    await saveBlock(ana, ivy);
+    await device.waitUntilSynced();
+    expect(device.listRecords(circleInvitationCollection)).toEqual([]);
+  });
+
   test("that is mutual holds until both members lift theirs", async () => {
     const { ana, ivy } = await createPair(server);
     await Promise.all([saveBlock(ana, ivy), saveBlock(ivy, ana)]);
@@ -136,6 +150,26 @@ describe("a report", () => {
 
     const [email] = await listSupportEmails(ana.id);
     expect((await fetch(/^File: (.+)$/m.exec(email!.text)![1]!)).status).toBe(200);
+  });
+
+  test("of a post is taken from a member of its circle only", async () => {
+    const { ana, ivy } = await createPair(server);
+    const outsider = await server.createMember();
+    const post = await putPost(
+      ivy,
+      await putCircle(ivy, [ana]),
+      await createImage().toBuffer(),
+      "Cheap leads",
+    );
+    const report = buildReport("post", post.id);
+    await ana.api.call(safetyRoutes.createReport, report);
+
+    expect(await listSupportEmails(ana.id)).toMatchObject([
+      { text: expect.stringContaining("> Cheap leads") },
+    ]);
+    await expect(outsider.api.call(safetyRoutes.createReport, report)).rejects.toMatchObject({
+      status: 404,
+    });
   });
 
   test("of a member works although that member has blocked the reporter", async () => {

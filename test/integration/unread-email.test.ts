@@ -3,7 +3,9 @@ import { sendUnreadEmails } from "@kithline/server/features/chat/unread-email";
 import { DateTime } from "luxon";
 import { expect, test } from "vitest";
 import { sendText } from "../../dev/chat-messages";
+import { putCircle } from "../../dev/circle-actions";
 import { createPair, saveBlock } from "../support/chat-actions";
+import { inviteMember } from "../support/circle-state";
 import { readWholeFeed } from "../support/server-state";
 import { startSharedServer } from "../support/shared-server";
 
@@ -50,6 +52,16 @@ test.each([
   await runJobAfterHours(hours);
 
   expect(fixture.listEmails()).toEqual([]);
+});
+
+test("an unanswered invitation shares the email", async () => {
+  const { ana, ivy, listEmails } = await createUnreadMessage();
+  await inviteMember(ana, await putCircle(ana), ivy);
+  await runJobAfterHours(2);
+
+  expect(listEmails()).toMatchObject([
+    { subject: "1 unread message and 1 invitation on Kithline" },
+  ]);
 });
 
 test("a message that stays unread is emailed once", async () => {

@@ -2,6 +2,7 @@ import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { createId } from "@kithline/domain/ids";
 import { buildUnsubscribeUrl } from "@kithline/server/features/chat/unsubscribe-page";
 import { sendText } from "../../dev/chat-messages";
+import { putCircle } from "../../dev/circle-actions";
 import { drawChart, seedConversations } from "../../dev/seed/chat";
 import { TEST_ACCOUNTS } from "../../dev/test-accounts";
 import { getControl, getField, getText, tap } from "../support/app-actions";
@@ -10,7 +11,6 @@ import { setNetworkMode } from "../support/browser-network";
 import { saveBlock } from "../support/chat-actions";
 import {
   addToBroadcast,
-  createFoundersCircle,
   longPressMessage,
   openBroadcast,
   openChat,
@@ -100,7 +100,7 @@ test("chat safety", async ({ openApp, server }) => {
 test("broadcast", async ({ openApp, server }) => {
   test.slow();
   const { ana, ivy, omar, tomas } = await createMembers(server);
-  await createFoundersCircle(ana, [ivy, tomas]);
+  await putCircle(ana, [ivy, tomas]);
   await scanMember(ana, omar);
   await saveBlock(omar, ana);
   await ana.api.call(contactRoutes.createContact, {

@@ -1,7 +1,4 @@
-import { circleRoutes } from "@kithline/domain/circles/routes";
-import { createId } from "@kithline/domain/ids";
 import type { Page } from "@playwright/test";
-import type { ApiMember } from "../../dev/api-member";
 import { getField, getText, tap } from "./app-actions";
 
 const LONG_PRESS_MS = 700;
@@ -26,13 +23,6 @@ export async function pickPhoto(page: Page, buffer: Buffer) {
     tap(page, "Add a photo or video"),
   ]);
   await chooser.setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
-}
-
-export async function createFoundersCircle(owner: ApiMember, members: ApiMember[]) {
-  const id = createId();
-  await owner.api.call(circleRoutes.createCircle, { id, name: "Founders", visibility: "public" });
-  for (const { api } of members) await api.call(circleRoutes.joinCircle, { id });
-  return id;
 }
 
 export async function openBroadcast(page: Page) {

@@ -1,3 +1,4 @@
+import { circleInvitationCollection } from "@kithline/domain/circles/invitation";
 import { createNotFoundError } from "@kithline/domain/errors";
 import { suggestionCollection } from "@kithline/domain/exchange/suggestion";
 import { blockedMemberCollection } from "@kithline/domain/safety/blocked-member";
@@ -6,6 +7,7 @@ import { and, eq } from "drizzle-orm";
 import { handleCommand } from "../../sync/command-handler";
 import type { Write } from "../../sync/write";
 import { saveCardBeforeBlock } from "../chat/participants";
+import { circleMembersTable } from "../circles/tables";
 import { suggestionsTable } from "../exchange/tables";
 import { blocksTable, cardGrantsTable, usersTable } from "../profile/tables";
 import { blockedMembersTable } from "./tables";
@@ -23,6 +25,27 @@ async function revokeCardAccess(write: Write, viewerId: string, memberId: string
   if (suggestion) write.markChanged([viewerId], suggestionCollection, [suggestion.id]);
 }
 
+/** The invitation repository withholds these during a block, so devices receive removals. */
+async function markInvitationsHidden(
+  write: Write,
+  inviteeId: string,
+  inviterId: string,
+): Promise<void> {
+  const members = circleMembersTable;
+  const rows = await write.db
+    .select({ circleId: members.circleId })
+    .from(members)
+    .where(
+      and(
+        eq(members.userId, inviteeId),
+        eq(members.inviterId, inviterId),
+        eq(members.status, "invited"),
+      ),
+    );
+  const circleIds = rows.map((row) => row.circleId);
+  write.markChanged([inviteeId], circleInvitationCollection, circleIds);
+}
+
 export const blockHandler = handleCommand(blockMember, {
   // Holding both locks means that no message or share-back can commit across the block.
   prepare: async ({ input }) => [input.memberId],
@@ -34,6 +57,8 @@ export const blockHandler = handleCommand(blockMember, {
     await blockMember.apply(records, input);
     await revokeCardAccess(request, userId, input.memberId);
     await revokeCardAccess(request, input.memberId, userId);
+    await markInvitationsHidden(request, userId, input.memberId);
+    await markInvitationsHidden(request, input.memberId, userId);
     await db
       .insert(blocksTable)
       .values({ blockerId: userId, blockedId: input.memberId })

@@ -16,11 +16,12 @@ export async function selectReportedContent(
 ): Promise<ReportedContent[]> {
   switch (targetType) {
     case "member": {
-      const { id, name, photoMediaId } = usersTable;
-      return db
-        .select({ reportedUserId: id, content: name, mediaId: photoMediaId })
-        .from(usersTable)
-        .where(eq(id, targetId));
+      const members = await db.select().from(usersTable).where(eq(usersTable.id, targetId));
+      return members.map(({ id, name, sharedFields, photoMediaId }) => ({
+        reportedUserId: id,
+        content: name,
+        mediaId: sharedFields.includes("photoUrl") ? photoMediaId : null,
+      }));
     }
     case "message": {
       const { id, senderId, recipientId, text, mediaId } = messagesTable;

@@ -2,7 +2,7 @@ import UserPlusIcon from "lucide-react-native/icons/user-plus";
 import UsersRoundIcon from "lucide-react-native/icons/users-round";
 import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { spacing } from "core/theme/theme";
 import { useCircles } from "features/circles";
@@ -35,7 +35,6 @@ export function AudienceField({ selection, hint, error, onChange }: AudienceFiel
     onChange({ ...selection, ...patch });
 
   function pickContacts(): void {
-    Keyboard.dismiss();
     openDrawer(
       <ContactPickerSheet
         isMultiple
@@ -47,7 +46,6 @@ export function AudienceField({ selection, hint, error, onChange }: AudienceFiel
   }
 
   function pickCircles(): void {
-    Keyboard.dismiss();
     openDrawer(
       <CirclePickerSheet
         initialIds={circleIds}

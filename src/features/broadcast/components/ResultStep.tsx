@@ -62,7 +62,7 @@ function ReportSummary({ report }: { report: DeliveryReport }): ReactNode {
               fraction={settledCount / (settledCount + waiting.length)}
             />
             <Text variant="small" color="secondary">
-              You can leave this page. The rest go out whenever the app is open and online.
+              You can leave this page. Sending continues whenever the app is open and online.
             </Text>
           </>
         )}

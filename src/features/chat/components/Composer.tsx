@@ -4,7 +4,7 @@ import ArrowUpIcon from "lucide-react-native/icons/arrow-up";
 import BanIcon from "lucide-react-native/icons/ban";
 import ImagePlusIcon from "lucide-react-native/icons/image-plus";
 import type { ReactNode } from "react";
-import { Keyboard, Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useServices } from "core/services/use-services";
 import { layout } from "core/theme/theme";
@@ -31,7 +31,6 @@ export function Composer({ member, onSend }: { member: Card; onSend: () => void 
   const errorMessage = messageTextSchema.safeParse(draft).error?.issues[0]?.message;
 
   async function pickMedia(): Promise<void> {
-    Keyboard.dismiss();
     const media = await mediaPicker.pickMedia({ mediaTypes: ["image", "video"] });
     if (media) openDrawer(<SendMediaSheet recipient={member} media={media} onSend={onSend} />);
   }

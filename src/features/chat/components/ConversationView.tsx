@@ -3,7 +3,7 @@ import type { Card } from "@kithline/domain/profile/card";
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
 import EllipsisIcon from "lucide-react-native/icons/ellipsis";
 import { type ReactNode, useRef } from "react";
-import { type FlatList, Keyboard } from "react-native";
+import type { FlatList } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { layout } from "core/theme/theme";
@@ -56,7 +56,6 @@ export function ConversationView({ member }: { member: Card }): ReactNode {
   const contactId = useAppSelector((state) => selectContactForMember(state, member.id)?.id);
 
   function openMenu(): void {
-    Keyboard.dismiss();
     openDrawer(<ConversationMenu member={member} />);
   }
 

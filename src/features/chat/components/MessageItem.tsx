@@ -1,6 +1,6 @@
 import type { DateTime } from "luxon";
 import { memo, type ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { spacing } from "core/theme/theme";
 import { MediaTile } from "features/media";
@@ -22,7 +22,6 @@ export const MessageItem = memo(function MessageItem({ now, ...row }: MessageIte
   const isMine = row.status !== "received";
 
   function openMenu(): void {
-    Keyboard.dismiss();
     openDrawer(<MessageMenu row={row} />);
   }
 
