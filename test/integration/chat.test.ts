@@ -14,7 +14,7 @@ import {
 } from "../support/chat-actions";
 import { scanMember } from "../support/exchange-actions";
 import { startSharedServer } from "../support/shared-server";
-import { createImage } from "../support/test-media";
+import { createImage, createVideo, uploadFile } from "../support/test-media";
 import { startTestServer } from "../support/test-server";
 
 const server = await startSharedServer();
@@ -194,6 +194,21 @@ describe("access", () => {
     const { mediaUrl } = conversation!.recentMessages[0]!;
     expect(mediaUrl).not.toBe(sent.mediaUrl);
     expect((await fetch(mediaUrl!)).status).toBe(200);
+  });
+
+  test("the recipient can stream a video", async () => {
+    const { ana, ivy } = await createPair(server);
+    const { url: mediaUrl } = await uploadFile(ana, await createVideo(2));
+    await ana.api.call(
+      chatRoutes.sendMessage,
+      buildMessageInput(ana, ivy, { kind: "video", mediaUrl }),
+    );
+
+    const [conversation] = await fetchConversations(ivy);
+    const response = await fetch(conversation!.recentMessages[0]!.mediaUrl!, {
+      headers: { range: "bytes=0-9" },
+    });
+    expect(response.status).toBe(206);
   });
 
   test("a member cannot attach another member's upload", async () => {

@@ -97,6 +97,24 @@ test("chat safety", async ({ openApp, server }) => {
   await captureScreen(page, "unsubscribe");
 });
 
+test("a chat with a member who is not on the device", async ({ openApp, server }) => {
+  const { ana, tomas } = await createMembers(server);
+  const page = await openApp(ana);
+  await page.goto(`/app/chats/${createId()}`);
+  await getText(page, "This chat isn't available").waitFor();
+  await captureScreen(page, "conversation-unavailable");
+
+  await setNetworkMode(page, "unresponsive");
+  await page.goto(`/app/chats/${tomas.id}`);
+  await getControl(page, "Loading", "progressbar").waitFor();
+  await captureScreen(page, "conversation-loading");
+  await setNetworkMode(page, "online");
+  await tap(page, "More");
+  await captureScreen(page, "conversation-menu");
+  await tap(page, "Add to contacts");
+  await getText(page, "Tomas Lindqvist is in your contacts").waitFor();
+});
+
 test("broadcast", async ({ openApp, server }) => {
   test.slow();
   const { ana, ivy, omar, tomas } = await createMembers(server);
