@@ -50,7 +50,7 @@ test("check-in stats", async ({ openApp, server }) => {
   await openEvent(page, event);
   await tap(page, "Check-ins", "tab");
   await captureScreen(page, "check-in-stats");
-  await getText(page, "Henrik Dahl").scrollIntoViewIfNeeded();
+  await getText(page, "Rafael Costa").scrollIntoViewIfNeeded();
   await captureScreen(page, "check-in-stats-not-arrived");
 });
 

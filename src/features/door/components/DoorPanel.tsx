@@ -13,8 +13,9 @@ import type { VerdictDisplay } from "../verdict-display";
 import { ArrivalProgress } from "./ArrivalProgress";
 import { VerdictBanner } from "./VerdictBanner";
 
-const ROW_HEIGHT = 64;
-const TALL_WINDOW_HEIGHT = 780;
+// A fixed height keeps the viewfinder and the verdict still from one guest to the next.
+const HEIGHT_FRACTION = 0.4;
+const MAX_HEIGHT_SCALE = 1.5;
 
 interface DoorPanelProps {
   eventId: string;
@@ -42,19 +43,22 @@ function EarlierScanRow({ scan }: { scan: DoorScan }): ReactNode {
 export function DoorPanel({ eventId, display, earlierScans }: DoorPanelProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const visibleRowCount = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 1 : 2;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const height = windowHeight * HEIGHT_FRACTION * Math.min(fontScale, MAX_HEIGHT_SCALE);
   return (
-    <Column gap="xs" style={[styles.panel, { paddingBottom: Math.max(bottom, spacing.md) }]}>
-      <Column gutter gap="xs">
+    <Column gap="xs" style={[styles.panel, { height }]}>
+      <Column gutter>
         <VerdictBanner display={display} />
-        <ArrivalProgress eventId={eventId} />
       </Column>
-      <ScrollView
-        tabIndex={0}
-        role="group"
-        aria-label="Earlier scans"
-        style={{ maxHeight: visibleRowCount * ROW_HEIGHT }}
-      >
+      <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
+        <Column gutter gap="lg" style={styles.progress}>
+          <ArrivalProgress eventId={eventId} />
+          {earlierScans.length === 0 && (
+            <Text variant="small" color="hint">
+              Point at one ticket after another. Earlier scans show here.
+            </Text>
+          )}
+        </Column>
         {earlierScans.map((scan) => (
           <EarlierScanRow key={scan.sequence} scan={scan} />
         ))}
@@ -69,5 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.page,
+    boxShadow: `0 0 0 1px ${colors.hairline}`,
   },
+  progress: { paddingBottom: spacing.sm },
 }));

@@ -120,7 +120,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   scrollContent: { flexGrow: 1 },
   header: { zIndex: 1 },
   guide: { gap: spacing.xxl, paddingTop: spacing.xxxl },
-  compactGuide: { gap: spacing.lg, justifyContent: "center", paddingVertical: spacing.md },
+  compactGuide: { gap: spacing.lg, paddingTop: spacing.xxl, paddingBottom: spacing.md },
   viewfinder: {
     height: 232,
     aspectRatio: 1,
