@@ -50,7 +50,7 @@ export function GuestListPage({ route }: PageProps<"GuestList">): ReactNode {
 
   function changeQuery(text: string): void {
     setQuery(text);
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   const emptyState = query.trim() ? (
