@@ -1,7 +1,7 @@
 const HASHED_SUFFIX_LENGTH = 6;
 
 /** Decides where records are on disk. Keys are UUIDs, so their last characters are random. */
-export function getBucketIndex(key: string, bucketCount: number): number {
+function getBucketIndex(key: string, bucketCount: number): number {
   let hash = 0;
   for (let index = Math.max(0, key.length - HASHED_SUFFIX_LENGTH); index < key.length; index += 1) {
     hash = hash * 31 + key.charCodeAt(index);
