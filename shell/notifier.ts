@@ -63,7 +63,7 @@ export const notifier: Notifier = {
   async requestPermission() {
     // Android 13 shows no prompt until a channel exists.
     await ensureChannel();
-    return convertPermission(await Notifications.requestPermissionsAsync());
+    await Notifications.requestPermissionsAsync();
   },
   subscribeToTaps(listener) {
     function reportTap(response: Notifications.NotificationResponse): void {

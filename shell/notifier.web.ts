@@ -53,7 +53,7 @@ export const notifier: Notifier = {
   clearAll: async () => notificationsById.clear(),
   permissionState: async () =>
     "Notification" in window ? convertPermission(Notification.permission) : "unavailable",
-  requestPermission: async () => convertPermission(await Notification.requestPermission()),
+  requestPermission: async () => void (await Notification.requestPermission()),
   subscribeToTaps(listener) {
     tapListeners.add(listener);
     return () => void tapListeners.delete(listener);

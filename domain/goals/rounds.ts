@@ -19,6 +19,10 @@ function computeDueAt(goal: Goal, zone: string): string {
   return roundStart.plus({ days: goal.everyDays }).toJSDate().toISOString();
 }
 
+function getEndOfDay(instant: string, zone: string): string {
+  return DateTime.fromMillis(Date.parse(instant), { zone }).endOf("day").toJSDate().toISOString();
+}
+
 /** The id is derived, so that every device and the server create the same reminder. */
 export function buildRoundReminder(goal: Goal, targetName: string): Reminder {
   const roundStartAt = getRoundStart(goal);
@@ -51,11 +55,15 @@ function retireReminder(
   records: RecordTransaction,
   reminder: Reminder,
   currentStartAt: string,
-  endOfToday: string,
+  zone: string,
 ): void {
   const isEarlierRound = reminder.roundStartAt !== null && reminder.roundStartAt < currentStartAt;
   if (isEarlierRound && reminder.closedAt) return;
-  if (isEarlierRound && isOpenStatus(reminder.status) && reminder.dueAt <= endOfToday) {
+  if (
+    isEarlierRound &&
+    isOpenStatus(reminder.status) &&
+    reminder.dueAt <= getEndOfDay(records.now, zone)
+  ) {
     records.put(reminderCollection, { ...reminder, status: "done", closedAt: currentStartAt });
   } else {
     records.remove(reminderCollection, reminder);
@@ -76,15 +84,13 @@ export async function reconcileRounds(
   const remindersByGoalId = groupBy(reminders, (reminder) => reminder.goalId);
   const targetNames = await loadTargetNames(records, goals);
   const zone = (await records.get(userCollection, records.ownerId))?.timeZone ?? "UTC";
-  const now = DateTime.fromMillis(Date.parse(records.now), { zone });
-  const endOfToday = now.endOf("day").toJSDate().toISOString();
 
   for (const storedGoal of goals) {
     const goal = { ...storedGoal, dueAt: computeDueAt(storedGoal, zone) };
     const current = buildRoundReminder(goal, targetNames.get(goal.targetId) ?? "someone");
     for (const reminder of remindersByGoalId.get(goal.id) ?? []) {
       if (reminder.id === current.id) current.snoozedUntil = reminder.snoozedUntil;
-      else retireReminder(records, reminder, getRoundStart(goal), endOfToday);
+      else retireReminder(records, reminder, getRoundStart(goal), zone);
     }
     current.status = goal.active ? getOpenStatus(current.snoozedUntil) : "cancelled";
     records.put(goalCollection, goal);

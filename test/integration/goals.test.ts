@@ -1,3 +1,4 @@
+import { circleRoutes } from "@kithline/domain/circles/routes";
 import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { createGoal } from "@kithline/domain/goals/commands";
 import { goalRoutes } from "@kithline/domain/goals/routes";
@@ -111,6 +112,34 @@ test("merging two contacts keeps the more frequent goal and one reminder", async
 
   expect(await fetchGoals(owner)).toMatchObject([{ id: goal.id, targetId: id }]);
   expect(await fetchReminders(owner)).toMatchObject([{ goalId: goal.id, contactId: id }]);
+});
+
+async function createOwnerWithCircleGoal() {
+  const owner = await server.createMember();
+  const contacts = [await putContact(owner), await putContact(owner)];
+  const { id } = await owner.api.call(circleRoutes.createCircle, { id: createId(), name: "Peers" });
+  await owner.api.call(circleRoutes.fileContacts, {
+    id,
+    contactIds: contacts.map((contact) => contact.id),
+  });
+  const lastCall = await putCall(owner, contacts[0].id, { at: getInstantDaysAgo(9) });
+  const goal = await putGoal(owner, id, { targetType: "circle", lastMetAt: null });
+  return { owner, contacts, lastCall, goal };
+}
+
+test("a circle's goal starts from the last interaction with any of its contacts", async () => {
+  const { goal, lastCall } = await createOwnerWithCircleGoal();
+
+  expect(goal.lastMetAt).toBe(lastCall.at);
+});
+
+test("a call with another contact in the circle closes the circle's reminder", async () => {
+  const { owner, contacts } = await createOwnerWithCircleGoal();
+  await putCall(owner, contacts[1].id);
+
+  expect(await fetchReminders(owner)).toMatchObject([
+    { title: "Reach out to Peers", status: "done" },
+  ]);
 });
 
 test("two offline devices and the server yield one goal reminder", async () => {

@@ -2,7 +2,7 @@ import { deleteContact, restoreContacts } from "@kithline/domain/contacts/deleti
 import { createGoal, updateGoal } from "@kithline/domain/goals/commands";
 import { createReminder, updateReminder } from "@kithline/domain/reminders/commands";
 import { reminderCollection } from "@kithline/domain/reminders/reminder";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { getSnoozeInstant } from "store/reminders/due-times";
 import { reconcileNotifications } from "store/reminders/notification-schedule";
 import { signOut } from "store/session/thunks";
@@ -80,6 +80,14 @@ test("deleting a goal's contact cancels its notification, and Undo brings it bac
 
   await device.submit(restoreContacts, { ids: [contactId] });
   await expect.poll(device.listScheduledInstants).toEqual([GOAL_ALERT_AT]);
+});
+
+test("a goal's notification moves to the local morning after a change of zone", async () => {
+  const { device } = await startDeviceWithGoal();
+  vi.stubEnv("TZ", "America/New_York");
+  device.resumeAt(START_AT);
+
+  await expect.poll(device.listScheduledInstants).toEqual(["2027-05-08T13:00:00.000Z"]);
 });
 
 test("signing out cancels every notification", async () => {

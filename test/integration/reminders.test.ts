@@ -1,4 +1,5 @@
 import { contactRoutes } from "@kithline/domain/contacts/routes";
+import { eventRoutes } from "@kithline/domain/events/routes";
 import { saveScan } from "@kithline/domain/exchange/commands";
 import { createId } from "@kithline/domain/ids";
 import { createReminder, updateReminder } from "@kithline/domain/reminders/commands";
@@ -81,6 +82,17 @@ test("an offline snooze does not reopen a reminder that another device finished"
   await device.waitUntilSynced();
 
   expect(await fetchReminders(owner)).toMatchObject([{ status: "done" }]);
+});
+
+test("a reminder keeps its event's title after the event is deleted", async () => {
+  const owner = await server.createMember();
+  const times = { startAt: getInstantDaysAgo(-1), endAt: getInstantDaysAgo(-2) };
+  const event = { ...times, id: createId(), title: "Product Leaders Dinner", venue: "The Yard" };
+  await owner.api.call(eventRoutes.createEvent, event);
+  await putReminder(owner, { eventId: event.id });
+  await owner.api.call(eventRoutes.deleteEvent, { id: event.id });
+
+  expect(await fetchReminders(owner)).toMatchObject([{ eventTitle: event.title }]);
 });
 
 test("a merge moves a reminder to the surviving contact", async () => {

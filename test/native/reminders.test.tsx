@@ -50,7 +50,7 @@ test("snoozing for 1 day moves the notification to tomorrow", async () => {
   expect(await notifier.listScheduled()).toMatchObject([{ date: DUE_TIME.toJSDate() }]);
   await press(/Send the proposal/);
   await press("Snooze");
-  await press(/^1 day Tomorrow/);
+  await press(/^1 day\s*Tomorrow/);
 
   expect(screen.queryByRole("button", { name: /Send the proposal/ })).toBeNull();
   expect(await notifier.listScheduled()).toMatchObject([

@@ -14,6 +14,11 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...require("@gorhom/bottom-sheet/mock"),
 }));
 
+// Metro loads this source. Jest would load the CommonJS build, whose gestures are not worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  require("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
+
 // FlashList draws nothing until it is measured, and Jest has no layout.
 jest.mock("@shopify/flash-list", () => require("../stand-ins/flash-list"));
 

@@ -1,3 +1,4 @@
+import { circleRoutes } from "@kithline/domain/circles/routes";
 import { createId } from "@kithline/domain/ids";
 import { TEST_ACCOUNTS } from "../../dev/test-accounts";
 import { getControl, getText, signIn, tap } from "../support/app-actions";
@@ -96,6 +97,19 @@ test("a contact's goal, reminders and follow-ups", async ({ openApp, server }) =
   await tap(page, "Timeline", "tab");
   await tap(page, /Caught up/);
   await captureScreen(page, "follow-up-entry");
+});
+
+test("a circle's goal", async ({ openApp, server }) => {
+  const owner = await server.createMember(TEST_ACCOUNTS.ana);
+  const id = createId();
+  const contactIds = [(await putContact(owner, { name: "Ben Adler" })).id];
+  await owner.api.call(circleRoutes.createCircle, { id, name: "Investors" });
+  await owner.api.call(circleRoutes.fileContacts, { id, contactIds });
+  await putGoal(owner, id, { targetType: "circle" });
+  const page = await openApp(owner);
+  await tap(page, "New");
+  await tap(page, "Set goal");
+  await captureScreen(page, "goal-target");
 });
 
 test("loading, empty and invalid states", async ({ openApp, server }) => {

@@ -35,7 +35,6 @@ export function createRecordingNotifier(getTime: () => number = Date.now) {
     async requestPermission() {
       permission.requestCount += 1;
       permission.state = permission.answer;
-      return permission.state;
     },
     subscribeToTaps(listener) {
       tapListeners.add(listener);

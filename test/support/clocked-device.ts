@@ -33,7 +33,7 @@ export async function startClockedDevice(startAt: string, options: ClockedDevice
     transport: server.transport,
     connectSocket: createLocalSocket(server.transport).connectSocket,
     getDeviceTime: () => time,
-    getDeviceLocale: () => ({ region: null, timeZone }),
+    getDeviceLocale: () => ({ region: null, timeZone: process.env.TZ }),
   });
   onTestFinished(async () => {
     await close();

@@ -19,7 +19,8 @@ export interface Notifier {
   /** Cancels every scheduled notification and dismisses the delivered ones. */
   clearAll(): Promise<void>;
   permissionState(): Promise<PermissionState>;
-  requestPermission(): Promise<PermissionState>;
+  /** Resolves once the member has answered. */
+  requestPermission(): Promise<void>;
   /** Reports each tapped notification, also one that launched the app. Returns `unsubscribe`. */
   subscribeToTaps(listener: (id: string) => void): () => void;
 }

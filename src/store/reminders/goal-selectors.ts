@@ -2,6 +2,8 @@ import { type Circle, circleCollection } from "@kithline/domain/circles/circle";
 import { type Contact, contactCollection } from "@kithline/domain/contacts/contact";
 import { type Goal, goalCollection } from "@kithline/domain/goals/goal";
 import { createSelector } from "@reduxjs/toolkit";
+import type { DateTime } from "luxon";
+import { formatInstant } from "shared/utils/dates";
 import { getDayNumber } from "shared/utils/day-numbers";
 import { selectTable } from "store/records/selectors";
 import type { RootState } from "store/types";
@@ -57,12 +59,13 @@ interface GoalProgress {
   nextDueAt: string | undefined;
 }
 
-export function summarizeGoals(goals: readonly Goal[], today: number): GoalProgress {
+export function summarizeGoals(goals: readonly Goal[], now: DateTime): GoalProgress {
+  const endOfToday = formatInstant(now.endOf("day"));
   const progress: GoalProgress = { activeCount: 0, dueCount: 0, nextDueAt: undefined };
   for (const goal of goals) {
     if (!goal.active) continue;
     progress.activeCount += 1;
-    if (isGoalDue(goal, today)) progress.dueCount += 1;
+    if (goal.dueAt <= endOfToday) progress.dueCount += 1;
     if (!progress.nextDueAt || goal.dueAt < progress.nextDueAt) progress.nextDueAt = goal.dueAt;
   }
   return progress;

@@ -5,7 +5,7 @@ import { sessionEnded } from "store/session/actions";
 import type { RootState, StartAppListening } from "store/types";
 import { reconcileNotifications } from "./notification-schedule";
 import { selectAreRemindersLoading, SOURCE_COLLECTIONS } from "./selectors";
-import { permissionChecked } from "./slice";
+import { deviceChecked } from "./slice";
 import { requestNotificationPermission } from "./thunks";
 
 const NOTIFYING_COMMAND_NAMES = [createReminder.name, createGoal.name];
@@ -33,7 +33,7 @@ export function startNotificationListeners(startListening: StartAppListening): v
   startListening({
     predicate: (action, state, previousState) =>
       !selectAreRemindersLoading(state) &&
-      (permissionChecked.match(action) ||
+      (deviceChecked.match(action) ||
         selectAreRemindersLoading(previousState) ||
         haveSourcesChanged(state, previousState)),
     async effect(_action, { cancelActiveListeners, delay, getState, extra: { services } }) {

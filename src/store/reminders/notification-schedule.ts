@@ -3,8 +3,9 @@ import { joinNonEmpty } from "@kithline/domain/text";
 import type { Notifier, ReminderNotification } from "core/services/notifier";
 import { selectContact, selectTable } from "store/records/selectors";
 import type { RootState } from "store/types";
+import { listSoonest, type ReminderAlert } from "./alerts";
 import { selectGoalTarget } from "./goal-selectors";
-import { type ReminderAlert, selectAlerts } from "./selectors";
+import { selectAlerts } from "./selectors";
 
 // iOS keeps 64 scheduled notifications and silently drops the rest.
 const MAX_SCHEDULED_COUNT = 60;
@@ -43,10 +44,10 @@ export async function reconcileNotifications(
   nowTime: number,
 ): Promise<void> {
   const alerts = selectAlerts(state);
-  const expected = alerts
-    .filter(({ time }) => time > nowTime)
-    .slice(0, MAX_SCHEDULED_COUNT)
-    .map((alert) => buildNotification(state, alert));
+  const futureAlerts = alerts.filter(({ time }) => time > nowTime);
+  const expected = listSoonest(futureAlerts, MAX_SCHEDULED_COUNT).map((alert) =>
+    buildNotification(state, alert),
+  );
   const expectedIds = new Set(expected.map(({ id }) => id));
   const scheduled = await notifier.listScheduled();
 

@@ -11,7 +11,7 @@ import type { Collection } from "@kithline/domain/sync/collection";
 import { createSelector } from "@reduxjs/toolkit";
 import { selectIsLoading, selectTable } from "store/records/selectors";
 import type { RootState } from "store/types";
-import { getAlertTime } from "./due-times";
+import { buildAlert, type ReminderAlert } from "./alerts";
 
 /** Everything that a list of reminders or goals is derived from. */
 export const SOURCE_COLLECTIONS: readonly Collection[] = [
@@ -39,20 +39,13 @@ const selectReminders = createSelector(
     }),
 );
 
-export interface ReminderAlert {
-  reminder: Reminder;
-  time: number;
-}
-
-/** Every open reminder, soonest first, including those of goals that are not due yet. */
-export const selectAlerts = createSelector(selectReminders, (reminders): readonly ReminderAlert[] =>
-  reminders
-    .filter((reminder) => isOpenStatus(reminder.status))
-    .map((reminder) => ({ reminder, time: getAlertTime(reminder) }))
-    .sort(
-      (first, second) =>
-        first.time - second.time || (first.reminder.id < second.reminder.id ? -1 : 1),
-    ),
+/** Every open reminder in no particular order, including those of goals that are not due yet. */
+export const selectAlerts = createSelector(
+  selectReminders,
+  // A goal's alert is a local time, so it has to be recomputed when the device changes zone.
+  (state: RootState) => state.notifications.timeZone,
+  (reminders): readonly ReminderAlert[] =>
+    reminders.filter((reminder) => isOpenStatus(reminder.status)).map(buildAlert),
 );
 
 export const selectFinishedReminders = createSelector(

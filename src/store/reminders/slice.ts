@@ -4,18 +4,18 @@ import type { PermissionState } from "core/services/notifier";
 export interface NotificationsState {
   /** `null` until the device has answered. */
   permission: PermissionState | null;
+  /** The zone that the device was in when it answered. */
+  timeZone: string | null;
 }
 
-const initialState: NotificationsState = { permission: null };
+const initialState: NotificationsState = { permission: null, timeZone: null };
 
 export const notificationsSlice = createSlice({
   name: "notifications",
   initialState,
   reducers: {
-    permissionChecked(state, action: PayloadAction<PermissionState>) {
-      state.permission = action.payload;
-    },
+    deviceChecked: (_state, action: PayloadAction<NotificationsState>) => action.payload,
   },
 });
 
-export const { permissionChecked } = notificationsSlice.actions;
+export const { deviceChecked } = notificationsSlice.actions;

@@ -1,15 +1,17 @@
 import type { AppThunk } from "store/types";
-import { permissionChecked } from "./slice";
+import { deviceChecked } from "./slice";
 
-/** Reads the permission again, which also tops up the device's schedule. */
+/** Reads the permission and the zone again, which also tops up the device's schedule. */
 export function refreshNotifications(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    dispatch(permissionChecked(await services.notifier.permissionState()));
+    const permission = await services.notifier.permissionState();
+    dispatch(deviceChecked({ permission, timeZone: services.getDeviceLocale().timeZone }));
   };
 }
 
 export function requestNotificationPermission(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    dispatch(permissionChecked(await services.notifier.requestPermission()));
+    await services.notifier.requestPermission();
+    await dispatch(refreshNotifications());
   };
 }

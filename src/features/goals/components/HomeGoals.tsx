@@ -8,7 +8,6 @@ import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
 import { useNow } from "shared/hooks/use-now";
 import { formatDay } from "shared/utils/dates";
-import { getDayNumber } from "shared/utils/day-numbers";
 import { formatCount } from "shared/utils/format";
 import { selectGoals, summarizeGoals } from "store/reminders/goal-selectors";
 import { useAppSelector } from "store/use-store";
@@ -18,7 +17,7 @@ export function HomeGoals(): ReactNode {
   const now = useNow();
   const goals = useAppSelector(selectGoals);
   const { activeCount, dueCount, nextDueAt } = useMemo(
-    () => summarizeGoals(goals, getDayNumber(now.toMillis())),
+    () => summarizeGoals(goals, now),
     [goals, now],
   );
   if (goals.length === 0) return null;

@@ -18,6 +18,7 @@ import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
 import { useNow } from "shared/hooks/use-now";
+import type { AgendaSection } from "store/reminders/agenda";
 import { getAlertTime } from "store/reminders/due-times";
 import { selectAreRemindersLoading, selectHasFinishedReminders } from "store/reminders/selectors";
 import { useAppSelector } from "store/use-store";
@@ -46,11 +47,11 @@ function ListLink({ label, list }: { label: string; list: ReminderListName }): R
   );
 }
 
-function DueRows({ reminders, now }: { reminders: Reminder[]; now: DateTime }): ReactNode {
-  const hiddenCount = reminders.length - MAX_SECTION_ROW_COUNT;
+function DueRows({ reminders, totalCount, now }: AgendaSection & { now: DateTime }): ReactNode {
+  const hiddenCount = totalCount - reminders.length;
   return (
     <>
-      {reminders.slice(0, MAX_SECTION_ROW_COUNT).map((reminder) => (
+      {reminders.map((reminder) => (
         <ReminderRow key={reminder.id} reminder={reminder} now={now} />
       ))}
       {hiddenCount > 0 && <ListLink label={`${hiddenCount.toLocaleString()} more`} list="due" />}
@@ -68,11 +69,11 @@ export function HomeReminders(): ReactNode {
   const now = useNow();
   const isLoading = useAppSelector(selectAreRemindersLoading);
   const hasFinished = useAppSelector(selectHasFinishedReminders);
-  const { overdue, today, upcoming } = useAgenda(now);
-  const [nextReminder] = upcoming;
+  const { overdue, today, upcoming } = useAgenda(now, MAX_SECTION_ROW_COUNT);
+  const [nextReminder] = upcoming.reminders;
 
   if (isLoading) return <SkeletonList rowCount={3} />;
-  if (overdue.length + today.length + upcoming.length === 0 && !hasFinished) {
+  if (overdue.totalCount + today.totalCount + upcoming.totalCount === 0 && !hasFinished) {
     return (
       <EmptyState
         icon={BellIcon}
@@ -85,17 +86,17 @@ export function HomeReminders(): ReactNode {
   }
   return (
     <Column>
-      {overdue.length > 0 && <SectionHeading title="Overdue" />}
-      <DueRows reminders={overdue} now={now} />
+      {overdue.totalCount > 0 && <SectionHeading title="Overdue" />}
+      <DueRows {...overdue} now={now} />
       <SectionHeading
         title="Today"
         action={{ label: "Add reminder", onPress: () => openDrawer(<NewReminderSheet />) }}
       />
-      <DueRows reminders={today} now={now} />
-      {today.length === 0 && (
+      <DueRows {...today} now={now} />
+      {today.totalCount === 0 && (
         <ListRow
           leading={<IconBadge icon={CheckIcon} tone="accent" />}
-          title={overdue.length > 0 ? "Nothing else due today" : "Nothing due today"}
+          title={overdue.totalCount > 0 ? "Nothing else due today" : "Nothing due today"}
           subtitle={nextReminder && <NextReminderText reminder={nextReminder} now={now} />}
         />
       )}

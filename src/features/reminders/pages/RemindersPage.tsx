@@ -25,9 +25,9 @@ export function RemindersPage({ route, navigation }: PageProps<"Reminders">): Re
   const isLoading = useAppSelector(selectAreRemindersLoading);
   const finished = useAppSelector(selectFinishedReminders);
   const { overdue, today, upcoming } = useAgenda(now);
-  const due = useMemo(() => overdue.concat(today), [overdue, today]);
+  const due = useMemo(() => overdue.reminders.concat(today.reminders), [overdue, today]);
   const list = REMINDER_LISTS.find(({ value }) => value === route.params.list) ?? REMINDER_LISTS[0];
-  const reminders = { due, upcoming, finished }[list.value];
+  const reminders = { due, upcoming: upcoming.reminders, finished }[list.value];
 
   function renderList(): ReactNode {
     if (isLoading) return <SkeletonList />;
