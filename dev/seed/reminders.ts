@@ -24,7 +24,7 @@ const GOALS = [
   { name: "Omar Haddad", everyDays: 14 },
   { name: "Ben Adler", everyDays: 30, daysAgo: 3 },
   { name: "Bianca Rossi", everyDays: 90, daysAgo: 4 },
-  { name: "Kwame Mensah", everyDays: 90, daysAgo: 20 },
+  { name: "Kwame Mensah", everyDays: 90, daysAgo: 85 },
   { name: "Hannah Weiss", everyDays: 365, daysAgo: 12 },
   { name: "Luis Ortega", everyDays: 14, active: false },
 ];

@@ -4,7 +4,7 @@ import { createGoal } from "@kithline/domain/goals/commands";
 import { createId } from "@kithline/domain/ids";
 import { createReminder } from "@kithline/domain/reminders/commands";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { DateTime } from "luxon";
 import { createMemoryServer } from "../stand-ins/memory-server";
 import { createRecordingNotifier } from "../stand-ins/recording-notifier";
@@ -45,17 +45,21 @@ async function openHome(permissionState = "granted") {
   return { ...app, clock, notifier, reminder, ben, listEntries };
 }
 
+function expectScheduledAt(notifier, time: DateTime) {
+  return waitFor(async () =>
+    expect(await notifier.listScheduled()).toMatchObject([{ date: time.toJSDate() }]),
+  );
+}
+
 test("snoozing for 1 day moves the notification to tomorrow", async () => {
   const { notifier } = await openHome();
-  expect(await notifier.listScheduled()).toMatchObject([{ date: DUE_TIME.toJSDate() }]);
+  await expectScheduledAt(notifier, DUE_TIME);
   await press(/Send the proposal/);
   await press("Snooze");
-  await press(/^1 day\s*Tomorrow/);
+  await press("1 day");
 
+  await expectScheduledAt(notifier, DUE_TIME.plus({ days: 1 }));
   expect(screen.queryByRole("button", { name: /Send the proposal/ })).toBeNull();
-  expect(await notifier.listScheduled()).toMatchObject([
-    { date: DUE_TIME.plus({ days: 1 }).toJSDate() },
-  ]);
 });
 
 test("tapping a notification opens its contact", async () => {
