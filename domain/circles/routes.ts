@@ -53,7 +53,11 @@ export const circleRoutes = {
     path: "/circles/:id/file",
     summary: "File my contacts into a circle. It is private and invites nobody",
     params: idParamsSchema,
-    body: contactIdsSchema,
+    body: contactIdsSchema.extend({
+      circleName: circleFieldsSchema.shape.name
+        .optional()
+        .describe("Names my private copy, if I lost the circle before this write arrived."),
+    }),
   },
   unfileContacts: {
     method: "POST",

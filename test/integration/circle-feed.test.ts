@@ -11,7 +11,7 @@ import { beforeEach, expect, onTestFinished, test } from "vitest";
 import { discardOutboxEntries } from "store/sync/thunks";
 import type { ApiMember } from "../../dev/api-member";
 import { putCircle, putPost } from "../../dev/circle-actions";
-import { fetchPosts, removeMember } from "../support/circle-state";
+import { fetchPosts, removeMember, setMemberCount } from "../support/circle-state";
 import { startSharedServer } from "../support/shared-server";
 import { startTestDevice } from "../support/test-device";
 import { createImage } from "../support/test-media";
@@ -49,13 +49,17 @@ async function postOffline() {
   return device;
 }
 
-test("a new post reaches a connected member without a request", async () => {
-  const device = await startMemberDevice();
-  await putPost(owner, circle, image);
-  await expect
-    .poll(() => device.listRecords(circleCollection)[0].feedVersion, { timeout: 10_000 })
-    .toBe(1);
-});
+test.each([2, 5_000])(
+  "a new post reaches a connected member in a circle of %i",
+  async (memberCount) => {
+    await setMemberCount(server, circle, memberCount);
+    const device = await startMemberDevice();
+    await putPost(owner, circle, image);
+    await expect
+      .poll(() => device.listRecords(circleCollection)[0].feedVersion, { timeout: 10_000 })
+      .toBe(1);
+  },
+);
 
 test.each([
   ["a removed member", () => removeMember(owner, circle, member)],

@@ -19,6 +19,7 @@ import {
   fetchMembers,
   inviteMember,
   removeMember,
+  setMemberCount,
 } from "../support/circle-state";
 import { putContact } from "../support/contact-records";
 import { startSharedServer } from "../support/shared-server";
@@ -39,11 +40,6 @@ function joinCircle({ api }: ApiMember, { id }: { id: string }) {
 
 function blockMember({ api }: ApiMember, blocked: ApiMember) {
   return api.call(safetyRoutes.blockMember, { memberId: blocked.id, name: blocked.user.name });
-}
-
-function setMemberCount({ id }: { id: string }, memberCount: number) {
-  const query = "UPDATE circles SET member_count = $2 WHERE id = $1";
-  return server.context.pool.query(query, [id, memberCount]);
 }
 
 async function putEventCircle(eventGuest: ApiMember) {
@@ -151,14 +147,14 @@ test("a member who blocks the owner stays listed for the owner, without a card",
 
 test("a full circle refuses another member and names the limit", async () => {
   const circle = await putCircle(owner, [], { visibility: "public" });
-  await setMemberCount(circle, LIMITS.membersPerCircle);
+  await setMemberCount(server, circle, LIMITS.membersPerCircle);
   await expect(joinCircle(guest, circle)).rejects.toThrow("at most 10,000 members");
 });
 
 test("in a large circle, a join reaches the newcomer's contacts at once", async () => {
   const circle = await putCircle(owner, [member], { visibility: "public" });
   await putContact(member, { linkedUserId: guest.id });
-  await setMemberCount(circle, 5_000);
+  await setMemberCount(server, circle, 5_000);
   const { cursor } = await member.api.call(syncRoutes.pullChanges, {});
 
   await joinCircle(guest, circle);

@@ -127,6 +127,23 @@ test.each([
   expect(await fetchContacts(member)).toMatchObject([{ circleIds: [circle.id] }]);
 });
 
+test("contacts that I file offline after losing the circle stay in my private circle", async () => {
+  const circle = await putCircle(owner, [member]);
+  const contactIds = [(await putContact(member)).id];
+  const device = await startDevice(member);
+  device.setNetworkMode("offline");
+  await owner.api.call(circleRoutes.deleteCircle, { id: circle.id });
+  await device.submit(fileContacts, { id: circle.id, circleName: circle.name, contactIds });
+
+  device.setNetworkMode("online");
+  await device.waitUntilSynced();
+
+  expect(device.listRecords(circleCollection)).toMatchObject([
+    { name: "Founders", isDetached: true },
+  ]);
+  expect(await fetchContacts(member)).toMatchObject([{ circleIds: [circle.id] }]);
+});
+
 test("a circle with my goal stays as my private circle", async () => {
   const circle = await putCircle(owner, [member]);
   await putCircleGoal(member, circle.id);

@@ -5,6 +5,7 @@ import { circleRoutes } from "@kithline/domain/circles/routes";
 import type { ApiMember } from "../../dev/api-member";
 import { putContact } from "./contact-records";
 import { readWholeFeed } from "./server-state";
+import type { TestServer } from "./test-server";
 
 type CircleId = Pick<Circle, "id">;
 
@@ -39,4 +40,12 @@ export async function fileNewContact(member: ApiMember, { id }: CircleId, fields
   const contact = await putContact(member, fields);
   await member.api.call(circleRoutes.fileContacts, { id, contactIds: [contact.id] });
   return contact;
+}
+
+/** Makes the server treat a circle as a large one, without creating its members. */
+export function setMemberCount({ context }: TestServer, { id }: CircleId, memberCount: number) {
+  return context.pool.query("UPDATE circles SET member_count = $2 WHERE id = $1", [
+    id,
+    memberCount,
+  ]);
 }

@@ -1,3 +1,4 @@
+import type { Circle } from "@kithline/domain/circles/circle";
 import { fileContacts, unfileContacts } from "@kithline/domain/circles/commands";
 import type { Contact } from "@kithline/domain/contacts/contact";
 import { LIMITS } from "@kithline/domain/limits";
@@ -23,15 +24,16 @@ export const selectFiledContactsByCircleId = createSelector(
 
 /** Builds the bulk writes for those of `contacts` whose filing differs from `isFiled`. */
 export function buildFilingCalls(
-  circleId: string,
+  { id: circleId, name: circleName }: Circle,
   contacts: readonly Contact[],
   isFiled: boolean,
 ): CommandCall[] {
-  const command = isFiled ? fileContacts : unfileContacts;
   const changedIds = contacts
     .filter((contact) => contact.circleIds.includes(circleId) !== isFiled)
     .map((contact) => contact.id);
   return splitIntoChunks(changedIds, LIMITS.recordsPerBulkWrite).map((contactIds) =>
-    buildCommandCall(command, { id: circleId, contactIds }),
+    isFiled
+      ? buildCommandCall(fileContacts, { id: circleId, circleName, contactIds })
+      : buildCommandCall(unfileContacts, { id: circleId, contactIds }),
   );
 }

@@ -30,7 +30,10 @@ export async function removeFromCircles(write: Write, deletedUserId: string): Pr
     .selectDistinct({ circleId: circlePostsTable.circleId })
     .from(circlePostsTable)
     .where(eq(circlePostsTable.authorId, deletedUserId));
-  for (const { circleId } of feeds) await recordFeedChange(write, circleId);
+  for (const { circleId } of feeds) {
+    const circle = await lockCircle(write, circleId);
+    if (circle) await recordFeedChange(write, circle);
+  }
 }
 
 export function listOwnMemberships({ db, userId }: MemberContext): Promise<object[]> {

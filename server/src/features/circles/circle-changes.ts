@@ -7,8 +7,10 @@ import { contactsTable } from "../contacts/tables";
 import { buildActiveMemberCondition, listMemberIds } from "./circle-access";
 import { type CircleRow, circlesTable } from "./tables";
 
-// Telling every member about every join is quadratic, so a larger circle batches it.
+// Telling every member costs a row each, so a larger circle does it in a job, once per burst.
 const MAX_MEMBERS_NOTIFIED_AT_ONCE = 100;
+const FEED_NOTIFICATION_DELAY_SECONDS = 0;
+const MEMBER_NOTIFICATION_DELAY_SECONDS = 30;
 
 export async function markCircleChanged(write: Write, circleId: string): Promise<void> {
   write.markChanged(await listMemberIds(write, circleId, ["active"]), circleCollection, [circleId]);
@@ -25,20 +27,25 @@ export const notifyCircleMembersJob: Job<{ circleId: string }> = {
     runWrite(context, [], (write) => markCircleChanged(write, circleId)),
 };
 
-/** The job key makes all calls within the delay share one run. */
-async function scheduleMemberNotification({ db }: Write, circleId: string): Promise<void> {
+async function notifyMembers(write: Write, circle: CircleRow, delaySeconds: number): Promise<void> {
+  const { id: circleId, memberCount } = circle;
+  if (memberCount <= MAX_MEMBERS_NOTIFIED_AT_ONCE) return markCircleChanged(write, circleId);
+
+  // The job key makes all calls before the job starts share one run.
   const { name } = notifyCircleMembersJob;
-  await db.execute(sql`SELECT graphile_worker.add_job(${name}, ${JSON.stringify({ circleId })},
-    run_at := now() + interval '30 seconds',
-    job_key := ${`${name}:${circleId}`}, job_key_mode := 'preserve_run_at')`);
+  await write.db
+    .execute(sql`SELECT graphile_worker.add_job(${name}, ${JSON.stringify({ circleId })},
+    run_at := now() + make_interval(secs => ${delaySeconds}),
+    job_key := ${[name, circleId, delaySeconds].join(":")}, job_key_mode := 'preserve_run_at')`);
 }
 
-export async function recordFeedChange(write: Write, circleId: string): Promise<void> {
+export async function recordFeedChange(write: Write, circle: CircleRow): Promise<void> {
   await write.db
     .update(circlesTable)
     .set({ feedVersion: sql`${circlesTable.feedVersion} + 1` })
-    .where(eq(circlesTable.id, circleId));
-  await markCircleChanged(write, circleId);
+    .where(eq(circlesTable.id, circle.id));
+  write.markChanged([circle.ownerId], circleCollection, [circle.id]);
+  await notifyMembers(write, circle, FEED_NOTIFICATION_DELAY_SECONDS);
 }
 
 /** Tells only the owner, who alone sees invitations and requests. */
@@ -66,8 +73,6 @@ export async function recordMemberChange(
 ): Promise<void> {
   await advanceMembersVersion(write, circle, memberCountDelta);
   write.markChanged([userId], circleCollection, [circle.id]);
-  if (circle.memberCount <= MAX_MEMBERS_NOTIFIED_AT_ONCE)
-    return markCircleChanged(write, circle.id);
 
   const { ownerId, linkedUserId } = contactsTable;
   const contacts = await write.db
@@ -76,5 +81,5 @@ export async function recordMemberChange(
     .where(and(eq(linkedUserId, userId), buildActiveMemberCondition(circle.id, ownerId)));
   const contactOwnerIds = contacts.map((contact) => contact.ownerId);
   write.markChanged(contactOwnerIds, circleCollection, [circle.id]);
-  await scheduleMemberNotification(write, circle.id);
+  await notifyMembers(write, circle, MEMBER_NOTIFICATION_DELAY_SECONDS);
 }

@@ -22,7 +22,7 @@ import { removeCircleGoals } from "../goals/circle-goals";
 import { lockCircle, lockOwnedCircle } from "./circle-access";
 import { circleRepository, listCircleIds } from "./circle-repository";
 import { deleteCircleRow, insertCircleRow, updateCircleRow } from "./circle-rows";
-import { deleteDetachedCircle, updateDetachedCircle } from "./detached-circles";
+import { deleteDetachedCircle, detachLostCircle, updateDetachedCircle } from "./detached-circles";
 import type { CircleRow } from "./tables";
 import { handleWrite } from "./write-handler";
 
@@ -108,8 +108,10 @@ export const circleHandlers: RouteHandler[] = [
 
   handleCommand(fileContacts, {
     async execute(request) {
+      const { id, circleName } = request.input;
       // Without the lock, a concurrent removal would miss this filing and keep no private copy.
-      await lockCircle(request, request.input.id);
+      await lockCircle(request, id);
+      if (circleName) await detachLostCircle(request, id, circleName);
       await fileContacts.apply(request.records, request.input);
     },
   }),

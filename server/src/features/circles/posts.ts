@@ -89,7 +89,7 @@ export const postHandlers: RouteHandler[] = [
   handleCommand(createPost, {
     async execute(request) {
       const { mediaUrl, ...post } = request.input;
-      await lockJoinedCircle(request, post.circleId);
+      const circle = await lockJoinedCircle(request, post.circleId);
       const media = await getOwnMedia(request, mediaUrl, post.mediaType);
       const { rowCount } = await request.db
         .insert(circlePostsTable)
@@ -98,7 +98,7 @@ export const postHandlers: RouteHandler[] = [
       if (rowCount === 0) return (await request.records.getOrThrow(ownPostCollection, post.id)).id;
 
       request.markChanged([request.userId], ownPostCollection, [post.id]);
-      await recordFeedChange(request, post.circleId);
+      await recordFeedChange(request, circle);
       return post.id;
     },
     respond: respondWithRecord(ownPostCollection),
@@ -117,7 +117,7 @@ export const postHandlers: RouteHandler[] = [
       if (post.authorId !== userId) assertCircleOwner(circle, userId);
 
       await deletePostRows(request, isThisPost);
-      await recordFeedChange(request, circle.id);
+      await recordFeedChange(request, circle);
     },
   }),
 ];

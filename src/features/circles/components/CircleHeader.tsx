@@ -28,7 +28,7 @@ export function CircleHeader({ circle }: { circle: Circle }): ReactNode {
         <Notice
           tone="neutral"
           icon={InfoIcon}
-          message="You're no longer in the shared circle. The contacts you filed and your goal are kept here."
+          message="You're no longer in the shared circle. Your filed contacts and any goal are kept here."
         />
       )}
       <Row gap="sm">

@@ -29,7 +29,7 @@ export function FileContactsButton({ circle }: { circle: Circle }): ReactNode {
   const dispatch = useAppDispatch();
   const { openDrawer } = useDrawer();
   const filing = useAsyncAction(
-    (contacts: Contact[]) => dispatch(submitCommands(buildFilingCalls(circle.id, contacts, true))),
+    (contacts: Contact[]) => dispatch(submitCommands(buildFilingCalls(circle, contacts, true))),
     showErrorToast,
   );
   const picker = (

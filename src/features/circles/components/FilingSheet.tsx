@@ -32,7 +32,10 @@ export function FilingSheet({ contacts }: { contacts: readonly Contact[] }): Rea
   useSheetDiscardGuard(choices.size > 0);
 
   const save = useAsyncAction(async () => {
-    const calls = [...choices].flatMap(([id, isFiled]) => buildFilingCalls(id, contacts, isFiled));
+    const calls = circles.flatMap((circle) => {
+      const isFiled = choices.get(circle.id);
+      return isFiled === undefined ? [] : buildFilingCalls(circle, contacts, isFiled);
+    });
     if (calls.length > 0) {
       await dispatch(submitCommands(calls));
       showToast("Circles updated.");

@@ -6,6 +6,7 @@ import CircleDashedIcon from "lucide-react-native/icons/circle-dashed";
 import CompassIcon from "lucide-react-native/icons/compass";
 import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
@@ -38,14 +39,6 @@ function OwnCircleRow({ circle }: { circle: Circle }): ReactNode {
   );
 }
 
-const NO_CIRCLES = (
-  <EmptyState
-    icon={CircleDashedIcon}
-    title="No circles yet"
-    message="Group your contacts, or bring people together to share photos, videos and news."
-  />
-);
-
 export function CirclesPage(): ReactNode {
   const circles = useCircles();
   const isLoading = useIsLoading(circleCollection);
@@ -70,14 +63,28 @@ export function CirclesPage(): ReactNode {
       {circles.length > 0 && <SectionHeading title="Your circles" />}
     </>
   );
+  if (circles.length === 0 && !isLoading) {
+    return (
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        {header}
+        <EmptyState
+          icon={CircleDashedIcon}
+          title="No circles yet"
+          message="Create one to group your contacts or share photos and news, or discover one to join."
+        />
+      </ScrollView>
+    );
+  }
   return (
     <FlashList
       data={circles}
       keyExtractor={(circle) => circle.id}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
-      ListEmptyComponent={isLoading ? <SkeletonList /> : NO_CIRCLES}
+      ListEmptyComponent={<SkeletonList />}
       renderItem={({ item }) => <OwnCircleRow circle={item} />}
     />
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

@@ -18,6 +18,7 @@ import {
 } from "../components/ContactFilterChips";
 import { ContactList } from "../components/ContactList";
 import { ContactListActions } from "../components/ContactListActions";
+import { NoCircleContacts } from "../components/NoCircleContacts";
 import { NoContacts } from "../components/NoContacts";
 import { SelectAllButton } from "../components/SelectAllButton";
 import { SelectionBar } from "../components/SelectionBar";
@@ -98,15 +99,19 @@ export function ContactsPage(): ReactNode {
           )}
         </Row>
       </Column>
-      <ContactList
-        search={search}
-        searchText={searchText}
-        order={order}
-        filterId={filter.id}
-        selectedIds={isSelecting ? selectedIds : undefined}
-        onPressContact={isSelecting ? toggleContact : openContact}
-        onLongPressContact={toggleContact}
-      />
+      {contacts.length === 0 ? (
+        <NoCircleContacts circleId={filter.id} />
+      ) : (
+        <ContactList
+          search={search}
+          searchText={searchText}
+          order={order}
+          filterId={filter.id}
+          selectedIds={isSelecting ? selectedIds : undefined}
+          onPressContact={isSelecting ? toggleContact : openContact}
+          onLongPressContact={toggleContact}
+        />
+      )}
       {isSelecting && (
         <SelectionBar
           contacts={allContacts.filter(({ id }) => selectedIds.has(id))}
