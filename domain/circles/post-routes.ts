@@ -17,7 +17,7 @@ const feedCursorSchema = z
   .transform((text) => text.split(CURSOR_SEPARATOR))
   .pipe(z.tuple([instantSchema, idSchema]));
 
-export const captionSchema = createTextSchema("Caption", LIMITS.textLength).default("");
+const captionSchema = createTextSchema("Caption", LIMITS.textLength).default("");
 
 const postResource = { path: "/posts/:id", params: idParamsSchema };
 

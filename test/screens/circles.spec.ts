@@ -9,6 +9,7 @@ import { test } from "../support/browser-fixtures";
 import { setNetworkMode } from "../support/browser-network";
 import { openCircle, pickPostMedia, recordVideo } from "../support/circle-browser-actions";
 import { fileNewContact, inviteMember } from "../support/circle-state";
+import { putContact } from "../support/contact-records";
 import type { TestServer } from "../support/test-server";
 import { captureScreen } from "./capture-screen";
 
@@ -146,7 +147,9 @@ test("circles on contacts and in History", async ({ openApp, server }) => {
 });
 
 test("the first circle", async ({ openApp, server }) => {
-  const page = await openApp(await server.createMember(TEST_ACCOUNTS.ana));
+  const ana = await server.createMember(TEST_ACCOUNTS.ana);
+  await putContact(ana);
+  const page = await openApp(ana);
   await tap(page, "Circles", "tab");
   await captureWhenShown(page, "No circles yet", "circles-empty");
   await tap(page, "Create");
@@ -154,4 +157,8 @@ test("the first circle", async ({ openApp, server }) => {
   await captureScreen(page, "circle-form");
   await tap(page, "Create circle");
   await captureWhenShown(page, "No posts yet", "circle-feed-empty");
+  await tap(page, "Back");
+  await tap(page, "Contacts", "tab");
+  await tap(page, "Investors", "radio");
+  await captureWhenShown(page, "No contacts in this circle", "circle-chips-empty");
 });
