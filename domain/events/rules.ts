@@ -23,7 +23,7 @@ export function assertNotCancelled({ cancelledAt }: Pick<EventRecord, "cancelled
   if (cancelledAt) throw createConflictError("event_cancelled", "This event was cancelled.");
 }
 
-export function getRemainingCapacity(
+function getRemainingCapacity(
   { capacity }: Pick<EventRecord, "capacity">,
   activeTicketCount: number,
 ): number {

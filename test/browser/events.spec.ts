@@ -101,7 +101,7 @@ test("signing in from a ticket's page claims that ticket", async ({ openApp, ser
   await page.goto(buildWebLink(server.url, ticket.code));
   await tap(page, "Use Kithline in this browser", "link");
   await signIn(page, server, guest.email);
-  await tap(page, "Get ticket only");
+  await tap(page, "Claim ticket only");
 
   await expect(getText(page, formatCode(ticket.code))).toBeVisible();
   expect(await listTickets(organizer, event)).toMatchObject([{ holderUserId: guest.id }]);

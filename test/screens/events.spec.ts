@@ -26,6 +26,7 @@ async function seedAna(server: TestServer) {
 
 test("a guest's events", async ({ openApp, server }) => {
   const page = await openApp(await seedAna(server));
+  await getText(page, "Recent connections").waitFor();
   await captureScreen(page, "home-ticket");
   await tap(page, "Events", "tab");
   await captureScreen(page, "events");

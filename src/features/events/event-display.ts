@@ -17,7 +17,7 @@ const EMAIL_STATUS_LABELS = {
   failed: "Email not sent. Share the link",
 };
 
-function formatDayAndTime(instant: string, now: DateTime): string {
+export function formatDayAndTime(instant: string, now: DateTime): string {
   const dateTime = parseInstant(instant);
   const year = dateTime.year === now.year ? undefined : "numeric";
   const day = dateTime.toLocaleString({ weekday: "short", day: "numeric", month: "short", year });

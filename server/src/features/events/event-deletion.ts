@@ -1,3 +1,4 @@
+import { conflictCollection } from "@kithline/domain/door/conflict";
 import { eq } from "drizzle-orm";
 import type { Write } from "../../sync/write";
 import { deleteEventCircle } from "../circles/event-circles";
@@ -18,6 +19,8 @@ export async function deleteEvent(write: Write, event: EventWithOrganizer): Prom
     .from(ticketsTable)
     .where(eq(ticketsTable.eventId, event.id));
   markTicketsChanged(write, event.organizerId, tickets);
+  const ticketIds = tickets.map((ticket) => ticket.id);
+  write.markChanged([event.organizerId], conflictCollection, ticketIds);
   await deleteEventCircle(write, event.circleId);
   await write.db.delete(eventsTable).where(eq(eventsTable.id, event.id));
 }

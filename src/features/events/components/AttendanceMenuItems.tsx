@@ -31,12 +31,18 @@ export function AttendanceMenuItems({ event }: { event: EventRecord }): ReactNod
   return (
     <>
       {isAttending && (
-        <MenuItem icon={CalendarPlusIcon} label="Add to calendar" onPress={shareCalendarFile} />
+        <MenuItem
+          icon={CalendarPlusIcon}
+          tone="blue"
+          label="Add to calendar"
+          onPress={shareCalendarFile}
+        />
       )}
       <Slot name="eventMenu" event={event} />
       {circle && !circle.isDetached && (
         <MenuItem
           icon={UsersIcon}
+          tone="accent"
           label="Open event circle"
           onPress={() => openPage("Circle", { circleId: circle.id })}
         />

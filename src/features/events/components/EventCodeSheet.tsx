@@ -1,4 +1,5 @@
 import { circleCollection } from "@kithline/domain/circles/circle";
+import { parseCode } from "@kithline/domain/codes/codes";
 import { CODE_EXPIRED } from "@kithline/domain/errors";
 import { eventCollection, type EventRecord } from "@kithline/domain/events/event";
 import { type EventPreview, eventRoutes } from "@kithline/domain/events/routes";
@@ -77,7 +78,7 @@ function Invitation({ code, event, refusal }: EventPreview & { code: string }): 
         {needsTicket ? (
           <Button
             variant="secondary"
-            label="Get ticket only"
+            label={parseCode(code)?.kind === "ticket" ? "Claim ticket only" : "Get ticket only"}
             isLoading={takeTicket.isPending}
             onPress={() => takeTicket.run()}
           />

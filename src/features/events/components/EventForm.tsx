@@ -16,12 +16,13 @@ import { Column } from "shared/components/Stack";
 import { TextField } from "shared/components/TextField";
 import { usePageDiscardGuard } from "shared/hooks/use-discard-guard";
 import { useForm } from "shared/hooks/use-form";
+import { parseCountText } from "../count-text";
 
 export type EventFields = z.output<typeof eventFieldsSchema>;
 
 const capacityTextSchema = z
   .string()
-  .transform((text) => (text.trim() === "" ? null : Number(text)))
+  .transform(parseCountText)
   .pipe(eventFieldsSchema.shape.capacity);
 
 function createFormSchema(activeTicketCount: number): z.ZodType<EventFields> {

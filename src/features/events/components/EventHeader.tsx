@@ -25,7 +25,7 @@ function PeopleNotice({ event }: { event: EventRecord }): ReactNode {
     <Notice
       tone="accent"
       icon={UsersIcon}
-      message={met.length > 0 ? `You met ${count} here.` : `You added ${count}.`}
+      message={met.length > 0 ? `You met ${count}.` : `You added ${count}.`}
       action={{
         label: "People I met",
         onPress: () => openPage("EventPeople", { eventId: event.id }),

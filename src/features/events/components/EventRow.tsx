@@ -14,7 +14,7 @@ import { Text } from "shared/components/Text";
 import { formatInstant, parseInstant } from "shared/utils/dates";
 import { useUser } from "store/session/use-user";
 import { useAppSelector } from "store/use-store";
-import { formatPeriod, TICKET_BADGES } from "../event-display";
+import { formatDayAndTime, TICKET_BADGES } from "../event-display";
 import { selectHeldTicket } from "../event-selectors";
 
 function DateTile({ instant, tone }: { instant: string; tone: Tone }): ReactNode {
@@ -37,7 +37,7 @@ function RoleBadge({ event }: { event: EventRecord }): ReactNode {
   const ticket = useAppSelector((state) => selectHeldTicket(state, event));
   if (event.cancelledAt) return <Badge tone="red" label="Cancelled" />;
   if (event.organizerId === userId) return <Badge tone="violet" label="Organizer" />;
-  return ticket?.status === "void" ? <Badge {...TICKET_BADGES.void} /> : <Badge label="Guest" />;
+  return ticket?.status === "void" && <Badge {...TICKET_BADGES.void} />;
 }
 
 export function EventRow({ event, now }: { event: EventRecord; now: DateTime }): ReactNode {
@@ -47,7 +47,7 @@ export function EventRow({ event, now }: { event: EventRecord; now: DateTime }):
     <ListRow
       leading={<DateTile instant={event.startAt} tone={isOver ? "neutral" : "accent"} />}
       title={event.title}
-      subtitle={joinNonEmpty([formatPeriod(event, now), event.venue], "\n")}
+      subtitle={joinNonEmpty([formatDayAndTime(event.startAt, now), event.venue], "\n")}
       trailing={<RoleBadge event={event} />}
       onPress={() => openPage("Event", { eventId: event.id })}
     />

@@ -9,10 +9,14 @@ import { Sheet } from "shared/components/Sheet";
 import { KEYBOARDS, TextField } from "shared/components/TextField";
 import { useSheetDiscardGuard } from "shared/hooks/use-discard-guard";
 import { useForm } from "shared/hooks/use-form";
+import { parseCountText } from "../count-text";
 import { useIssueTickets } from "../hooks/use-issue-tickets";
 
 const guestTicketsSchema = z.object({
-  count: z.string().transform(Number).pipe(ticketCountSchema),
+  count: z
+    .string()
+    .transform((text) => parseCountText(text) ?? 0)
+    .pipe(ticketCountSchema),
   name: createTextSchema("Name", LIMITS.nameLength),
 });
 
