@@ -33,7 +33,7 @@ test("contact detail", async ({ openApp, server }) => {
   await tap(page, /^Call with Tomas/);
   await captureScreen(page, "contact-timeline");
   await captureSheet(page, "Log", "log-sheet");
-  await captureSheet(page, "Message", "message-sheet");
+  await captureSheet(page, "Open in a messenger", "message-sheet");
   await captureSheet(page, "More", "contact-menu");
   await tap(page, "Call");
   await returnToApp(page);

@@ -7,7 +7,7 @@ import type { LocalStore } from "./local-store";
 import type { Replica } from "./replica-storage";
 
 const PULL_TIMEOUT_MS = 30_000;
-const LONG_OUTBOX_LENGTH = 20;
+const LONG_OUTBOX_RECORD_COUNT = 40;
 const LONG_OUTBOX_PULL_DELAY_MS = 3_000;
 
 function applySyncPage(replica: Replica, page: SyncPage): Replica {
@@ -48,7 +48,10 @@ export class FeedPuller {
 
   /** Each pull replays the outbox, so pulling after every write of a long one would be quadratic. */
   schedulePull(): void {
-    if (this.localStore.listUnacknowledgedEntries().length < LONG_OUTBOX_LENGTH) void this.pull();
+    const replayedRecordCount = this.localStore
+      .listUnacknowledgedEntries()
+      .reduce((sum, entry) => sum + (entry.refusal ? 0 : entry.writtenIds.length), 0);
+    if (replayedRecordCount < LONG_OUTBOX_RECORD_COUNT) void this.pull();
     else this.pullTimer ??= setTimeout(() => void this.pull(), LONG_OUTBOX_PULL_DELAY_MS);
   }
 
