@@ -7,6 +7,7 @@ import { formatInstant } from "shared/utils/dates";
 import { getDayNumber } from "shared/utils/day-numbers";
 import { selectTable } from "store/records/selectors";
 import type { RootState } from "store/types";
+import { selectDeletedContactIds } from "./deleted-contacts";
 
 export type GoalStatus = "overdue" | "dueToday" | "dueSoon" | "onTrack" | "paused";
 
@@ -40,15 +41,13 @@ export function selectGoalTarget(state: RootState, goal: Goal): Contact | Circle
 /** The goals whose contact or circle still exists, in no particular order. */
 export const selectGoals = createSelector(
   (state: RootState) => selectTable(state, goalCollection),
-  (state: RootState) => selectTable(state, contactCollection),
+  selectDeletedContactIds,
   (state: RootState) => selectTable(state, circleCollection),
-  (goals, contacts, circles): readonly Goal[] =>
+  (goals, deletedContactIds, circles): readonly Goal[] =>
     goals
       .list()
       .filter(({ targetType, targetId }) =>
-        targetType === "circle"
-          ? circles.get(targetId)
-          : contacts.get(targetId)?.deletedAt === null,
+        targetType === "circle" ? circles.get(targetId) : !deletedContactIds.has(targetId),
       ),
 );
 
