@@ -37,6 +37,12 @@ export interface SlotProps {
   eventCheckIns: { eventId: string };
 }
 
+export interface CodeSheetProps {
+  code: string;
+  /** True when `code` was scanned or typed in the scanner, false when a link delivered it. */
+  isScanned: boolean;
+}
+
 type PageDefinition<Name extends keyof StackParams> = {
   component: ComponentType<PageProps<Name>>;
   /** The page's address in a browser. Omit it unless every parameter is a string. */
@@ -54,7 +60,7 @@ export interface AppFeature {
   };
   slots?: { [Name in keyof SlotProps]?: ComponentType<SlotProps[Name]> };
   /** The drawer content for a scanned, typed or linked code of each kind. */
-  codeSheets?: { [Kind in CodeKind]?: ComponentType<{ code: string }> };
+  codeSheets?: { [Kind in CodeKind]?: ComponentType<CodeSheetProps> };
 }
 
 export const FeaturesContext = createContext<readonly AppFeature[]>([]);

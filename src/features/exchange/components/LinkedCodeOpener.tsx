@@ -8,7 +8,7 @@ export function LinkedCodeOpener({ code, clearCode }: LinkedCode): null {
   const { openDrawer } = useDrawer();
   useEffect(() => {
     if (!code) return;
-    openDrawer(<ScannedCodeSheet text={code} />);
+    openDrawer(<ScannedCodeSheet text={code} isScanned={false} />);
     clearCode();
   }, [clearCode, code, openDrawer]);
   return null;

@@ -12,7 +12,6 @@ import { IconButton } from "shared/components/IconButton";
 import { showToast } from "shared/components/Toast";
 import { TopBar } from "shared/components/TopBar";
 import { useAsyncAction } from "shared/hooks/use-async-action";
-import { setLastScannedText } from "shared/utils/last-scan";
 import { CodeCamera } from "./CodeCamera";
 import { CodeEntrySheet } from "./CodeEntrySheet";
 
@@ -42,17 +41,12 @@ export function ScannerView({
   const { openDrawer } = useDrawer();
   const isDrawerOpen = useIsDrawerOpen();
   const isFocused = useIsFocused();
-  const openCodeEntry = (): void => openDrawer(<CodeEntrySheet onSubmit={handleScan} />);
-
-  function handleScan(text: string): void {
-    if (!panel) setLastScannedText(text);
-    onScan(text);
-  }
+  const openCodeEntry = (): void => openDrawer(<CodeEntrySheet onSubmit={onScan} />);
 
   const scanPicture = useAsyncAction(
     async () => {
       const texts = await services.scanSavedPicture();
-      if (texts?.[0]) handleScan(texts[0]);
+      if (texts?.[0]) onScan(texts[0]);
       else if (texts) showToast("No QR code found. Try a sharper or closer picture.");
     },
     () => showToast("That picture couldn't be read."),
@@ -75,7 +69,7 @@ export function ScannerView({
         header={header}
         footer={panel ? <ThemeContext value={theme}>{panel}</ThemeContext> : null}
         isPaused={isDrawerOpen}
-        onScan={handleScan}
+        onScan={onScan}
         onOutOfView={onOutOfView}
         onEnterCode={openCodeEntry}
         onChoosePicture={() => scanPicture.run()}

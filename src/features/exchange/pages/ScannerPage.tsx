@@ -13,7 +13,7 @@ export function ScannerPage(): ReactNode {
     services.playHaptic("success");
     // The previous person's toast would cover this preview's controls.
     toast.remove();
-    openDrawer(<ScannedCodeSheet text={text} />, { hasClearBackdrop: true });
+    openDrawer(<ScannedCodeSheet text={text} isScanned />, { hasClearBackdrop: true });
   }
 
   return <ScannerView title="Scan" onScan={handleScan} />;
