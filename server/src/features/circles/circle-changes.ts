@@ -1,5 +1,6 @@
 import { circleCollection } from "@kithline/domain/circles/circle";
 import { circleInvitationCollection } from "@kithline/domain/circles/invitation";
+import { splitIntoChunks } from "@kithline/domain/objects";
 import { and, eq, sql } from "drizzle-orm";
 import type { Job } from "../../jobs/jobs";
 import { runWrite, type Write } from "../../sync/write";
@@ -9,6 +10,7 @@ import { type CircleRow, circlesTable } from "./tables";
 
 // Telling every member costs a row each, so a larger circle does it in a job, once per burst.
 const MAX_MEMBERS_NOTIFIED_AT_ONCE = 100;
+const MEMBERS_PER_TRANSACTION = 500;
 const FEED_NOTIFICATION_DELAY_SECONDS = 0;
 const MEMBER_NOTIFICATION_DELAY_SECONDS = 30;
 
@@ -23,8 +25,15 @@ export async function markInvitationsChanged(write: Write, circleId: string): Pr
 
 export const notifyCircleMembersJob: Job<{ circleId: string }> = {
   name: "notifyCircleMembers",
-  run: (context, { circleId }) =>
-    runWrite(context, [], (write) => markCircleChanged(write, circleId)),
+  async run(context, { circleId }) {
+    const memberIds = await listMemberIds(context, circleId, ["active"]);
+    // A transaction locks its members' change feeds, so a long one would stall their own writes.
+    for (const userIds of splitIntoChunks(memberIds, MEMBERS_PER_TRANSACTION)) {
+      await runWrite(context, [], async (write) =>
+        write.markChanged(userIds, circleCollection, [circleId]),
+      );
+    }
+  },
 };
 
 async function notifyMembers(write: Write, circle: CircleRow, delaySeconds: number): Promise<void> {
