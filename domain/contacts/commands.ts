@@ -4,12 +4,11 @@ import type { Card } from "../profile/card";
 import { defineCommand } from "../sync/command";
 import type { RecordTransaction } from "../sync/record-transaction";
 import { timelineCollection } from "../timeline/entry";
-import { buildAdditivePatch } from "./alias-patch";
 import { findContact, getContactOrThrow } from "./aliases";
 import { connectMember } from "./connect-member";
 import { buildContact, type Contact, contactCollection, listEmails, listPhones } from "./contact";
 import { markEditedFields } from "./linking";
-import { assertMergeWithinLimits, mergeContactRecords } from "./merge";
+import { addMissingDetails, mergeContactRecords } from "./merge";
 import { type ContactPatch, contactRoutes } from "./routes";
 
 /** `context` is the card of `linkedUserId`, when the contact is added from a list of members. */
@@ -36,10 +35,13 @@ export const updateContact = defineCommand({
   route: contactRoutes.updateContact,
   async apply(records, { id, ...patch }) {
     const contact = await getContactOrThrow(records, id);
-    const isAlias = contact.id !== id;
-    const fields = isAlias ? buildAdditivePatch(contact, patch) : patch;
-    const updatedContact = applyPatch(contact, await resolvePatch(records, contact.id, fields));
-    if (isAlias) assertMergeWithinLimits(updatedContact);
+    const fields = await resolvePatch(records, contact.id, patch);
+    // The author of a patch under an alias saw only the retired record, not these values.
+    if (contact.id !== id) {
+      records.put(contactCollection, addMissingDetails(contact, fields));
+      return contact.id;
+    }
+    const updatedContact = applyPatch(contact, fields);
     records.put(contactCollection, markEditedFields(contact, updatedContact));
     if (patch.connectedAt !== undefined || patch.place !== undefined) {
       await updateOriginEntry(records, updatedContact);

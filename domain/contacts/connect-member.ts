@@ -24,12 +24,16 @@ export async function connectMember(
 ): Promise<MemberConnection> {
   const existingContact = await resolveExistingContact(records, card, proposal.id);
   const baseContact = existingContact ?? buildContact(records, { ...proposal, name: card.name });
-  const followedContact = followCard(baseContact, card);
-  // A phone or email that the owner typed stays first, and must not hide the card's own.
-  const methods = combineContactMethods(followedContact, card);
-  const contact = { ...followedContact, ...methods, deletedAt: null };
+  const contact = receiveCard(baseContact, card);
   records.put(contactCollection, contact);
   return { contact, outcome: existingContact ? "existing" : "added" };
+}
+
+/** Applies a card that was just handed over, which also restores a deleted contact. */
+export function receiveCard(contact: Contact, card: Card): Contact {
+  const followedContact = followCard(contact, card);
+  // A phone or email that the owner typed stays first, and must not hide the card's own.
+  return { ...followedContact, ...combineContactMethods(followedContact, card), deletedAt: null };
 }
 
 async function resolveExistingContact(

@@ -5,6 +5,7 @@ import { type Contact, contactCollection } from "./contact";
 import { purgeContactRecords } from "./references";
 import { contactRoutes } from "./routes";
 
+// A delete never follows an alias: its author saw only the retired record, not the surviving one.
 function markDeleted(records: RecordTransaction, contact: Contact): void {
   records.put(contactCollection, { ...contact, deletedAt: contact.deletedAt ?? records.now });
 }
@@ -13,7 +14,8 @@ export const deleteContact = defineCommand({
   name: "deleteContact",
   route: contactRoutes.deleteContact,
   async apply(records, { id }) {
-    markDeleted(records, await getContactOrThrow(records, id));
+    const contact = await getContactOrThrow(records, id);
+    if (contact.id === id) markDeleted(records, contact);
   },
   describe: () => ({ title: "Deleting a contact" }),
 });
@@ -22,7 +24,8 @@ export const deleteContacts = defineCommand({
   name: "deleteContacts",
   route: contactRoutes.deleteContacts,
   async apply(records, { ids }) {
-    for (const contact of await findContacts(records, ids)) markDeleted(records, contact);
+    const contacts = await records.getMany(contactCollection, ids);
+    for (const contact of contacts) markDeleted(records, contact);
   },
   describe: () => ({ title: "Deleting contacts" }),
 });

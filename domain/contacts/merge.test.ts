@@ -1,7 +1,6 @@
 import { expect, test } from "vitest";
 import { buildTestContact } from "../../test/support/contact-records";
-import { buildAdditivePatch } from "./alias-patch";
-import { combineContacts } from "./merge";
+import { addMissingDetails, combineContacts } from "./merge";
 
 function combine(primaryFields, duplicateFields) {
   return combineContacts(buildTestContact(primaryFields), buildTestContact(duplicateFields));
@@ -55,7 +54,7 @@ test("a merged contact is not its own introducer", () => {
 
 test("replaying a patch made under an alias changes nothing", () => {
   const contact = buildTestContact({ notes: "Saved", phone: "555 0100" });
-  const patch = { notes: "Queued", phone: "555 0199" };
-  const patched = { ...contact, ...buildAdditivePatch(contact, patch) };
-  expect({ ...patched, ...buildAdditivePatch(patched, patch) }).toEqual(patched);
+  const patch = { name: "Other Name", notes: "Queued", phone: "555 0199" };
+  const patched = addMissingDetails(contact, patch);
+  expect(addMissingDetails(patched, patch)).toEqual(patched);
 });

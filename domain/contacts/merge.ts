@@ -1,11 +1,12 @@
 import { createValidationError } from "../errors";
 import { getLaterInstant } from "../instants";
 import { formatLimit, LIMITS } from "../limits";
+import { applyPatch } from "../objects";
 import { deduplicateLinks } from "../profile/social-links";
 import type { RecordTransaction } from "../sync/record-transaction";
-import { foldText, joinNonEmpty } from "../text";
+import { foldText } from "../text";
 import { addContactAlias } from "./aliases";
-import { type Contact, contactCollection } from "./contact";
+import { buildContact, type Contact, contactCollection } from "./contact";
 import { combineContactMethods } from "./contact-methods";
 import { createDifferentMembersError, markEditedFields } from "./linking";
 import { moveContactReferences } from "./references";
@@ -48,13 +49,27 @@ export function combineContacts(primary: Contact, duplicate: Contact): Contact {
     lastSpokeAt: getLaterInstant(primary.lastSpokeAt, duplicate.lastSpokeAt),
     deletedAt: primary.deletedAt && duplicate.deletedAt,
   };
-  const paragraphs = new Set([
+  const notes = [
     primary.notes,
     duplicate.notes,
     describeDisplacedValues(primary, combined),
     describeDisplacedValues(duplicate, combined),
-  ]);
-  return markEditedFields(linked, { ...combined, notes: joinNonEmpty([...paragraphs], "\n\n") });
+  ].reduce(combineNotes);
+  return markEditedFields(linked, { ...combined, notes });
+}
+
+/** Merges loose `details` into `contact`: they fill its gaps and replace none of its values. */
+export function addMissingDetails(contact: Contact, details: Partial<Contact>): Contact {
+  const { id, ownerId, name, connectedAt } = contact;
+  const blankContact = buildContact({ ownerId, now: connectedAt }, { id, name });
+  const combinedContact = combineContacts(contact, applyPatch(blankContact, details));
+  assertMergeWithinLimits(combinedContact);
+  return { ...combinedContact, deletedAt: contact.deletedAt };
+}
+
+function combineNotes(savedNotes: string, newNotes: string): string {
+  if (newNotes.includes(savedNotes)) return newNotes;
+  return savedNotes.includes(newNotes) ? savedNotes : `${savedNotes}\n\n${newNotes}`;
 }
 
 function describeDisplacedValues(source: Contact, combined: Contact): string {
@@ -65,12 +80,7 @@ function describeDisplacedValues(source: Contact, combined: Contact): string {
     .join("\n");
 }
 
-export function assertMergeWithinLimits({
-  notes,
-  otherPhones,
-  otherEmails,
-  socialLinks,
-}: Contact): void {
+function assertMergeWithinLimits({ notes, otherPhones, otherEmails, socialLinks }: Contact): void {
   if (notes.length > LIMITS.notesLength) {
     throw createValidationError(
       `Together their notes are over ${formatLimit(LIMITS.notesLength)} characters. Shorten one first.`,

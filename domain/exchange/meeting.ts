@@ -1,15 +1,11 @@
 import { findContact } from "../contacts/aliases";
 import { connectMember, type MemberConnection } from "../contacts/connect-member";
 import { buildContact, type Contact, contactCollection } from "../contacts/contact";
-import { combineContactMethods } from "../contacts/contact-methods";
-import { markEditedFields } from "../contacts/linking";
+import { addMissingDetails } from "../contacts/merge";
 import { deriveId } from "../ids";
 import { getEarlierInstant } from "../instants";
-import { LIMITS } from "../limits";
 import type { Card } from "../profile/card";
-import { deduplicateLinks } from "../profile/social-links";
 import type { RecordTransaction } from "../sync/record-transaction";
-import { joinNonEmpty } from "../text";
 import { timelineCollection } from "../timeline/entry";
 import type { MeetingOptions, ScannedDetails, ScanOutcome } from "./routes";
 
@@ -51,7 +47,7 @@ export async function recordMeeting(
   const { contact, outcome } =
     "card" in person
       ? await connectMember(records, person.card, origin)
-      : await saveUnlinkedContact(records, buildContact(records, { ...person.details, ...origin }));
+      : await saveUnlinkedContact(records, person.details, origin);
 
   const { ownerId } = records;
   const contactId = contact.id;
@@ -61,28 +57,13 @@ export async function recordMeeting(
 
 async function saveUnlinkedContact(
   records: RecordTransaction,
-  scannedContact: Contact,
+  details: ScannedDetails,
+  origin: Pick<Contact, "id"> & Partial<Contact>,
 ): Promise<MemberConnection> {
-  const savedContact = await findContact(records, scannedContact.id);
-  const contact = savedContact ? addMissingDetails(savedContact, scannedContact) : scannedContact;
+  const savedContact = await findContact(records, origin.id);
+  const contact = savedContact
+    ? addMissingDetails({ ...savedContact, deletedAt: null }, details)
+    : buildContact(records, { ...details, ...origin });
   records.put(contactCollection, contact);
   return { contact, outcome: savedContact ? "existing" : "added" };
-}
-
-/** The owner's values stay, and the scanned ones fill the gaps. */
-function addMissingDetails(saved: Contact, scanned: Contact): Contact {
-  const methods = combineContactMethods(saved, scanned);
-  const links = deduplicateLinks([...saved.socialLinks, ...scanned.socialLinks]);
-  const newNotes = !saved.notes.includes(scanned.notes) && scanned.notes;
-  return markEditedFields(saved, {
-    ...saved,
-    ...methods,
-    title: saved.title ?? scanned.title,
-    company: saved.company ?? scanned.company,
-    otherPhones: methods.otherPhones.slice(0, LIMITS.valuesPerField),
-    otherEmails: methods.otherEmails.slice(0, LIMITS.valuesPerField),
-    socialLinks: links.slice(0, LIMITS.valuesPerField),
-    notes: joinNonEmpty([saved.notes, newNotes], "\n\n").slice(0, LIMITS.notesLength),
-    deletedAt: null,
-  });
 }
