@@ -2,6 +2,7 @@ import { formatCode } from "../codes/codes";
 import { addContactAlias, findContact } from "../contacts/aliases";
 import { listEmails, listPhones } from "../contacts/contact";
 import type { Card } from "../profile/card";
+import { userCollection } from "../profile/user";
 import { defineCommand } from "../sync/command";
 import { timelineCollection } from "../timeline/entry";
 import { deriveContactId, recordMeeting, type ScanResult } from "./meeting";
@@ -19,6 +20,8 @@ export const saveScan = defineCommand({
   route: exchangeRoutes.saveScan,
   async apply(records, scan, card: Card | undefined): Promise<ScanResult> {
     if (card?.id === records.ownerId) return { outcome: "self", contactId: null };
+    // Reading the profile makes a share-back wait in the outbox for an edit that hides a field.
+    if (scan.shareBack) await records.get(userCollection, records.ownerId);
     const details = { ...scan.offlineDetails, name: scan.name || WAITING_CONTACT_NAME };
     return recordMeeting(records, { ...scan, kind: "scan" }, card ? { card } : { details });
   },

@@ -14,6 +14,8 @@ export interface ServerFeature {
   mediaUses?: readonly MediaUse[];
   /** Registers routes that are not JSON (pages, files) in their own Fastify scope. */
   registerRawRoutes?(app: FastifyInstance, context: ServerContext): Promise<void>;
+  /** Marks the records that embed a member's card as changed, after the member has edited it. */
+  markCardCopiesChanged?(write: Write, memberId: string): Promise<void>;
   /**
    * Runs before the user's row is deleted and foreign keys cascade. This is where a feature tells
    * other members' change feeds about what they are losing.

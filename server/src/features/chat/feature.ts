@@ -9,7 +9,7 @@ import { createOwnedRepository } from "../../sync/owned-repository";
 import { loadCards } from "../profile/cards";
 import { conversationRepository, listConversations } from "./conversation-repository";
 import { buildVisibleMessageCondition, listAllMessages, listMessages } from "./messages";
-import { advanceReadSequence, markConversationsRemoved } from "./participants";
+import { advanceReadSequence, markConversationsChanged } from "./participants";
 import { enqueueMessage } from "./send-queue";
 import { messagesTable, unreadEmailSettingsTable } from "./tables";
 import { unreadEmailJob } from "./unread-email";
@@ -45,6 +45,7 @@ export const chatFeature: ServerFeature = {
   mediaUses: [
     { mediaIdColumn: messagesTable.mediaId, buildViewerCondition: buildVisibleMessageCondition },
   ],
-  beforeAccountDeletion: markConversationsRemoved,
+  markCardCopiesChanged: markConversationsChanged,
+  beforeAccountDeletion: markConversationsChanged,
   exportUnsyncedData: async (context) => ({ messages: await listAllMessages(context) }),
 };

@@ -71,11 +71,11 @@ export async function saveCardBeforeBlock(viewer: MemberContext, memberId: strin
     .where(buildParticipantCondition(viewer.userId, [getConversationId(viewer.userId, memberId)]));
 }
 
-export async function markConversationsRemoved(write: Write, deletedUserId: string): Promise<void> {
+export async function markConversationsChanged(write: Write, memberId: string): Promise<void> {
   const rows = await write.db
     .select()
     .from(participantsTable)
-    .where(eq(participantsTable.otherUserId, deletedUserId));
+    .where(eq(participantsTable.otherUserId, memberId));
   for (const { userId, conversationId } of rows) {
     write.markChanged([userId], conversationCollection, [conversationId]);
   }

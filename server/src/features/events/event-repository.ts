@@ -85,3 +85,10 @@ export async function markEventChanged(write: Write, event: EventRow): Promise<v
   const holderIds = holders.flatMap((holder) => holder.userId ?? []);
   write.markChanged([event.organizerId, ...holderIds], eventCollection, [event.id]);
 }
+
+/** Past events are left out, so that a profile edit does not reach every former guest. */
+export async function markOrganizedEventsChanged(write: Write, organizerId: string): Promise<void> {
+  const isUpcoming = gt(eventsTable.endAt, write.now);
+  const events = await findEvents(write, and(eq(eventsTable.organizerId, organizerId), isUpcoming));
+  for (const event of events) await markEventChanged(write, event);
+}

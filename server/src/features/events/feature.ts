@@ -5,7 +5,7 @@ import { exportAttendees, listAttendees } from "./attendees";
 import { deleteMemberEvents } from "./event-deletion";
 import { eventHandlers } from "./event-handlers";
 import { registerEventPages } from "./event-page-routes";
-import { eventRepository } from "./event-repository";
+import { eventRepository, markOrganizedEventsChanged } from "./event-repository";
 import { emailGuestNoticeJob } from "./guest-notices";
 import { joinEvent, leaveEvent, previewEvent } from "./joining";
 import { recordSharedEventsJob } from "./shared-events";
@@ -16,6 +16,7 @@ import { ticketRepository } from "./ticket-repository";
 export const eventFeature: ServerFeature = {
   repositories: [eventRepository, ticketRepository],
   jobs: [emailTicketJob, emailGuestNoticeJob, recordSharedEventsJob],
+  markCardCopiesChanged: markOrganizedEventsChanged,
   beforeAccountDeletion: deleteMemberEvents,
   registerRawRoutes: registerEventPages,
   handlers: [

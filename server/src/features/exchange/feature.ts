@@ -8,7 +8,7 @@ import { handleCommand } from "../../sync/command-handler";
 import { registerAssociationFiles } from "./association-files";
 import { registerCardPage } from "./card-page-routes";
 import { respondWithContact, scanHandler } from "./scans";
-import { deleteSentSuggestions, suggestionRepository } from "./suggestion-repository";
+import { markSentSuggestionsChanged, suggestionRepository } from "./suggestion-repository";
 
 export const exchangeFeature: ServerFeature = {
   repositories: [suggestionRepository],
@@ -18,7 +18,8 @@ export const exchangeFeature: ServerFeature = {
     handleCommand(acceptSuggestion, { respond: respondWithContact }),
     handleCommand(dismissSuggestion),
   ],
-  beforeAccountDeletion: deleteSentSuggestions,
+  markCardCopiesChanged: markSentSuggestionsChanged,
+  beforeAccountDeletion: markSentSuggestionsChanged,
   async registerRawRoutes(app, context) {
     registerAssociationFiles(app, context.config);
     await registerCardPage(app, context);

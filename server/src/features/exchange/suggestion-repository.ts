@@ -44,10 +44,10 @@ export const suggestionRepository: Repository<Suggestion> = {
   },
 };
 
-export async function deleteSentSuggestions(write: Write, memberId: string): Promise<void> {
+export async function markSentSuggestionsChanged(write: Write, memberId: string): Promise<void> {
   const rows = await write.db
-    .delete(suggestionsTable)
-    .where(eq(suggestionsTable.memberId, memberId))
-    .returning();
+    .select()
+    .from(suggestionsTable)
+    .where(eq(suggestionsTable.memberId, memberId));
   for (const { id, ownerId } of rows) write.markChanged([ownerId], suggestionCollection, [id]);
 }

@@ -15,6 +15,7 @@ import { runWrite } from "../../sync/write";
 import { updateLinkedContactsJob } from "../contacts/linked-contacts";
 import { getOwnMedia } from "../media/media-access";
 import { signMediaUrl } from "../media/media-urls";
+import { refreshCardCopiesJob } from "./card-copies";
 import { buildNotBlockedCondition, getCardByShareToken } from "./cards";
 import { searchMembers } from "./member-search";
 import { usersTable } from "./tables";
@@ -35,6 +36,7 @@ async function executeProfileUpdate(
 
   if (!isDeepStrictEqual(buildCard(before, "full"), buildCard(after, "full"))) {
     await enqueueJob(request, updateLinkedContactsJob, { memberId: userId });
+    await enqueueJob(request, refreshCardCopiesJob, { memberId: userId });
   }
   return userId;
 }
@@ -51,6 +53,7 @@ function refreshShareToken(context: MemberContext): Promise<User> {
 
 export const profileFeature: ServerFeature = {
   repositories: [userRepository],
+  jobs: [refreshCardCopiesJob],
   handlers: [
     handleRoute(profileRoutes.getProfile, getUser),
     handleCommand(updateProfile, {

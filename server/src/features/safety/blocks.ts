@@ -25,8 +25,8 @@ async function revokeCardAccess(write: Write, viewerId: string, memberId: string
   if (suggestion) write.markChanged([viewerId], suggestionCollection, [suggestion.id]);
 }
 
-/** The invitation repository withholds these during a block, so devices receive removals. */
-async function markInvitationsHidden(
+/** The invitation repository withholds these during a block, so they change when one starts or ends. */
+async function markInvitationsChanged(
   write: Write,
   inviteeId: string,
   inviterId: string,
@@ -57,8 +57,8 @@ export const blockHandler = handleCommand(blockMember, {
     await blockMember.apply(records, input);
     await revokeCardAccess(request, userId, input.memberId);
     await revokeCardAccess(request, input.memberId, userId);
-    await markInvitationsHidden(request, userId, input.memberId);
-    await markInvitationsHidden(request, input.memberId, userId);
+    await markInvitationsChanged(request, userId, input.memberId);
+    await markInvitationsChanged(request, input.memberId, userId);
     await db
       .insert(blocksTable)
       .values({ blockerId: userId, blockedId: input.memberId })
@@ -67,8 +67,11 @@ export const blockHandler = handleCommand(blockMember, {
 });
 
 export const unblockHandler = handleCommand(unblockMember, {
-  async execute({ db, userId, records, input }) {
+  async execute(request) {
+    const { db, userId, records, input } = request;
     await unblockMember.apply(records, input);
+    await markInvitationsChanged(request, userId, input.memberId);
+    await markInvitationsChanged(request, input.memberId, userId);
     await db
       .delete(blocksTable)
       .where(and(eq(blocksTable.blockerId, userId), eq(blocksTable.blockedId, input.memberId)));
