@@ -15,6 +15,10 @@ export const circleFieldsSchema = z.object({
   visibility: z.enum(CIRCLE_VISIBILITIES),
 });
 
+export const lostCircleNameSchema = circleFieldsSchema.shape.name
+  .optional()
+  .describe("Names my private copy, if I lost the circle before this write arrived.");
+
 const searchTextSchema = createTextSchema("The search", LIMITS.shortTextLength).default("");
 const contactIdsSchema = z.object({ contactIds: idListSchema });
 const inviteParamsSchema = z.object({ inviteCode: createCodeSchema("circle") });
@@ -54,9 +58,7 @@ export const circleRoutes = {
     summary: "File my contacts into a circle. It is private and invites nobody",
     params: idParamsSchema,
     body: contactIdsSchema.extend({
-      circleName: circleFieldsSchema.shape.name
-        .optional()
-        .describe("Names my private copy, if I lost the circle before this write arrived."),
+      circleName: lostCircleNameSchema,
     }),
   },
   unfileContacts: {

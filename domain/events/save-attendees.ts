@@ -1,5 +1,5 @@
+import { receiveCard } from "../contacts/connect-member";
 import { buildContact, contactCollection } from "../contacts/contact";
-import { followCard } from "../contacts/linking";
 import { createId } from "../ids";
 import type { Card } from "../profile/card";
 import type { RecordTransaction } from "../sync/record-transaction";
@@ -13,18 +13,21 @@ export async function saveAttendees(
   records: RecordTransaction,
   event: Pick<EventRecord, "id" | "title">,
   cards: readonly Card[],
+  { restoresDeleted }: { restoresDeleted: boolean },
 ): Promise<{ addedCount: number; skippedCount: number }> {
   const memberIds = cards.map((card) => card.id);
   const savedContacts = await records.findBy(contactCollection, "linkedUserId", memberIds);
   const savedByMemberId = new Map(savedContacts.map((contact) => [contact.linkedUserId, contact]));
   const origin = { source: "event", place: event.title, eventId: event.id } as const;
 
+  let addedCount = 0;
   for (const card of cards) {
+    const savedContact = savedByMemberId.get(card.id);
+    if (savedContact?.deletedAt && !restoresDeleted) continue;
+    if (!savedContact || savedContact.deletedAt) addedCount += 1;
     const contact =
-      savedByMemberId.get(card.id) ??
-      buildContact(records, { id: createId(), name: card.name, ...origin });
-    records.put(contactCollection, { ...followCard(contact, card), deletedAt: null });
+      savedContact ?? buildContact(records, { id: createId(), name: card.name, ...origin });
+    records.put(contactCollection, receiveCard(contact, card));
   }
-  const skippedCount = savedContacts.filter((contact) => !contact.deletedAt).length;
-  return { addedCount: cards.length - skippedCount, skippedCount };
+  return { addedCount, skippedCount: cards.length - addedCount };
 }

@@ -19,7 +19,7 @@ function applyBaselineInput(
   return setBaseline(records, goal, baselineAt, at);
 }
 
-/** Reconciles ahead of the triggers, because the response is built before they run. */
+/** Reconciles ahead of the triggers, so that a queued write to its reminder waits for this one. */
 async function saveGoal(records: RecordTransaction, goal: Goal): Promise<string> {
   records.put(goalCollection, goal);
   await reconcileRounds(records, [goal.id]);

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { createPageSchema, pageQuerySchema } from "../api/pagination";
 import type { Route } from "../api/route";
+import { lostCircleNameSchema } from "../circles/routes";
 import { idParamsSchema, idSchema, instantSchema } from "../validation";
 import { GOAL_TARGET_TYPES, goalSchema } from "./goal";
 
@@ -36,7 +37,11 @@ export const goalRoutes = {
     ...goalResource,
     method: "PUT",
     summary: "Create a goal under the client's id, replacing the target's earlier goal",
-    body: goalFieldsSchema.extend({ targetType: z.enum(GOAL_TARGET_TYPES), targetId: idSchema }),
+    body: goalFieldsSchema.extend({
+      targetType: z.enum(GOAL_TARGET_TYPES),
+      targetId: idSchema,
+      circleName: lostCircleNameSchema,
+    }),
     response: goalSchema,
   },
   updateGoal: {

@@ -50,7 +50,8 @@ export function saveGoals(
           at,
         });
       }
-      const input = { ...fields, id: createId(), targetType, targetId, at };
+      const circleName = selectTable(state, circleCollection).get(targetId)?.name;
+      const input = { ...fields, id: createId(), targetType, targetId, circleName, at };
       const context = selectRecentContactIds(state, targetId);
       return buildCommandCall(createGoal, input, { context });
     });

@@ -91,6 +91,8 @@ export function exportAttendees(
 
     await grantCardAccess(write, userId, [...cards.keys()]);
     await enqueueSharedEvents(write, event, userId);
-    return saveAttendees(await write.lockRecords(userId), event, [...cards.values()]);
+    // Exporting everyone again is for late joiners, and must not undo the owner's deletions.
+    const options = { restoresDeleted: userIds !== undefined };
+    return saveAttendees(await write.lockRecords(userId), event, [...cards.values()], options);
   });
 }

@@ -17,7 +17,7 @@ import { assertCapacityFor, isActiveTicketRow } from "./event-access";
 import { type EventRow, type TicketRow, ticketsTable } from "./tables";
 import { enqueueTicketEmails } from "./ticket-emails";
 import { convertTicketRow } from "./ticket-repository";
-import { buildTicketRow, insertTicketRows } from "./ticket-rows";
+import { buildTicketRow, insertTicketRows, updateTicketRows } from "./ticket-rows";
 
 /** The tickets that a request may repeat. `byGuestId` is keyed by contact ids and user ids. */
 interface KnownTickets {
@@ -103,16 +103,22 @@ export async function issueTickets(
   const tickets: Ticket[] = [];
   for (const { id, contactId, holderName } of requests) {
     const contact = contactId ? await getContactOrThrow(records, contactId) : undefined;
+    const card = cards.get(contact?.linkedUserId ?? "");
     let row =
       known.byId.get(id) ??
       (contact && (known.byGuestId.get(contact.linkedUserId) ?? known.byGuestId.get(contact.id)));
     if (!row) {
       const holderFields = contact
-        ? buildHolderFields(contact, cards.get(contact.linkedUserId ?? ""), sendEmail)
+        ? buildHolderFields(contact, card, sendEmail)
         : { holderName: holderName ?? `Guest ${savedCount + newRows.length + 1}` };
       row = buildTicketRow({ id, eventId: event.id, ...holderFields });
       addKnownTicket(known, row);
       newRows.push(row);
+    } else if (card && !row.holderUserId && isActiveTicket(row) && !known.byGuestId.has(card.id)) {
+      // The contact was linked to a member after this ticket was issued as a link.
+      row = { ...row, holderUserId: card.id };
+      addKnownTicket(known, row);
+      await updateTicketRows(write, event, eq(ticketsTable.id, row.id), { holderUserId: card.id });
     }
     tickets.push(convertTicketRow(row));
   }

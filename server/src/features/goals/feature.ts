@@ -9,6 +9,8 @@ import { handleRoute } from "../../http/route-handler";
 import { type CommandRequest, handleCommand, respondWithRecord } from "../../sync/command-handler";
 import { openRecords } from "../../sync/member-records";
 import { createOwnedRepository } from "../../sync/owned-repository";
+import { lockCircle } from "../circles/circle-access";
+import { detachLostCircle } from "../circles/detached-circles";
 import { contactsTable } from "../contacts/tables";
 import { excludeDeletedContacts } from "../reminders/deleted-contacts";
 import { goalsTable } from "./tables";
@@ -16,14 +18,14 @@ import { goalsTable } from "./tables";
 const goalRepository = createOwnedRepository(goalCollection, goalsTable);
 const respond = respondWithRecord(goalCollection);
 
-async function executeCreateGoal({
-  db,
-  userId,
-  records,
-  input,
-}: CommandRequest<typeof createGoal.route>): Promise<string> {
+async function executeCreateGoal(
+  request: CommandRequest<typeof createGoal.route>,
+): Promise<string> {
+  const { db, userId, records, input } = request;
   if (input.targetType === "contact") return createGoal.apply(records, input, undefined);
 
+  await lockCircle(request, input.targetId);
+  if (input.circleName) await detachLostCircle(request, input.targetId, input.circleName);
   const circle = await records.getOrThrow(circleCollection, input.targetId);
   const { id, linkedUserId, circleIds, lastInteractionAt, deletedAt } = contactsTable;
   const contacts = await db
