@@ -8,6 +8,7 @@ const CODE_PATH_PREFIXES = ["/p/", "/t/", "/c/", "/e/"];
 // Both systems verify a link's host over https, against the server's association files.
 const serverUrl = process.env.EXPO_PUBLIC_API_URL;
 const linkHosts = serverUrl?.startsWith("https://") ? [new URL(serverUrl).hostname] : [];
+const buildNumber = process.env.BUILD_NUMBER || "1";
 
 const config: ExpoConfig = {
   name: "Kithline",
@@ -17,15 +18,23 @@ const config: ExpoConfig = {
   scheme: ["app", "kithline"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  primaryColor: BRAND_COLOR,
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber,
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     usesAppleSignIn: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Only a development server, on the local network, is reached without TLS.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(buildNumber),
     // A cloud backup would copy the contact list off the device.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
@@ -37,11 +46,6 @@ const config: ExpoConfig = {
     })),
     // Without it, Android 12 and later may deliver a reminder late.
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
-    blockedPermissions: [
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.WRITE_CONTACTS",
-      "android.permission.WRITE_SETTINGS",
-    ],
   },
   web: { favicon: "./assets/favicon.png", output: "single" },
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
@@ -78,6 +82,9 @@ const config: ExpoConfig = {
     "expo-apple-authentication",
     "./plugins/without-push-entitlement.cjs",
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
+    "./plugins/without-scanner-metrics.cjs",
+    "./plugins/without-unused-permissions.cjs",
+    ["./plugins/with-storage-size.cjs", { megabytes: 1024 }],
   ],
 };
 
