@@ -1,3 +1,4 @@
+import { aboutModule } from "./about/module";
 import { accountModule } from "./accounts/module";
 import type { Route } from "./api/route";
 import { chatModule } from "./chat/module";
@@ -34,6 +35,7 @@ const modules: DomainModule[] = [
   doorModule,
   reminderModule,
   goalModule,
+  aboutModule,
 ];
 
 const triggers = modules.flatMap((module) => module.triggers ?? []);

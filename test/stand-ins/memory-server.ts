@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { aboutRoutes } from "@kithline/domain/about/routes";
 import { accountRoutes, type Session } from "@kithline/domain/accounts/routes";
 import { type ParsedInput, parseRouteInput, type Route } from "@kithline/domain/api/route";
 import { generateCode } from "@kithline/domain/codes/codes";
@@ -108,6 +109,7 @@ export function createMemoryServer() {
   setHandler(saveScan.route, (scan, userId) =>
     applyCommand(saveScan, scan, userId, getCard(scan.shareToken)),
   );
+  setHandler(aboutRoutes.getAbout, () => ({ supportEmail: "support@kithline.example" }));
   setHandler(profileRoutes.getCard, ({ shareToken }) => getCard(shareToken));
   setHandler(profileRoutes.refreshShareToken, (_input, userId) => {
     const [user] = listRecords(userId, userCollection);

@@ -1,5 +1,6 @@
 import type { ServerFeature } from "../feature";
 import { syncFeature } from "../sync/feature";
+import { aboutFeature } from "./about/feature";
 import { accountFeature } from "./accounts/feature";
 import { chatFeature } from "./chat/feature";
 import { circleFeature } from "./circles/feature";
@@ -31,4 +32,5 @@ export const serverFeatures: readonly ServerFeature[] = [
   doorFeature,
   reminderFeature,
   goalFeature,
+  aboutFeature,
 ];
