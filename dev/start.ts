@@ -19,6 +19,7 @@ const mailboxPort = apiPort + 1;
 const expoPort = process.env.EXPO_PORT || "8081";
 
 function findLanAddress(): string {
+  if (process.env.REACT_NATIVE_PACKAGER_HOSTNAME) return process.env.REACT_NATIVE_PACKAGER_HOSTNAME;
   const lanInterface = Object.values(networkInterfaces())
     .flat()
     .find((candidate) => candidate?.family === "IPv4" && !candidate.internal);
@@ -58,12 +59,15 @@ async function printTestAccounts({ context }: RunningServer): Promise<void> {
 
 function startExpo(hostname: string): void {
   const hostFlag = isLanEnabled ? "--lan" : "--localhost";
-  const expo = spawn("expo", ["start", "dev", hostFlag, "--port", expoPort], {
+  // Expo looks for expo-dev-client only in dev/package.json, and would otherwise target Expo Go.
+  const expo = spawn("expo", ["start", "dev", "--dev-client", hostFlag, "--port", expoPort], {
     stdio: "inherit",
     env: {
       ...process.env,
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
+      // With several networks, Expo could choose another address than the API's.
+      ...(isLanEnabled && { REACT_NATIVE_PACKAGER_HOSTNAME: hostname }),
       EXPO_PUBLIC_API_URL: `http://${hostname}:${apiPort}`,
       EXPO_PUBLIC_MAILBOX_URL: `http://${hostname}:${mailboxPort}`,
       // Without a terminal nobody can open DevTools, so Expo need not download it.
