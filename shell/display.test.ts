@@ -1,4 +1,5 @@
 import * as Brightness from "expo-brightness";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Appearance, AppState, Platform } from "react-native";
 import { display } from "./display";
 
@@ -6,6 +7,10 @@ const SYSTEM_BRIGHTNESS = 0.4;
 
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn() }));
 jest.mock("expo-system-ui", () => ({ setBackgroundColorAsync: jest.fn() }));
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 jest.mock("expo-brightness", () => ({
   getBrightnessAsync: jest.fn(),
   setBrightnessAsync: jest.fn(),
@@ -39,6 +44,16 @@ test("full brightness applies only while the app is active", async () => {
   expect(brightness).toBe(SYSTEM_BRIGHTNESS);
   await changeAppState("active");
   expect(brightness).toBe(1);
+});
+
+test("releasing one wake lock leaves another held", () => {
+  const releaseFirstLock = display.acquireWakeLock();
+  display.acquireWakeLock();
+  releaseFirstLock();
+
+  const [[firstTag], [secondTag]] = jest.mocked(activateKeepAwakeAsync).mock.calls;
+  expect(deactivateKeepAwake).toHaveBeenCalledWith(firstTag);
+  expect(deactivateKeepAwake).not.toHaveBeenCalledWith(secondTag);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import * as Brightness from "expo-brightness";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as SplashScreen from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { Appearance, AppState, type NativeEventSubscription, Platform } from "react-native";
@@ -10,6 +11,7 @@ void SplashScreen.preventAutoHideAsync();
 let originalBrightness: number | null = null;
 let lastBrightnessChange = Promise.resolve();
 let appStateSubscription: NativeEventSubscription | undefined;
+let nextWakeLockId = 0;
 
 async function raiseBrightness(): Promise<void> {
   originalBrightness ??= await Brightness.getBrightnessAsync();
@@ -41,6 +43,12 @@ export const display: Display = {
         )
       : undefined;
     return queueBrightnessChange(isEnabled);
+  },
+  acquireWakeLock() {
+    const tag = `kithline-${nextWakeLockId++}`;
+    // Android rejects both calls once the activity is gone, and the lock goes with its window.
+    activateKeepAwakeAsync(tag).catch(() => undefined);
+    return () => void deactivateKeepAwake(tag).catch(() => undefined);
   },
   applyTheme(preference, backgroundColor) {
     Appearance.setColorScheme(preference === "system" ? "unspecified" : preference);

@@ -3,14 +3,12 @@ import type { Display } from "core/services/app-services";
 // public/theme.js reads this key before the first paint.
 const THEME_KEY = "kithline.theme";
 
-let wakeLock: Promise<WakeLockSentinel | undefined> | undefined;
-
 export const display: Display = {
-  // A page cannot raise the brightness, but it can keep the screen from dimming.
-  async setFullBrightness(isEnabled) {
-    const previousWakeLock = wakeLock;
-    wakeLock = isEnabled ? navigator.wakeLock?.request().catch(() => undefined) : undefined;
-    await (await previousWakeLock)?.release();
+  // A page cannot change the brightness.
+  setFullBrightness: () => Promise.resolve(),
+  acquireWakeLock() {
+    const wakeLock = navigator.wakeLock?.request().catch(() => undefined);
+    return () => void wakeLock?.then((sentinel) => sentinel?.release());
   },
   applyTheme(preference) {
     document.documentElement.dataset.theme = preference;

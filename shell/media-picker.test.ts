@@ -3,7 +3,10 @@ import { mediaPicker } from "./media-picker";
 
 const mockResize = jest.fn();
 
-jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual("expo-image-picker"),
+  launchImageLibraryAsync: jest.fn(),
+}));
 jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
   ImageManipulator: {
@@ -38,6 +41,13 @@ function pickAsset(fields: object | null) {
 
 test("cancelling picks nothing", async () => {
   expect(await pickAsset(null)).toBeNull();
+});
+
+test("the picker asks iOS for a video codec that other devices play", async () => {
+  await pickAsset(null);
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: "compatible" }),
+  );
 });
 
 test("the picker may download an original from iCloud", async () => {

@@ -1,7 +1,11 @@
 import { LIMITS } from "@kithline/domain/limits";
 import { assertMediaWithinLimits } from "@kithline/domain/media/media";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { type ImagePickerAsset, launchImageLibraryAsync } from "expo-image-picker";
+import {
+  type ImagePickerAsset,
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from "expo-image-picker";
 import { Platform } from "react-native";
 import type { MediaPicker } from "core/services/app-services";
 
@@ -30,6 +34,8 @@ export const mediaPicker: MediaPicker = {
       aspect: [1, 1],
       // By default iOS fails on a video whose original is only in iCloud.
       shouldDownloadFromNetwork: true,
+      // By default iOS returns its HEVC original, which many browsers and Android phones cannot play.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
     const asset = assets?.[0];
     if (!asset) return null;

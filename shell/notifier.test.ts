@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { AppState, Platform } from "react-native";
 import { notifier } from "./notifier";
 
 jest.mock("expo-notifications", () => {
@@ -8,7 +9,9 @@ jest.mock("expo-notifications", () => {
     SchedulableTriggerInputTypes: { DATE: "date" },
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
-    scheduleNotificationAsync: async (request) => requestsById.set(request.identifier, request),
+    scheduleNotificationAsync: jest.fn(async (request) =>
+      requestsById.set(request.identifier, request),
+    ),
     getAllScheduledNotificationsAsync: async () => [...requestsById.values()],
     getPermissionsAsync: jest.fn(),
     getLastNotificationResponse: () => ({ notification: { request: { identifier: "launch" } } }),
@@ -27,6 +30,32 @@ test("rescheduling moves the date trigger and keeps the text", async () => {
   expect(await Notifications.getAllScheduledNotificationsAsync()).toMatchObject([
     { trigger: { type: "date", date } },
   ]);
+});
+
+test("a notification due within a second gets a trigger that iOS accepts", async () => {
+  const startTime = Date.now();
+  await notifier.schedule({
+    id: "reminder",
+    title: "Call",
+    body: "",
+    date: new Date(startTime + 1),
+  });
+
+  const [{ trigger }] = jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall!;
+  expect(trigger.date.getTime()).toBeGreaterThan(startTime + 1_000);
+});
+
+test("Android's alarms are set again once after each return to the app", async () => {
+  const date = new Date(Date.now() + 3_600_000);
+  await notifier.schedule({ id: "reminder", title: "Call", body: "", date });
+  jest.mocked(Notifications.scheduleNotificationAsync).mockClear();
+
+  jest.mocked(AppState.addEventListener).mock.lastCall![1]("active");
+  await notifier.listScheduled();
+  await notifier.listScheduled();
+
+  const expectedCount = Platform.OS === "android" ? 1 : 0;
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(expectedCount);
 });
 
 test.each([

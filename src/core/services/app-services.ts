@@ -22,6 +22,8 @@ export interface ExternalApps {
   openUrl(url: string): Promise<boolean>;
   /** Resolves to `false` where an app cannot open its own settings, as in a browser. */
   openSystemSettings(): Promise<boolean>;
+  /** Opens the system's switch for exact alarms. Absent where there is none. */
+  openAlarmSettings?: () => Promise<boolean>;
 }
 
 export interface MediaPicker {
@@ -31,6 +33,8 @@ export interface MediaPicker {
 
 export interface Display {
   setFullBrightness(isEnabled: boolean): Promise<void>;
+  /** Returns the function that releases the lock. The screen stays on while any lock is held. */
+  acquireWakeLock(): () => void;
   /** Applies the theme to what the system draws: keyboards, pickers and the window background. */
   applyTheme(preference: ThemePreference, backgroundColor: string): void;
   hideSplashScreen(): void;

@@ -12,6 +12,7 @@ import { IconButton } from "shared/components/IconButton";
 import { showToast } from "shared/components/Toast";
 import { TopBar } from "shared/components/TopBar";
 import { useAsyncAction } from "shared/hooks/use-async-action";
+import { useKeepAwake } from "shared/hooks/use-keep-awake";
 import { CodeCamera } from "./CodeCamera";
 import { CodeEntrySheet } from "./CodeEntrySheet";
 
@@ -42,6 +43,7 @@ export function ScannerView({
   const isDrawerOpen = useIsDrawerOpen();
   const isFocused = useIsFocused();
   const openCodeEntry = (): void => openDrawer(<CodeEntrySheet onSubmit={onScan} />);
+  useKeepAwake();
 
   const scanPicture = useAsyncAction(
     async () => {

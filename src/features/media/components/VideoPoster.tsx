@@ -1,7 +1,7 @@
 import PlayIcon from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Video, { type BufferConfig, ViewType } from "react-native-video";
+import Video, { type BufferConfig } from "react-native-video";
 import { fixedColors, radius } from "core/theme/theme";
 
 // By default a paused player downloads most of a one-minute video.
@@ -23,12 +23,9 @@ export function VideoPoster({ url }: { url: string }): ReactNode {
           preferredForwardBufferDuration={BUFFER_SECONDS}
           paused
           muted
-          // These two leave another app's audio playing.
+          // Leaves another app's audio playing on Android. A muted player on iOS already does.
           disableFocus
-          mixWithOthers="mix"
           preventsDisplaySleepDuringVideoPlayback={false}
-          // Android cannot clip its default surface to the tile's corners.
-          viewType={ViewType.TEXTURE}
           resizeMode="cover"
           style={styles.video}
         />
