@@ -15,7 +15,8 @@ export function DrawerProvider({ children }: { children: ReactNode }): ReactNode
 
   return (
     <DrawerContext value={controls}>
-      <View style={styles.page} {...buildInertProps(isOpen)}>
+      {/* If it were flattened, changing `aria-hidden` would reparent every native screen. */}
+      <View collapsable={false} style={styles.page} {...buildInertProps(isOpen)}>
         <DrawerOpenContext value={isOpen}>{children}</DrawerOpenContext>
       </View>
       {bottomLayer && topLayer && (

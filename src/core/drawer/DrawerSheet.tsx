@@ -1,18 +1,12 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-  type ViewProps,
-} from "react-native";
+import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fixedColors, radius, spacing } from "core/theme/theme";
 import { createThemedStyles } from "core/theme/use-theme";
+import { subscribeToDismissKey } from "./dismiss-key";
+import { DrawerScrollView } from "./DrawerScrollView";
 
 const ANIMATION = { duration: 200 };
 
@@ -50,14 +44,7 @@ export function DrawerSheet({
   }, [isClosing]);
 
   const requestDismiss = useEffectEvent(onDismissRequest);
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      requestDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => subscribeToDismissKey(() => requestDismiss()), []);
 
   return (
     <View
@@ -66,6 +53,7 @@ export function DrawerSheet({
       aria-label="Sheet"
       {...buildInertProps(isClosing)}
       style={[styles.overlay, isClosing && styles.untouchable]}
+      onAccessibilityEscape={onDismissRequest}
     >
       <Animated.View style={[styles.overlay, !hasClearBackdrop && styles.scrim, backdropStyle]} />
       <Pressable
@@ -88,9 +76,7 @@ export function DrawerSheet({
         handleComponent={SheetHandle}
         onClose={onClosed}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={{ paddingBottom: insets.bottom + spacing.lg }}>{children}</View>
-        </BottomSheetScrollView>
+        <DrawerScrollView>{children}</DrawerScrollView>
       </BottomSheet>
     </View>
   );

@@ -1,5 +1,6 @@
 import { CommonActions, StackActions, useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
+import { Keyboard } from "react-native";
 import type { StackParams, TabParams } from "./routes";
 
 type OpenPage = <Name extends keyof StackParams>(
@@ -19,7 +20,11 @@ export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation();
   return useMemo(
     () => ({
-      openPage: (name, ...[params]) => navigation.dispatch(StackActions.push(name, params)),
+      openPage: (name, ...[params]) => {
+        // The page underneath stays mounted, and its focused input would keep the keyboard open.
+        Keyboard.dismiss();
+        navigation.dispatch(StackActions.push(name, params));
+      },
       replacePage: (name, ...[params]) => navigation.dispatch(StackActions.replace(name, params)),
       openTab: (screen) => navigation.dispatch(StackActions.popTo("Tabs", { screen })),
       goBack: () => navigation.dispatch(CommonActions.goBack()),

@@ -17,6 +17,8 @@ export function ScrollPage({ footer, children, ...topBarProps }: PageLayoutProps
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
+        // The iOS phone pad and multiline inputs have no key that closes the keyboard.
+        keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       >
         {children}

@@ -57,6 +57,8 @@ export function SwipeRow({ swipeActions, onPress, ...rowProps }: SwipeRowProps):
   return (
     <Swipeable
       overshootRight={false}
+      // A closed row leaves rightward drags to the system's back gesture.
+      dragOffsetFromLeftEdge={isSwiped ? undefined : Number.MAX_SAFE_INTEGER}
       rightThreshold={ACTION_WIDTH / 2}
       childrenContainerStyle={{ backgroundColor: colors.page }}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
