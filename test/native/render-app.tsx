@@ -5,6 +5,7 @@ import { openStore } from "store/open-store";
 import { startSession } from "store/session/thunks";
 import { syncNow } from "store/sync/thunks";
 import { App } from "../../src/App";
+import { AppErrorBoundary } from "../../src/AppErrorBoundary";
 import { createLocalSocket } from "../stand-ins/local-socket";
 import type { MemoryServer } from "../stand-ins/memory-server";
 import { createMemoryDevice } from "../stand-ins/memory-services";
@@ -36,7 +37,12 @@ export async function renderApp(
     mediaPicker: { pickMedia: jest.fn(async () => null) },
     documentPicker: { pickDocument: jest.fn(async () => null) },
     addressBook: { readPeople: jest.fn(async () => []) },
-    display: { setFullBrightness: jest.fn(), applyTheme: jest.fn(), hideSplashScreen: jest.fn() },
+    display: {
+      acquireWakeLock: jest.fn(() => jest.fn()),
+      setFullBrightness: jest.fn(),
+      applyTheme: jest.fn(),
+      hideSplashScreen: jest.fn(),
+    },
     playHaptic: jest.fn(),
     prepareCodeDecoder: async () => undefined,
     scanSavedPicture: jest.fn(async () => null),
@@ -51,7 +57,11 @@ export async function renderApp(
     await earlierRun.store.dispatch(syncNow());
     await earlierRun.close();
   }
-  render(<App services={services} />);
+  render(
+    <AppErrorBoundary display={services.display}>
+      <App services={services} />
+    </AppErrorBoundary>,
+  );
   await flushUpdates();
   return { ...device, services, socket };
 }

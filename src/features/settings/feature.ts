@@ -1,4 +1,5 @@
 import type { AppFeature } from "core/features/feature";
+import { AlarmSettings } from "./components/AlarmSettings";
 import { ChangeEmailPage } from "./pages/ChangeEmailPage";
 import { SettingsPage } from "./pages/SettingsPage";
 
@@ -14,4 +15,5 @@ export const settingsFeature: AppFeature = {
     Settings: { component: SettingsPage, path: "settings" },
     ChangeEmail: { component: ChangeEmailPage, path: "settings/email" },
   },
+  slots: { settings: AlarmSettings },
 };

@@ -10,6 +10,7 @@ import { Panel } from "shared/components/Panel";
 import { ScrollPage } from "shared/components/ScrollPage";
 import { Column } from "shared/components/Stack";
 import { useUser } from "store/session/use-user";
+import { AboutSection } from "../components/AboutSection";
 import { AccountSection } from "../components/AccountSection";
 import { ThemeSelect } from "../components/ThemeSelect";
 
@@ -34,6 +35,7 @@ export function SettingsPage(): ReactNode {
       </Column>
       <Slot name="settings" />
       <AccountSection />
+      <AboutSection />
     </ScrollPage>
   );
 }

@@ -8,6 +8,7 @@ import { Column } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
 import { KEYBOARDS, TextField } from "shared/components/TextField";
 import { useForm } from "shared/hooks/use-form";
+import { useOpenPrivacyPage } from "shared/hooks/use-open-privacy-page";
 import { callRoute } from "store/sync/thunks";
 import { useAppDispatch } from "store/use-store";
 import { AppleSignInButton } from "../components/AppleSignInButton";
@@ -15,6 +16,7 @@ import { BrandHeader } from "../components/BrandHeader";
 
 export function SignInPage({ navigation }: OnboardingPageProps<"SignIn">): ReactNode {
   const dispatch = useAppDispatch();
+  const openPrivacyPage = useOpenPrivacyPage();
   const form = useForm({
     initialValues: { email: "" },
     schema: accountRoutes.requestSignInCode.body,
@@ -44,9 +46,12 @@ export function SignInPage({ navigation }: OnboardingPageProps<"SignIn">): React
           <Notice message={form.submitError} />
           <Button label="Email me a code" isLoading={form.isSubmitting} onPress={form.submit} />
           <AppleSignInButton />
-          <Text variant="caption" color="hint" align="center">
-            No password. We send a six-digit code.
-          </Text>
+          <Column>
+            <Text variant="caption" color="hint" align="center">
+              No password. We send a six-digit code.
+            </Text>
+            <Button variant="link" label="Privacy" onPress={openPrivacyPage} />
+          </Column>
         </Column>
       </Column>
     </ScrollPage>

@@ -1,0 +1,25 @@
+import { getControl, tap } from "../support/app-actions";
+import { expect, test } from "../support/browser-fixtures";
+import { recordOpenedUrls } from "../support/external-apps";
+
+test("Escape closes a sheet whose input has focus", async ({ openApp, server }) => {
+  const page = await openApp(await server.createMember({ name: "Ana Reyes" }));
+  await tap(page, "Scan");
+  await tap(page, "Enter a code");
+  await page.getByRole("dialog").getByRole("textbox").press("Escape");
+
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(getControl(page, "Close scanner")).toBeVisible();
+});
+
+test("Settings opens the server's privacy page", async ({ openApp, server }) => {
+  const page = await openApp(await server.createMember({ name: "Ana Reyes" }));
+  const openedUrls = await recordOpenedUrls(page);
+  await tap(page, "Profile and settings");
+  await tap(page, /^Privacy/);
+  await expect.poll(() => openedUrls).toHaveLength(1);
+  await page.goto(openedUrls[0]);
+
+  await expect(page.getByRole("heading", { name: "Privacy" })).toBeVisible();
+  await expect(page.getByRole("link")).toHaveAttribute("href", "mailto:support@kithline.example");
+});
