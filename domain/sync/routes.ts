@@ -16,7 +16,7 @@ const syncPageSchema = z.object({
   changes: z.array(collectionChangesSchema),
   cursor: z.string(),
   hasMore: z.boolean(),
-  /** The request's cursor is not from this database, so this page restarts the feed. */
+  /** The request's cursor is ahead of a restored database, so this page restarts the feed. */
   isReset: z.boolean(),
 });
 

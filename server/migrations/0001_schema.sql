@@ -333,7 +333,9 @@ CREATE TABLE "feed_changes" (
 --> statement-breakpoint
 CREATE TABLE "feed_versions" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"version" bigint NOT NULL
+	"version" bigint NOT NULL,
+	"epoch" bigint DEFAULT 0 NOT NULL,
+	"final_versions_by_epoch" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "record_counts" (

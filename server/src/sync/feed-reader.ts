@@ -8,10 +8,13 @@ import { feedChangesTable, feedVersionsTable } from "./tables";
 
 const SYNC_PAGE_SIZE = 2_000;
 
-// Restoring a dump gives the table a new object id, which invalidates every earlier cursor.
+type FeedHead = Omit<typeof feedVersionsTable.$inferSelect, "userId">;
+
+const EMPTY_FEED_HEAD: FeedHead = { epoch: 0, version: 0, finalVersionsByEpoch: {} };
+
 const getFeedHeadQuery = definePreparedQuery((db) =>
   db
-    .select({ epoch: sql<number>`tableoid`, version: feedVersionsTable.version })
+    .select()
     .from(feedVersionsTable)
     .where(eq(feedVersionsTable.userId, sql.placeholder("userId")))
     .prepare("select_feed_head"),
@@ -31,9 +34,10 @@ const getFeedChangesQuery = definePreparedQuery((db) => {
 /** A cursor is `<epoch>.<version>`. */
 export async function readSyncPage(context: MemberContext, cursor?: string): Promise<SyncPage> {
   const { db, userId } = context;
-  const [head = { epoch: 0, version: 0 }] = await getFeedHeadQuery(db).execute({ userId });
+  const [head = EMPTY_FEED_HEAD] = await getFeedHeadQuery(db).execute({ userId });
   const [epoch = head.epoch, version = 0] = cursor ? cursor.split(".").map(Number) : [];
-  const isReset = epoch !== head.epoch || version > head.version;
+  const lastVersion = epoch === head.epoch ? head.version : (head.finalVersionsByEpoch[epoch] ?? 0);
+  const isReset = version > lastVersion;
   const afterVersion = isReset ? 0 : version;
 
   const rows =

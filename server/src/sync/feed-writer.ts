@@ -1,6 +1,12 @@
 import type { Collection } from "@kithline/domain/sync/collection";
 import type { PoolClient } from "pg";
 
+// Restoring a dump moves the table to a new file, and restoring files or promoting a standby means
+// another start time. The hash is cut to 48 bits, so that JavaScript reads it exactly.
+const CURRENT_EPOCH_SQL = `hashtextextended(
+  pg_relation_filepath('feed_versions') || extract(epoch FROM pg_postmaster_start_time()), 0
+) & ${2 ** 48 - 1}`;
+
 // Each member's counter row stays locked until commit, so versions become visible in order and a
 // reader never skips a transaction that commits late. Rows are locked in id order, as the last
 // statement of the write, so counters cannot deadlock.
@@ -8,11 +14,16 @@ const APPEND_CHANGES_SQL = `
   WITH changed AS (
     SELECT * FROM unnest($1::uuid[], $2::text[], $3::uuid[]) AS c(user_id, collection, record_id)
   ), advanced AS (
-    INSERT INTO feed_versions (user_id, version)
-    SELECT user_id, count(*) FROM changed
+    INSERT INTO feed_versions AS head (user_id, version, epoch)
+    SELECT user_id, count(*), (SELECT ${CURRENT_EPOCH_SQL}) FROM changed
     WHERE (SELECT true FROM users WHERE users.id = changed.user_id)
     GROUP BY user_id ORDER BY user_id
-    ON CONFLICT (user_id) DO UPDATE SET version = feed_versions.version + excluded.version
+    ON CONFLICT (user_id) DO UPDATE SET
+      version = head.version + excluded.version,
+      epoch = excluded.epoch,
+      final_versions_by_epoch = CASE WHEN head.epoch = excluded.epoch
+        THEN head.final_versions_by_epoch
+        ELSE head.final_versions_by_epoch || jsonb_build_object(head.epoch, head.version) END
     RETURNING user_id, version
   )
   INSERT INTO feed_changes (user_id, collection, record_id, version)

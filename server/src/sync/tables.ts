@@ -14,6 +14,13 @@ import { userReference } from "../features/profile/tables";
 export const feedVersionsTable = pgTable("feed_versions", {
   userId: userReference("user_id").primaryKey(),
   version: bigint("version", { mode: "number" }).notNull(),
+  /** Identifies the run of the database that wrote `version`. A restored one starts a new epoch. */
+  epoch: bigint("epoch", { mode: "number" }).notNull().default(0),
+  /** The last version of each earlier epoch. A cursor beyond it comes from writes that were lost. */
+  finalVersionsByEpoch: jsonb("final_versions_by_epoch")
+    .$type<Record<number, number>>()
+    .notNull()
+    .default({}),
 });
 
 /** The version at which each record last changed for a member. It holds ids and no content. */

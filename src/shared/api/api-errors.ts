@@ -1,6 +1,7 @@
 import { DomainError } from "@kithline/domain/errors";
 
 const NO_RESPONSE_STATUS = 0;
+const PROXY_ERROR_CODE = "unexpected";
 const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
 
 export function createOfflineError(): DomainError {
@@ -14,7 +15,9 @@ export function createOfflineError(): DomainError {
 /** `body` is our `{code, message}`, unless a proxy answered in the server's place. */
 export function createResponseError(status: number, body: unknown): DomainError {
   const { code, message } = Object(body) as { code?: string; message?: string };
-  return new DomainError(status, code ?? "unexpected", message ?? UNEXPECTED_ERROR_MESSAGE);
+  if (code && message) return new DomainError(status, code, message);
+  if (status === 413) return new DomainError(status, "too_large", "That is too large to send.");
+  return new DomainError(status, PROXY_ERROR_CODE, UNEXPECTED_ERROR_MESSAGE);
 }
 
 export function isOfflineError(error: unknown): boolean {
@@ -23,7 +26,8 @@ export function isOfflineError(error: unknown): boolean {
 
 /** A refusal is final. Every other failure is worth retrying. */
 export function isRefusal(error: unknown): error is DomainError {
-  if (!(error instanceof DomainError)) return false;
+  // A proxy can answer 404 while no server is up, which says nothing about the write.
+  if (!(error instanceof DomainError) || error.code === PROXY_ERROR_CODE) return false;
   return error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
 }
 

@@ -4,27 +4,38 @@ import type { ApiClient } from "shared/api/api-client";
 import { updateTable } from "store/records/record-tables";
 import { getRetryDelayMs } from "./backoff";
 import type { LocalStore } from "./local-store";
+import type { OutboxSender } from "./outbox-sender";
+import { buildRecoveryCalls } from "./recovery-calls";
 import type { Replica } from "./replica-storage";
 
 const PULL_TIMEOUT_MS = 30_000;
 const LONG_OUTBOX_RECORD_COUNT = 40;
 const LONG_OUTBOX_PULL_DELAY_MS = 3_000;
 
-function applySyncPage(replica: Replica, page: SyncPage): Replica {
+interface Download {
+  replica: Replica;
+  /** Set once the server has restarted the feed. It tells a deleted record from a lost one. */
+  removedIdsSinceReset?: Set<string>;
+}
+
+function applySyncPage(download: Download, page: SyncPage): Download {
+  const { replica } = download;
+  const removedIdsSinceReset = page.isReset ? new Set<string>() : download.removedIdsSinceReset;
   const isFromStart = page.isReset || !replica.cursor;
   let tables = isFromStart ? {} : replica.tables;
   for (const { collection: name, records, removedIds } of page.changes) {
     // A newer server can have collections that this version of the app does not know.
     const collection = allCollections.find((candidate) => candidate.name === name);
     if (collection) tables = updateTable(tables, collection, records, removedIds);
+    for (const id of removedIds) removedIdsSinceReset?.add(id);
   }
-  return { tables, cursor: page.cursor };
+  return { replica: { tables, cursor: page.cursor }, removedIdsSinceReset };
 }
 
 /** Reads the change feed into the local store, one pull at a time. */
 export class FeedPuller {
   /** The pages read so far, so that a long download resumes after a failure. */
-  private partialReplica: Replica | undefined;
+  private partialDownload: Download | undefined;
   private lastPull: Promise<void> = Promise.resolve();
   private queuedPull: Promise<void> | undefined;
   private failureCount = 0;
@@ -34,6 +45,7 @@ export class FeedPuller {
   constructor(
     private readonly api: ApiClient,
     private readonly localStore: LocalStore,
+    private readonly sender: OutboxSender,
   ) {}
 
   /** Resolves after a pull that started after this call. A failed pull retries by itself. */
@@ -81,18 +93,29 @@ export class FeedPuller {
   }
 
   private async readAllPages(signal: AbortSignal): Promise<void> {
-    let replica = this.partialReplica ?? (await this.localStore.getReplica());
+    const previous = await this.localStore.getReplica();
+    let download = this.partialDownload ?? { replica: previous };
     // The server committed these before this pull began, so the pull includes their effects.
     const confirmedEntryIds = this.localStore.listAcknowledgedIds();
     let page: SyncPage;
     do {
       const options = { timeoutMs: PULL_TIMEOUT_MS, signal };
-      page = await this.api.call(syncRoutes.pullChanges, { cursor: replica.cursor }, options);
-      replica = applySyncPage(replica, page);
-      this.partialReplica = replica;
+      page = await this.api.call(
+        syncRoutes.pullChanges,
+        { cursor: download.replica.cursor },
+        options,
+      );
+      download = applySyncPage(download, page);
+      this.partialDownload = download;
     } while (page.hasMore);
 
-    this.partialReplica = undefined;
-    await this.localStore.replaceReplica(replica, confirmedEntryIds);
+    this.partialDownload = undefined;
+    const { replica, removedIdsSinceReset } = download;
+    const wasAheadOfServer =
+      removedIdsSinceReset && previous.cursor && previous.cursor !== replica.cursor;
+    if (!wasAheadOfServer) return this.localStore.replaceReplica(replica, confirmedEntryIds);
+
+    const calls = buildRecoveryCalls(previous.tables, replica.tables, removedIdsSinceReset);
+    await this.sender.runWhilePaused(() => this.localStore.resetReplica(replica, calls));
   }
 }

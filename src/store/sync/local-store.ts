@@ -1,5 +1,3 @@
-import { parseRouteInput } from "@kithline/domain/api/route";
-import { createId } from "@kithline/domain/ids";
 import { type User, userCollection } from "@kithline/domain/profile/user";
 import type { DataServices } from "core/services/data-services";
 import { createTimeSlicer } from "shared/utils/event-loop";
@@ -14,6 +12,8 @@ export interface LocalSnapshot {
   tables: RecordTables;
   /** The writes that the server has not accepted yet, refused ones included. */
   outboxEntries: readonly OutboxEntry[];
+  /** By entry id, the last message of a server that could not take a write that is being retried. */
+  failureMessages: Readonly<Record<string, string>>;
   loadedCollectionNames: readonly string[];
   /** Every collection and the outbox have been read from disk. */
   isLoaded: boolean;
@@ -24,6 +24,7 @@ export interface LocalSnapshot {
 export const EMPTY_SNAPSHOT: LocalSnapshot = {
   tables: {},
   outboxEntries: [],
+  failureMessages: {},
   loadedCollectionNames: [],
   isLoaded: false,
   isAwaitingFirstPull: false,
@@ -64,18 +65,12 @@ export class LocalStore {
   /** Applies `calls` in order and queues them, all or none. Resolves once they are on disk. */
   addEntries(calls: readonly CommandCall[], createdAt: string): Promise<unknown[]> {
     return this.runExclusively(async () => {
-      let { tables } = this.snapshot;
-      const entries: OutboxEntry[] = [];
-      const results: unknown[] = [];
-      const yieldIfDue = createTimeSlicer();
-      for (const call of calls) {
-        await yieldIfDue();
-        const draft = await this.buildEntry(call, entries.length, createdAt);
-        const applied = await applyEntry(tables, draft, this.user.id);
-        entries.push({ ...draft, readIds: applied.readIds, writtenIds: applied.writtenIds });
-        results.push(applied.result);
-        ({ tables } = applied);
-      }
+      const { tables, entries, results } = await this.applyCalls(
+        this.snapshot.tables,
+        calls,
+        this.outbox.getNextSequence(),
+        createdAt,
+      );
       await this.outbox.save(entries);
 
       const replacedIds = calls.flatMap((call) => call.replacedEntryId ?? []);
@@ -88,6 +83,12 @@ export class LocalStore {
   markAcknowledged(entryId: string): void {
     this.outbox.acknowledgedIds.add(entryId);
     this.publish({});
+  }
+
+  setFailureMessage(entryId: string, message: string): void {
+    const { failureMessages } = this.snapshot;
+    if (failureMessages[entryId] === message) return;
+    this.publish({ failureMessages: { ...failureMessages, [entryId]: message } });
   }
 
   /** A refusal rolls the entries' effects back, and `undefined` applies them again. */
@@ -111,11 +112,24 @@ export class LocalStore {
   replaceReplica(replica: Replica, confirmedEntryIds: readonly string[]): Promise<void> {
     return this.runExclusively(async () => {
       if (replica.tables === this.replica.tables && confirmedEntryIds.length === 0) return;
-      this.replica = replica;
-      // The server has all of this, so a full disk costs only a download at the next start.
-      await this.replicaStorage.save(replica).catch(() => undefined);
-      await this.outbox.remove(confirmedEntryIds);
-      this.publish({ tables: await this.replayOutbox(), isAwaitingFirstPull: false });
+      await this.saveReplica(replica, confirmedEntryIds);
+    });
+  }
+
+  /** Adopts the replica of a server that lost writes, and queues `recoveryCalls` before the rest. */
+  resetReplica(replica: Replica, recoveryCalls: readonly CommandCall[]): Promise<void> {
+    return this.runExclusively(async () => {
+      const sequence = (this.outbox.entries[0]?.sequence ?? 0) - recoveryCalls.length;
+      const now = new Date().toISOString();
+      const { entries } = await this.applyCalls(replica.tables, recoveryCalls, sequence, now);
+      // These may have been refused only because the server lacked a recovered record.
+      const retriedEntries = this.outbox.entries
+        .filter((entry) => entry.refusal?.code === "not_found")
+        .map((entry) => ({ ...entry, refusal: undefined }));
+      // Until this succeeds, the old replica is the only copy of the lost records.
+      await this.outbox.save([...entries, ...retriedEntries]);
+      this.outbox.acknowledgedIds.clear();
+      await this.saveReplica(replica, []);
     });
   }
 
@@ -147,25 +161,33 @@ export class LocalStore {
     this.publish({ tables: await this.replayOutbox(), isLoaded: true });
   }
 
-  private async buildEntry(
-    { command, input, context, attachment, replacedEntryId }: CommandCall,
-    batchIndex: number,
+  private async applyCalls(
+    initialTables: RecordTables,
+    calls: readonly CommandCall[],
+    firstSequence: number,
     createdAt: string,
-  ): Promise<Omit<OutboxEntry, "readIds" | "writtenIds">> {
-    const id = createId();
-    const replacedEntry = replacedEntryId
-      ? this.outbox.entries.find((entry) => entry.id === replacedEntryId)
-      : undefined;
-    return {
-      id,
-      sequence: replacedEntry?.sequence ?? this.outbox.getNextSequence() + batchIndex,
-      commandName: command.name,
-      input: parseRouteInput(command.route, input),
-      context,
-      createdAt,
-      attachment:
-        attachment && (await this.outbox.saveAttachment(id, attachment.field, attachment.media)),
-    };
+  ): Promise<{ tables: RecordTables; entries: OutboxEntry[]; results: unknown[] }> {
+    let tables = initialTables;
+    const entries: OutboxEntry[] = [];
+    const results: unknown[] = [];
+    const yieldIfDue = createTimeSlicer();
+    for (const call of calls) {
+      await yieldIfDue();
+      const draft = await this.outbox.buildEntry(call, firstSequence + entries.length, createdAt);
+      const applied = await applyEntry(tables, draft, this.user.id);
+      entries.push({ ...draft, readIds: applied.readIds, writtenIds: applied.writtenIds });
+      results.push(applied.result);
+      ({ tables } = applied);
+    }
+    return { tables, entries, results };
+  }
+
+  private async saveReplica(replica: Replica, confirmedEntryIds: readonly string[]): Promise<void> {
+    this.replica = replica;
+    // The server has all of this, so a full disk costs only a download at the next start.
+    await this.replicaStorage.save(replica).catch(() => undefined);
+    await this.outbox.remove(confirmedEntryIds);
+    this.publish({ tables: await this.replayOutbox(), isAwaitingFirstPull: false });
   }
 
   private replayOutbox(): Promise<RecordTables> {

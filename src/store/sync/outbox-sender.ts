@@ -1,12 +1,15 @@
-import type { DomainError } from "@kithline/domain/errors";
+import { DomainError } from "@kithline/domain/errors";
 import { getCommand } from "@kithline/domain/registry";
-import { isOfflineError, isRefusal } from "shared/api/api-errors";
+import { getErrorMessage, isOfflineError, isRefusal } from "shared/api/api-errors";
 import { getRetryDelayMs } from "./backoff";
 import type { OutboxEntry } from "./outbox-entry";
 import { iterateSendableEntries } from "./send-order";
 
 // Separate limits keep a large upload from holding up small writes.
 const CONCURRENCY_LIMITS = { upload: 2, request: 4, socket: 32 } as const;
+
+// A full disk is not fixed in seconds, and each retry sends the whole upload again.
+const STORAGE_FULL_RETRY_DELAY_MS = 5 * 60_000;
 
 type Channel = keyof typeof CONCURRENCY_LIMITS;
 
@@ -15,6 +18,8 @@ interface SenderOptions {
   transmit(entry: OutboxEntry, signal: AbortSignal): Promise<void>;
   onAcknowledged(entry: OutboxEntry): void;
   onRefused(entry: OutboxEntry, error: DomainError): Promise<void>;
+  /** The server answered with a failure that is retried. */
+  onServerFailure(entry: OutboxEntry, message: string): void;
 }
 
 interface Attempt {
@@ -34,11 +39,12 @@ export class OutboxSender {
   private readonly attemptsByEntryId = new Map<string, Attempt>();
   private readonly failureCounts = new Map<string, number>();
   private isStopped = false;
+  private isPaused = false;
 
   constructor(private readonly options: SenderOptions) {}
 
   sendReadyEntries(): void {
-    if (this.isStopped) return;
+    if (this.isStopped || this.isPaused) return;
     const capacities: Record<Channel, number> = { ...CONCURRENCY_LIMITS };
     for (const { channel } of this.attemptsByEntryId.values()) {
       if (channel) capacities[channel] -= 1;
@@ -67,8 +73,24 @@ export class OutboxSender {
     this.failureCounts.delete(entryId);
   }
 
+  /** Cancels the attempts in progress, and starts none until `operation` has settled. */
+  async runWhilePaused(operation: () => Promise<void>): Promise<void> {
+    this.isPaused = true;
+    this.cancelAll();
+    try {
+      await operation();
+    } finally {
+      this.isPaused = false;
+      this.sendReadyEntries();
+    }
+  }
+
   stop(): void {
     this.isStopped = true;
+    this.cancelAll();
+  }
+
+  private cancelAll(): void {
     for (const entryId of this.attemptsByEntryId.keys()) this.cancel(entryId);
   }
 
@@ -99,12 +121,17 @@ export class OutboxSender {
 
   private scheduleRetry(entry: OutboxEntry, attempt: Attempt, error: unknown): void {
     // While offline the attempt keeps its capacity, so the rest of the queue does not fail in turn.
-    if (!isOfflineError(error)) attempt.channel = undefined;
+    if (!isOfflineError(error)) {
+      attempt.channel = undefined;
+      this.options.onServerFailure(entry, getErrorMessage(error));
+    }
     const failureCount = (this.failureCounts.get(entry.id) ?? 0) + 1;
     this.failureCounts.set(entry.id, failureCount);
+    const isStorageFull = error instanceof DomainError && error.code === "storage_full";
+    const delayMs = isStorageFull ? STORAGE_FULL_RETRY_DELAY_MS : getRetryDelayMs(failureCount);
     attempt.retryTimer = setTimeout(() => {
       this.attemptsByEntryId.delete(entry.id);
       this.sendReadyEntries();
-    }, getRetryDelayMs(failureCount));
+    }, delayMs);
   }
 }

@@ -1,5 +1,8 @@
+import { parseRouteInput } from "@kithline/domain/api/route";
 import { DomainError } from "@kithline/domain/errors";
+import { createId } from "@kithline/domain/ids";
 import type { DataServices, PickedMedia } from "core/services/data-services";
+import type { CommandCall } from "./command-call";
 import type { OutboxAttachment, OutboxEntry } from "./outbox-entry";
 import { buildKeyPrefix, listKeysWithPrefix, parseJsonOrNull } from "./storage-format";
 
@@ -46,7 +49,27 @@ export class Outbox {
     return (this.entries.at(-1)?.sequence ?? 0) + 1;
   }
 
-  async saveAttachment(
+  async buildEntry(
+    { command, input, context, attachment, replacedEntryId }: CommandCall,
+    sequence: number,
+    createdAt: string,
+  ): Promise<Omit<OutboxEntry, "readIds" | "writtenIds">> {
+    const id = createId();
+    const replacedEntry = replacedEntryId
+      ? this.entries.find((entry) => entry.id === replacedEntryId)
+      : undefined;
+    return {
+      id,
+      sequence: replacedEntry?.sequence ?? sequence,
+      commandName: command.name,
+      input: parseRouteInput(command.route, input),
+      context,
+      createdAt,
+      attachment: attachment && (await this.saveAttachment(id, attachment.field, attachment.media)),
+    };
+  }
+
+  private async saveAttachment(
     entryId: string,
     field: string,
     { uri, mediaType }: PickedMedia,

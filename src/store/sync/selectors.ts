@@ -12,6 +12,10 @@ export function selectOutboxEntries(state: RootState): readonly OutboxEntry[] {
   return state.sync.outboxEntries;
 }
 
+export function selectFailureMessage(state: RootState, entryId: string): string | undefined {
+  return state.sync.failureMessages[entryId];
+}
+
 export function selectRefusedCount(state: RootState): number {
   return selectOutboxEntries(state).filter((entry) => entry.refusal).length;
 }

@@ -25,7 +25,6 @@ export class SyncEngine {
   constructor(services: DataServices, api: ApiClient, session: Session, listeners: SyncListeners) {
     this.socket = services.connectSocket(session.token);
     this.localStore = new LocalStore(services, session.user, listeners.onChange);
-    this.puller = new FeedPuller(api, this.localStore);
 
     const transmitter = new EntryTransmitter({
       api,
@@ -41,7 +40,9 @@ export class SyncEngine {
         this.puller.schedulePull();
       },
       onRefused: ({ id }, { code, message }) => this.localStore.setRefusal([id], { code, message }),
+      onServerFailure: ({ id }, message) => this.localStore.setFailureMessage(id, message),
     });
+    this.puller = new FeedPuller(api, this.localStore, this.sender);
 
     this.subscriptions = [
       this.socket.subscribe(SYNC_NUDGE_EVENT, () => this.puller.schedulePull()),

@@ -15,18 +15,20 @@ import { Text } from "shared/components/Text";
 import { showErrorToast } from "shared/components/Toast";
 import { useConfirm } from "shared/hooks/use-confirm";
 import type { OutboxEntry } from "store/sync/outbox-entry";
+import { selectFailureMessage } from "store/sync/selectors";
 import { discardOutboxEntries, retryOutboxEntry } from "store/sync/thunks";
-import { useAppDispatch } from "store/use-store";
+import { useAppDispatch, useAppSelector } from "store/use-store";
 
 export function UnsentChangeRow({ entry }: { entry: OutboxEntry }): ReactNode {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const failureMessage = useAppSelector((state) => selectFailureMessage(state, entry.id));
   const { title, typedValues = [] } = getCommand(entry.commandName).describe(
     entry.input,
     entry.context,
   );
 
-  if (!entry.refusal) {
+  if (!entry.refusal && !failureMessage) {
     const subtitle = joinNonEmpty(typedValues, " · ") || "Waiting to be sent";
     return <ListRow leading={<IconBadge icon={ClockIcon} />} title={title} subtitle={subtitle} />;
   }
@@ -44,7 +46,11 @@ export function UnsentChangeRow({ entry }: { entry: OutboxEntry }): ReactNode {
   return (
     <Panel style={styles.panel}>
       <Text weight="semibold">{title}</Text>
-      <Notice message={entry.refusal.message} />
+      {entry.refusal ? (
+        <Notice message={entry.refusal.message} />
+      ) : (
+        <Notice tone="neutral" icon={ClockIcon} message={failureMessage} />
+      )}
       {typedText !== "" && (
         <Text selectable variant="small" color="secondary">
           {typedText}
