@@ -6,7 +6,26 @@ const APP_ID = "com.kithline.app";
 const FINGERPRINT_PATTERN = /^[\dA-F]{2}(:[\dA-F]{2}){31}$/;
 const SECRET_HINT = "a random secret of at least 16 characters";
 
-const configSchema = z.object({
+function splitList(text: string): string[] {
+  return text.split(",").map((item) => item.trim());
+}
+
+// Fastify throws on a range with the prefix length 0.
+const proxyAddressSchema = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((address) => !address.endsWith("/0"));
+
+const trustProxySchema = z
+  .string()
+  .transform((text) =>
+    /^(true|false)$/i.test(text) ? text.toLowerCase() === "true" : splitList(text),
+  )
+  .refine(
+    (value) => typeof value === "boolean" || z.array(proxyAddressSchema).safeParse(value).success,
+    "true, or the proxies' addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8",
+  );
+
+export const configSchema = z.object({
   DATABASE_URL: z.string("a PostgreSQL address, such as postgres://user@host/kithline"),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "a mail server, such as smtps://user:key@host" }),
   MAIL_FROM: z.string("the address that mail is sent from"),
@@ -18,7 +37,7 @@ const configSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number("a port number").int().min(0).max(65_535).default(3000),
   SUPPORT_EMAIL: z.email("an email address").optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: trustProxySchema.optional(),
   LOG_LEVEL: z
     .enum(["silent", "error", "warn", "info"], "silent, error, warn or info")
     .default("info"),
@@ -29,7 +48,7 @@ const configSchema = z.object({
   ANDROID_PACKAGE: z.string().default(APP_ID),
   ANDROID_CERT_FINGERPRINTS: z
     .string()
-    .transform((text) => text.split(",").map((fingerprint) => fingerprint.trim().toUpperCase()))
+    .transform((text) => splitList(text.toUpperCase()))
     .refine(
       (fingerprints) => fingerprints.every((fingerprint) => FINGERPRINT_PATTERN.test(fingerprint)),
       "SHA-256 fingerprints such as 14:6D:…:E5, separated by commas",

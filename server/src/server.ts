@@ -6,9 +6,14 @@ import type { ServerContext, ServerServices } from "./context";
 import { connectPool, getDatabase } from "./db/database";
 import { migrateDatabase } from "./db/migrate";
 import { serverFeatures } from "./features";
-import { startJobRunner } from "./jobs/jobs";
+import { recoveryFeature } from "./features/recovery/feature";
+import { startJobRunner } from "./jobs/job-runner";
+import { registerJsonLimits } from "./security/json-limits";
 import { acceptSocketConnections, createSocketServer } from "./sockets/socket-server";
 import { StartupError } from "./startup-error";
+
+const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 export interface RunningServer {
   app: FastifyInstance;
@@ -29,11 +34,21 @@ async function prepareMediaDirectory(directory: string): Promise<void> {
   }
 }
 
+async function closeHttpServer(app: FastifyInstance): Promise<void> {
+  // A connection whose request ends after this call would stay open for the keep-alive timeout.
+  const timer = setInterval(
+    () => app.server.closeIdleConnections(),
+    IDLE_CONNECTION_CHECK_INTERVAL_MS,
+  );
+  await app.close().finally(() => clearInterval(timer));
+}
+
 export async function startServer(
   config: Config,
   services: ServerServices,
 ): Promise<RunningServer> {
   const app = createApp(config);
+  registerJsonLimits(app);
   const pool = await connectPool(config.DATABASE_URL, app.log);
   await migrateDatabase(pool);
   await prepareMediaDirectory(config.MEDIA_DIR);
@@ -45,7 +60,7 @@ export async function startServer(
     db: getDatabase(pool),
     sockets: createSocketServer(app, pool),
     logger: app.log,
-    features: serverFeatures,
+    features: [...serverFeatures, recoveryFeature],
   };
   acceptSocketConnections(context);
   await registerAppRoutes(app, context);
@@ -62,7 +77,7 @@ export async function startServer(
   async function close(): Promise<void> {
     // Closing the transports, unlike disconnecting, makes clients reconnect to another process.
     context.sockets.engine.close();
-    await app.close();
+    await closeHttpServer(app);
     await jobRunner.stop();
     await context.sockets.close();
     await pool.end();
@@ -70,11 +85,21 @@ export async function startServer(
   return { app, context, close };
 }
 
+async function shutDown(server: RunningServer): Promise<void> {
+  server.app.log.info("shutting down");
+  setTimeout(() => {
+    server.app.log.error(`requests or jobs were still running after ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS);
+  await server.close();
+  process.exit(0);
+}
+
 export function closeOnSignal(server: RunningServer): void {
   let closing: Promise<void> | undefined;
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, () => {
-      closing ??= server.close().then(() => process.exit(0));
+      closing ??= shutDown(server);
     });
   }
 }

@@ -8,6 +8,7 @@ import { StartupError } from "../startup-error";
 export type Database = NodePgDatabase;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 // pg takes its default role from $USER, which services and containers leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -33,6 +34,10 @@ export async function connectPool(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A host that vanishes mid-write would otherwise hold that member's lock until TCP gives up.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     // The job runner and the socket adapter each hold one connection for LISTEN.
     max: 12,
   });

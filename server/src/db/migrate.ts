@@ -1,8 +1,10 @@
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { runMigrations } from "graphile-worker";
-import type { Pool } from "pg";
+import { DatabaseError, type Pool } from "pg";
 import { MIGRATIONS_DIRECTORY } from "../paths";
+import { StartupError } from "../startup-error";
 import { getDatabase } from "./database";
+import { unwrapQueryError } from "./errors";
 
 // Negative, because the members' write locks use the positive keys.
 const MIGRATION_LOCK_KEY = -1;
@@ -14,6 +16,12 @@ export async function migrateDatabase(pool: Pool): Promise<void> {
     await client.query("SELECT pg_advisory_lock($1)", [MIGRATION_LOCK_KEY]);
     await migrate(getDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
     await runMigrations({ pgPool: pool });
+  } catch (error) {
+    const cause = unwrapQueryError(error);
+    if (!(cause instanceof DatabaseError)) throw error;
+    throw new StartupError(
+      `Cannot migrate the database (${cause.message}). Set DATABASE_URL to a database that its role owns and that only Kithline uses.`,
+    );
   } finally {
     // Destroying the connection releases the lock, even after a failed migration.
     client.release(true);

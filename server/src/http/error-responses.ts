@@ -33,5 +33,7 @@ export function sendErrorResponse(
   reply: FastifyReply,
 ): void {
   const { status, code, message } = convertFastifyError(error, request);
+  // An abandoned upload is drained, because a phone reads the response only after sending it all.
+  request.raw.unpipe().resume();
   void reply.code(status).type("application/json").send({ code, message });
 }

@@ -1,27 +1,30 @@
 import { parseRouteInput } from "@kithline/domain/api/route";
 import { LIMITS } from "@kithline/domain/limits";
+import { SYNC_NUDGE_EVENT } from "@kithline/domain/sync/routes";
 import { SOCKET_UNAUTHORIZED_MESSAGE, type SocketAck } from "@kithline/domain/sync/socket";
-import { createAdapter } from "@socket.io/postgres-adapter";
-import { getTableName } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
 import type { Pool } from "pg";
 import { Server as SocketServer, type Socket } from "socket.io";
 import type { ServerContext } from "../context";
-import { socketAttachmentsTable } from "../db/tables";
 import { findSession, type SessionIdentity } from "../features/accounts/sessions";
 import { convertToDomainError } from "../http/error-responses";
 import type { RouteHandler } from "../http/route-handler";
+import { createPostgresAdapter } from "./postgres-adapter";
 import { getSessionRoom, getUserRoom } from "./rooms";
 
+// A process that dies between a commit and its nudge tells nobody. This bounds the delay.
+const FALLBACK_NUDGE_INTERVAL_MS = 60_000;
+
 export function createSocketServer(app: FastifyInstance, pool: Pool): SocketServer {
-  return new SocketServer(app.server, {
+  const sockets: SocketServer = new SocketServer(app.server, {
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBodyBytes,
-    adapter: createAdapter(pool, {
-      tableName: getTableName(socketAttachmentsTable),
-      errorHandler: (error) => app.log.warn({ err: error }, "socket fan-out failed"),
+    // Reconnecting makes each device pull what it missed, and checks its session again.
+    adapter: createPostgresAdapter(pool, app.log, () => {
+      for (const socket of sockets.of("/").sockets.values()) socket.conn.close();
     }),
   });
+  return sockets;
 }
 
 export function acceptSocketConnections(context: ServerContext): void {
@@ -45,6 +48,9 @@ export function acceptSocketConnections(context: ServerContext): void {
       (identity) => identity ?? socket.disconnect(true),
       () => socket.conn.close(),
     );
+
+    const nudgeTimer = setInterval(() => socket.emit(SYNC_NUDGE_EVENT), FALLBACK_NUDGE_INTERVAL_MS);
+    socket.on("disconnect", () => clearInterval(nudgeTimer));
 
     for (const handler of handlers) {
       if (!handler.socketEvent) continue;
