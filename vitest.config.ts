@@ -12,7 +12,8 @@ export default defineConfig({
     ],
   },
   test: {
-    include: ["{domain,server/src,src,dev,test/integration}/**/*.test.ts"],
+    include: ["{domain,server/src,src,dev,test/{integration,faults,fixtures}}/**/*.test.ts"],
+    globalSetup: "test/support/build-server.ts",
     env: { TZ: "UTC" },
     // Each file starts a server with its own pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: Math.min(availableParallelism(), 3),

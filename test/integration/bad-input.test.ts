@@ -1,26 +1,21 @@
-import type { Route } from "@kithline/domain/api/route";
+import { inspect } from "node:util";
 import { createId } from "@kithline/domain/ids";
 import { LIMITS } from "@kithline/domain/limits";
-import { expect, test } from "vitest";
+import { allCommands } from "@kithline/domain/registry";
+import { expect, onTestFinished, test } from "vitest";
 import { createAxiosTransport } from "shared/api/axios-transport";
+import { listBadInputs } from "../support/bad-values";
+import { openChatSocket } from "../support/chat-actions";
 import { startSharedServer } from "../support/shared-server";
 import { routeCases } from "./route-access/all-cases";
 
 const server = await startSharedServer();
 const member = await server.createMember();
 const transport = createAxiosTransport(server.url);
-const BAD_URL_VALUES = ["a\0b", "not-an-id", "x".repeat(5_000), "0000-00-00T00:00:00Z", -1, 1e21];
-const BAD_BODY_VALUES = [...BAD_URL_VALUES, "a\ud800b", null, ["\0"], [{ url: "a.co/\0" }], {}];
 const ERROR_BODY = { code: expect.any(String), message: expect.stringMatching(/^["A-Z].*\.$/) };
 
-function listBadFields({ params, query, body }: Route) {
-  const combineFields = (schema: Route["body"], values: unknown[]) =>
-    Object.keys(schema?.shape ?? {}).flatMap((name) => values.map((value) => ({ [name]: value })));
-  return [
-    ...combineFields(params, BAD_URL_VALUES),
-    ...combineFields(query, BAD_URL_VALUES),
-    ...combineFields(body, BAD_BODY_VALUES),
-  ];
+function formatInput(input: unknown) {
+  return inspect(input, { depth: 4, maxStringLength: 40 });
 }
 
 async function sendRawRequest(method: string, path: string, body?: string, headers?: object) {
@@ -36,13 +31,14 @@ async function sendRawRequest(method: string, path: string, body?: string, heade
   return [response.status, await response.json()];
 }
 
-test.each(routeCases.filter(({ route }) => listBadFields(route).length > 0))(
+test.each(routeCases.filter(({ route }) => listBadInputs(route, {}).length > 0))(
   "$route.method $route.path answers no bad field with a server error",
   async ({ route, buildInput }) => {
     const [owner, outsider] = [await server.createMember(), await server.createMember()];
     const validInput = await buildInput({ server, owner, outsider });
-    for (const badField of listBadFields(route)) {
-      const input = { ...validInput, ...badField };
+    for (const input of listBadInputs(route, validInput)) {
+      // Under an id that is already stored, a create would ignore its other fields.
+      if (route.method === "PUT" && input.id === validInput.id) input.id = createId();
       const { status } = await transport.sendRequest({
         route,
         input,
@@ -50,7 +46,30 @@ test.each(routeCases.filter(({ route }) => listBadFields(route).length > 0))(
         idempotencyKey: createId(),
         timeoutMs: 20_000,
       });
-      expect.soft(status, JSON.stringify(badField).slice(0, 80)).toBeLessThan(500);
+      expect.soft(status, formatInput(input)).toBeLessThan(500);
+    }
+  },
+);
+
+test.each(allCommands.filter((command) => command.socketEvent))(
+  "the socket event $socketEvent answers no bad payload with a server error",
+  async ({ route, socketEvent }) => {
+    const [owner, outsider] = [await server.createMember(), await server.createMember()];
+    const { buildInput } = routeCases.find((routeCase) => routeCase.route === route)!;
+    const validInput = await buildInput({ server, owner, outsider });
+    const socket = await openChatSocket(server.url, owner);
+    onTestFinished(socket.close);
+    // Unlike a URL, a socket can carry any type in any field.
+    const wrongTypes = [null, "text", 7, [], { toString: 1, valueOf: 1 }, Buffer.from("bytes")];
+    const wrongFields = Object.keys({
+      ...route.params?.shape,
+      ...route.query?.shape,
+      ...route.body?.shape,
+    }).flatMap((name) => wrongTypes.map((value) => ({ ...validInput, [name]: value })));
+
+    for (const payload of [...wrongTypes, ...wrongFields, ...listBadInputs(route, validInput)]) {
+      const { error } = await socket.emitWithAck(socketEvent!, payload);
+      expect.soft(error?.status ?? 200, formatInput(payload)).toBeLessThan(500);
     }
   },
 );

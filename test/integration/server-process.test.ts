@@ -1,11 +1,10 @@
-import { spawn } from "node:child_process";
-import { once } from "node:events";
 import { accountRoutes } from "@kithline/domain/accounts/routes";
 import { profileRoutes } from "@kithline/domain/profile/routes";
 import { allRoutes } from "@kithline/domain/registry";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { createApiClient } from "../../dev/api-member";
 import { buildDatabaseUrl } from "../../dev/databases";
+import { spawnServer } from "../support/server-process";
 import { startSharedServer } from "../support/shared-server";
 import { uploadProfilePhoto } from "../support/test-media";
 import { createUniqueEmail, findFreePort } from "../support/test-server";
@@ -13,20 +12,10 @@ import { createUniqueEmail, findFreePort } from "../support/test-server";
 const server = await startSharedServer();
 
 /** Runs the release entry point, with `overrides` on top of the test server's settings. */
-function spawnServer(overrides: Record<string, string>) {
-  const child = spawn(
-    process.execPath,
-    ["--no-warnings", "--import", "tsx", "server/src/main.ts"],
-    {
-      env: { ...process.env, ...server.environment, ...overrides },
-    },
-  );
-  onTestFinished(() => void child.kill());
-  let output = "";
-  for (const stream of [child.stdout, child.stderr])
-    stream.on("data", (chunk) => (output += chunk));
-  const exit = once(child, "close").then(([exitCode]) => ({ exitCode, output: output.trim() }));
-  return { child, exit, getOutput: () => output };
+function spawnTestServer(overrides: Record<string, string>) {
+  const serverProcess = spawnServer({ ...server.environment, ...overrides });
+  onTestFinished(async () => void (await serverProcess.sendSignal("SIGKILL")));
+  return serverProcess;
 }
 
 test.each([
@@ -36,7 +25,7 @@ test.each([
   ["PORT", { PORT: server.environment.PORT }],
   ["APPLE_PRIVATE_KEY", { APPLE_TEAM_ID: "TEAM", APPLE_KEY_ID: "KEY", APPLE_PRIVATE_KEY: "text" }],
 ])("an unusable %s stops the server with one line that names it", async (setting, overrides) => {
-  expect(await spawnServer(overrides).exit).toEqual({
+  expect(await spawnTestServer(overrides).exit).toEqual({
     exitCode: 1,
     output: expect.stringMatching(`^Cannot .* Set .*${setting}.*$`),
   });
@@ -45,12 +34,12 @@ test.each([
 test("the log holds no token, code, address or typed text, even after a failure", async () => {
   const port = String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
-  const { child, exit, getOutput } = spawnServer({
+  const serverProcess = spawnTestServer({
     PORT: port,
     PUBLIC_URL: url,
     LOG_LEVEL: "info",
   });
-  await vi.waitUntil(() => getOutput().includes("listening"), 45_000);
+  await serverProcess.waitUntilHealthy();
   const api = createApiClient(url);
   const email = createUniqueEmail();
   await api.call(accountRoutes.requestSignInCode, { email });
@@ -66,8 +55,7 @@ test("the log holds no token, code, address or typed text, even after a failure"
     api.call(profileRoutes.updateProfile, { bio: "Confidential" }),
   ).rejects.toMatchObject({ status: 500 });
 
-  child.kill();
-  const { exitCode, output } = await exit;
+  const { exitCode, output } = await serverProcess.sendSignal("SIGTERM");
 
   expect(exitCode).toBe(0);
   expect(output).toContain("request failed");
@@ -87,3 +75,18 @@ test("the OpenAPI document gives every route its summary, security and status", 
     });
   }
 });
+
+test.each(["/health", "/me", "/unknown", "/p/unknown"])(
+  "GET %s has the security headers",
+  async (path) => {
+    const { headers } = await fetch(server.url + path);
+    expect(Object.fromEntries(headers)).toMatchObject({
+      "content-security-policy": expect.stringMatching(
+        /^default-src 'none';.*frame-ancestors 'none'/,
+      ),
+      "strict-transport-security": expect.stringContaining("max-age="),
+      "referrer-policy": "no-referrer",
+      "x-content-type-options": "nosniff",
+    });
+  },
+);

@@ -19,11 +19,18 @@ const SYNC_TIMEOUT_MS = 20_000;
 /** With `dropping-responses`, requests reach the server and their responses are lost. */
 export type NetworkMode = "online" | "offline" | "dropping-responses";
 
-/** Runs the app's real store in Node against a server, with a network that a test can break. */
-export async function startTestDevice(serverUrl: string, session: Session) {
+/**
+ * Runs the app's real store in Node against a server, with a network that a test can break. With
+ * `storedValues` it starts offline from that storage, as the app does after an update.
+ */
+export async function startTestDevice(
+  serverUrl: string,
+  session: Session,
+  storedValues?: Record<string, string>,
+) {
   const memoryDevice = createMemoryDevice();
   const transport = createAxiosTransport(serverUrl);
-  let networkMode: NetworkMode = "online";
+  let networkMode: NetworkMode = storedValues ? "offline" : "online";
 
   async function applyNetworkMode<Result = ApiResponse>(send: () => Promise<Result>) {
     if (networkMode === "offline") throw new Error("The test network is offline");
@@ -52,8 +59,17 @@ export async function startTestDevice(serverUrl: string, session: Session) {
       sendUpload: (request) => applyNetworkMode(() => transport.sendUpload(request)),
     },
   };
+  if (storedValues) {
+    await services.storage.setMany(Object.entries(storedValues));
+    await services.tokenVault.saveToken(session.token);
+  }
   let opened = await openStore(services);
-  await opened.store.dispatch(startSession(session));
+
+  async function waitUntilLoaded() {
+    const isLoading = () =>
+      opened.store.getState().session.user && !opened.store.getState().sync.isLoaded;
+    while (isLoading()) await sleep(1);
+  }
 
   const device = {
     ...memoryDevice,
@@ -87,13 +103,16 @@ export async function startTestDevice(serverUrl: string, session: Session) {
     async restart() {
       await opened.close();
       opened = await openStore(services);
-      const isLoading = () =>
-        opened.store.getState().session.user && !opened.store.getState().sync.isLoaded;
-      while (isLoading()) await sleep(1);
+      await waitUntilLoaded();
     },
     close: () => opened.close(),
   };
-  await device.waitUntilSynced();
+  if (storedValues) {
+    await waitUntilLoaded();
+  } else {
+    await opened.store.dispatch(startSession(session));
+    await device.waitUntilSynced();
+  }
   return device;
 }
 

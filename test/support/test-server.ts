@@ -31,14 +31,13 @@ interface TestServerOptions {
   appleOrigin?: string;
 }
 
-/** Starts the real server on loopback, with a throwaway database, media directory and SMTP inbox. */
-export async function startTestServer(options: TestServerOptions = {}) {
+/** Creates a throwaway database, media directory and SMTP inbox, and the settings that name them. */
+export async function createTestEnvironment(overrides: Record<string, string> = {}) {
   const databaseName = `kithline_test_${randomBytes(6).toString("hex")}`;
-  const databaseUrl = options.environment?.DATABASE_URL ?? (await ensureDatabase(databaseName));
+  const databaseUrl = overrides.DATABASE_URL ?? (await ensureDatabase(databaseName));
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), "kithline-media-"));
   const inbox = await startSmtpInbox();
   const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
   const environment = {
     DATABASE_URL: databaseUrl,
     SMTP_URL: inbox.url,
@@ -47,10 +46,25 @@ export async function startTestServer(options: TestServerOptions = {}) {
     APP_SECRET: randomBytes(24).toString("hex"),
     MEDIA_DIR: mediaDirectory,
     LOG_LEVEL: "error",
-    ...options.environment,
-    PUBLIC_URL: url,
+    ...overrides,
+    PUBLIC_URL: `http://127.0.0.1:${port}`,
     PORT: String(port),
   };
+
+  async function dispose() {
+    await Promise.all([
+      inbox.close(),
+      dropDatabase(databaseName),
+      rm(mediaDirectory, { recursive: true }),
+    ]);
+  }
+  return { environment, inbox, dispose };
+}
+
+/** Starts the real server in this process, on loopback, in an environment of its own. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const { environment, inbox, dispose } = await createTestEnvironment(options.environment);
+  const url = environment.PUBLIC_URL;
   const config = parseConfig(environment);
   const server = await startServer(config, {
     mailer: createSmtpMailer(config),
@@ -69,11 +83,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       createApiMember(server, createUniqueEmail(), { name: "Test Member", ...profile }),
     async close() {
       await server.close();
-      await Promise.all([
-        inbox.close(),
-        dropDatabase(databaseName),
-        rm(mediaDirectory, { recursive: true }),
-      ]);
+      await dispose();
     },
   };
 }
