@@ -16,6 +16,7 @@ import { safetyFeature } from "features/safety/feature";
 import { settingsFeature } from "features/settings/feature";
 import { syncFeature } from "features/sync/feature";
 import { timelineFeature } from "features/timeline/feature";
+import { toastsFeature } from "features/toasts/feature";
 import { transferFeature } from "features/transfer/feature";
 
 /** The order is that of the tabs, and of the content in each slot. */
@@ -38,6 +39,7 @@ export const appFeatures: readonly AppFeature[] = [
   safetyFeature,
   transferFeature,
   syncFeature,
+  toastsFeature,
 ];
 
 export const appTabs = appFeatures.flatMap((feature) => feature.tab ?? []);

@@ -1,17 +1,19 @@
-import { toast, ToastPosition, Toasts } from "@backpackapp-io/react-native-toast";
+import { toast, Toasts } from "@backpackapp-io/react-native-toast";
 import type { ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout, radius, spacing } from "core/theme/theme";
 import { createThemedStyles } from "core/theme/use-theme";
 import { getErrorMessage } from "shared/api/api-errors";
+import { useToastPosition } from "shared/hooks/use-toast-position";
 import { Row } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const DURATION_MS = 3_000;
 const ACTION_DURATION_MS = 7_000;
-// Clears the tab bar and a page's footer.
-const EXTRA_INSETS = { bottom: 40 };
+// With the library's own margin, this clears the tab bar and the offline bar above it.
+const BOTTOM_INSET = 72;
 
 interface ToastAction {
   label: string;
@@ -54,7 +56,6 @@ export function showToast(message: string, action?: ToastAction): void {
   toast.remove();
   AccessibilityInfo.announceForAccessibility(message);
   toast(message, {
-    position: ToastPosition.BOTTOM,
     duration: action ? ACTION_DURATION_MS : DURATION_MS,
     disableShadow: true,
     customToast: ({ id, width }) => <ToastContent {...{ id, width, message, action }} />,
@@ -66,8 +67,16 @@ export function showErrorToast(error: unknown): void {
 }
 
 export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  // The library places a bottom toast lower by the top inset, and counts the bottom inset twice.
+  const bottom = BOTTOM_INSET + insets.top - insets.bottom;
   return (
-    <Toasts preventScreenReaderFromHiding globalAnimationType="fade" extraInsets={EXTRA_INSETS} />
+    <Toasts
+      preventScreenReaderFromHiding
+      globalAnimationType="fade"
+      defaultPosition={useToastPosition()}
+      extraInsets={{ bottom }}
+    />
   );
 }
 
@@ -76,6 +85,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: layout.controlHeight,
     borderRadius: radius.card,
     backgroundColor: colors.main,
+    // Outlines the toast on the scanner, which is as dark as the toast.
+    borderWidth: 1,
+    borderColor: colors.secondary,
   },
   message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   action: { alignSelf: "stretch", justifyContent: "center", paddingHorizontal: spacing.lg },
