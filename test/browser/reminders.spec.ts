@@ -184,7 +184,7 @@ test("a goal is created, edited, paused and deleted on Goals", async ({ openApp,
   await tap(page, "Set goal");
   await tap(page, /^Ivy Chen/);
   await tap(page, "Save");
-  await tap(page, /^Ivy Chen.*Monthly.*On track/);
+  await tap(page, /^Ivy Chen.*Monthly.*4 weeks left/);
   await tap(page, "Edit goal");
   await getField(page, "Days between catch-ups").fill("45");
   await tap(page, "Save");

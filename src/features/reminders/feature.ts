@@ -9,7 +9,7 @@ import {
   EntryReminderButton,
   EventReminderMenuItem,
   GroupReminderMenuItem,
-  ReminderMenuItem,
+  NewReminderMenuItem,
 } from "./components/ReminderMenuItems";
 import { RemindersPage } from "./pages/RemindersPage";
 import type { ReminderListName } from "./reminder-lists";
@@ -24,7 +24,7 @@ export const remindersFeature: AppFeature = {
   pages: { Reminders: { component: RemindersPage, path: "reminders/:list" } },
   slots: {
     session: NotificationSession,
-    newMenu: ReminderMenuItem,
+    newMenu: NewReminderMenuItem,
     homeNotices: NotificationBanner,
     homeSections: HomeReminders,
     settings: NotificationSettings,

@@ -37,7 +37,7 @@ function TargetMenuItem({ target }: { target: GoalTarget }): ReactNode {
 }
 
 export function NewGoalMenuItem(): ReactNode {
-  return <GoalMenuItem label="Set goal" sheet={<GoalTargetSheet />} />;
+  return <GoalMenuItem label="New goal" sheet={<GoalTargetSheet />} />;
 }
 
 export function ContactGoalMenuItem({ contact }: SlotProps["contactMenu"]): ReactNode {

@@ -7,34 +7,20 @@ import type { DateTime } from "luxon";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
-import type { Tone } from "core/theme/theme";
 import { Avatar } from "shared/components/Avatar";
-import { Badge } from "shared/components/Badge";
 import { IconBadge } from "shared/components/IconBadge";
 import { ListRow } from "shared/components/ListRow";
 import { MenuItem } from "shared/components/MenuItem";
 import { formatDay, formatInstant } from "shared/utils/dates";
-import { getDayNumber } from "shared/utils/day-numbers";
-import { getGoalStatus, type GoalStatus, selectGoalTarget } from "store/reminders/goal-selectors";
+import { selectGoalTarget } from "store/reminders/goal-selectors";
 import { useAppSelector } from "store/use-store";
 import { formatFrequency } from "../frequencies";
 import { GoalSheet } from "./GoalSheet";
-
-const STATUS_BADGES: Record<GoalStatus, { label: string; tone: Tone }> = {
-  overdue: { label: "Overdue", tone: "red" },
-  dueToday: { label: "Due today", tone: "amber" },
-  dueSoon: { label: "Due soon", tone: "amber" },
-  onTrack: { label: "On track", tone: "accent" },
-  paused: { label: "Paused", tone: "neutral" },
-};
+import { GoalStatus } from "./GoalStatus";
 
 interface GoalRowProps {
   goal: Goal;
   now: DateTime;
-}
-
-function GoalStatusBadge({ goal, now }: GoalRowProps): ReactNode {
-  return <Badge {...STATUS_BADGES[getGoalStatus(goal, getDayNumber(now.toMillis()))]} />;
 }
 
 function formatNextDate({ active, dueAt }: Goal, now: DateTime): string | undefined {
@@ -70,7 +56,7 @@ export function GoalRow({ goal, now }: GoalRowProps): ReactNode {
       leading={isCircle ? <IconBadge icon={icon} tone="violet" /> : <Avatar person={target} />}
       title={target.name}
       subtitle={joinNonEmpty([formatFrequency(goal.everyDays), formatNextDate(goal, now)], " · ")}
-      trailing={<GoalStatusBadge goal={goal} now={now} />}
+      trailing={<GoalStatus goal={goal} now={now} />}
       onPress={() => openDrawer(sheet)}
     />
   );
@@ -84,7 +70,7 @@ export function ContactGoalRow({ goal, now, name }: GoalRowProps & { name: strin
       leading={<IconBadge icon={TargetIcon} tone="accent" />}
       title={formatFrequency(goal.everyDays)}
       subtitle={formatNextDate(goal, now)}
-      trailing={<GoalStatusBadge goal={goal} now={now} />}
+      trailing={<GoalStatus goal={goal} now={now} />}
       onPress={() => openDrawer(<GoalSheet goal={goal} name={name} />)}
     />
   );

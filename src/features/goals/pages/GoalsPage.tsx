@@ -1,5 +1,3 @@
-import type { Goal } from "@kithline/domain/goals/goal";
-import { compareNewestFirst } from "@kithline/domain/instants";
 import { FlashList } from "@shopify/flash-list";
 import PlusIcon from "lucide-react-native/icons/plus";
 import TargetIcon from "lucide-react-native/icons/target";
@@ -9,27 +7,25 @@ import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
 import { IconButton } from "shared/components/IconButton";
 import { Page } from "shared/components/Page";
+import { SectionHeading } from "shared/components/SectionHeading";
 import { SkeletonList } from "shared/components/Skeleton";
 import { useNow } from "shared/hooks/use-now";
+import { getDayNumber } from "shared/utils/day-numbers";
 import { selectGoals } from "store/reminders/goal-selectors";
 import { selectAreRemindersLoading } from "store/reminders/selectors";
 import { useAppSelector } from "store/use-store";
 import { GoalRow } from "../components/GoalRow";
+import { GoalsOverview } from "../components/GoalsOverview";
 import { GoalTargetSheet } from "../components/GoalTargetSheet";
-
-/** Orders the soonest first and paused goals last. */
-function compareGoals(first: Goal, second: Goal): number {
-  return (
-    Number(second.active) - Number(first.active) || compareNewestFirst(second.dueAt, first.dueAt)
-  );
-}
+import { buildGoalRows } from "../goal-rows";
 
 export function GoalsPage(): ReactNode {
   const { openDrawer } = useDrawer();
   const now = useNow();
   const isLoading = useAppSelector(selectAreRemindersLoading);
   const goals = useAppSelector(selectGoals);
-  const sortedGoals = useMemo(() => [...goals].sort(compareGoals), [goals]);
+  const today = getDayNumber(now.toMillis());
+  const rows = useMemo(() => buildGoalRows(goals, today), [goals, today]);
   const addGoal = (): void => openDrawer(<GoalTargetSheet />);
 
   function renderList(): ReactNode {
@@ -47,11 +43,19 @@ export function GoalsPage(): ReactNode {
     }
     return (
       <FlashList
-        data={sortedGoals}
+        data={rows}
         extraData={now}
-        keyExtractor={(goal) => goal.id}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        ListHeaderComponent={<GoalsOverview goals={goals} />}
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <GoalRow goal={item} now={now} />}
+        renderItem={({ item }) =>
+          item.type === "heading" ? (
+            <SectionHeading title={item.key} />
+          ) : (
+            <GoalRow goal={item.goal} now={now} />
+          )
+        }
       />
     );
   }

@@ -15,7 +15,7 @@ interface ReminderMenuItemProps extends ComponentProps<typeof NewReminderSheet> 
   hint?: string;
 }
 
-export function ReminderMenuItem({
+function ReminderMenuItem({
   label = "Add reminder",
   hint,
   ...sheetProps
@@ -30,6 +30,10 @@ export function ReminderMenuItem({
       onPress={() => openDrawer(<NewReminderSheet {...sheetProps} />)}
     />
   );
+}
+
+export function NewReminderMenuItem(): ReactNode {
+  return <ReminderMenuItem label="New reminder" />;
 }
 
 export function ContactReminderMenuItem({ contact }: SlotProps["contactMenu"]): ReactNode {
