@@ -33,7 +33,6 @@ export const seedCircles: SeedStep = async ({ ana, tomas, ivy, omar, priya, lena
     name: "Founders",
     description: "Early-stage founders who meet monthly",
   });
-  await askToJoin(priya, founders);
   await putPost(ana, founders, await drawLandscape("morning"), "The venue for our spring offsite.");
   await putPost(omar, founders, await drawLandscape("harbour"), "The walk back after the mixer.");
   await putPost(
@@ -63,7 +62,7 @@ export const seedCircles: SeedStep = async ({ ana, tomas, ivy, omar, priya, lena
     name: "Design Partners",
     description: "The first teams to try Loomwork",
   });
-  await inviteMember(ivy, designers, ana);
+  await askToJoin(ana, designers);
 
   // Leaving a circle with filed contacts keeps a private copy of it.
   const alumni = await putCircle(omar, [ana], { name: "Summit Alumni" });

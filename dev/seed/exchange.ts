@@ -3,7 +3,7 @@ import { createId } from "@kithline/domain/ids";
 import { postDetailsForm } from "../details-form";
 import { getInstantDaysAgo, type SeedStep } from "./seed-step";
 
-export const seedExchange: SeedStep = async ({ ana, priya }, { config }) => {
+export const seedExchange: SeedStep = async ({ ana, priya, tomas }, { config }) => {
   const { shareToken } = ana.user;
   await priya.api.call(exchangeRoutes.saveScan, {
     id: createId(),
@@ -24,7 +24,7 @@ export const seedExchange: SeedStep = async ({ ana, priya }, { config }) => {
       email: "hanne@kestrelpanel.example",
     },
   });
-  const response = await postDetailsForm(config.PUBLIC_URL, shareToken, {
+  const response = await postDetailsForm(config.PUBLIC_URL, tomas.user.shareToken, {
     name: "Mateo Ferreira",
     email: "mateo@almastudio.example",
     company: "Alma Studio",

@@ -2,7 +2,9 @@ import { readFile } from "node:fs/promises";
 import { buildWebLink, formatCode } from "@kithline/domain/codes/codes";
 import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { eventRoutes } from "@kithline/domain/events/routes";
+import { exchangeRoutes } from "@kithline/domain/exchange/routes";
 import { createId } from "@kithline/domain/ids";
+import { reminderRoutes } from "@kithline/domain/reminders/routes";
 import { enterCode, getControl, getField, getText, signIn, tap } from "../support/app-actions";
 import { expect, test } from "../support/browser-fixtures";
 import { setNetworkMode } from "../support/browser-network";
@@ -163,4 +165,49 @@ test("a scan during an event is listed under People I met", async ({ openApp, se
   await expect
     .poll(async () => (await ana.api.call(contactRoutes.listContacts, {})).items)
     .toMatchObject([{ place: event.title, eventId: event.id }]);
+});
+
+test("the follow-up under People I met adds a reminder for each person", async ({
+  openApp,
+  server,
+}) => {
+  const ana = await server.createMember();
+  const ben = await server.createMember({ name: "Ben Adler" });
+  const event = await createTestEvent(ana, buildPeriod(-1));
+  const { contact } = await ana.api.call(exchangeRoutes.saveScan, {
+    id: createId(),
+    shareToken: ben.user.shareToken,
+    at: new Date().toISOString(),
+    place: event.title,
+    eventId: event.id,
+  });
+  const page = await openApp(ana);
+  await tap(page, /Your event/);
+  await tap(page, "People I met");
+  await tap(page, "Follow up with 1 person");
+  await tap(page, /^Remind me/);
+
+  await tap(page, "Save");
+
+  await expect
+    .poll(async () => (await ana.api.call(reminderRoutes.listReminders, {})).items)
+    .toMatchObject([{ title: "Follow up", contactId: contact!.id }]);
+});
+
+test("the organizer messages the ticket holders", async ({ openApp, server }) => {
+  const organizer = await server.createMember();
+  const event = await createTestEvent(organizer, buildPeriod(-1));
+  for (const name of ["Ivy Chen", "Omar Haddad"]) {
+    await joinByCode(await server.createMember({ name }), event, { joinCircle: false });
+  }
+  const page = await openApp(organizer);
+  await tap(page, /Your event/);
+  await tap(page, "More");
+  await tap(page, "Message ticket holders");
+  await getField(page, "Message").fill("The side door is open.");
+  await tap(page, "Review");
+
+  await tap(page, "Send to 2 people");
+
+  await expect(getText(page, "2 sent · 0 failed")).toBeVisible();
 });

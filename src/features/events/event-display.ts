@@ -2,7 +2,14 @@ import type { EventRecord, EventSummary } from "@kithline/domain/events/event";
 import { isActiveTicket, type Ticket } from "@kithline/domain/events/ticket";
 import type { DateTime } from "luxon";
 import type { Tone } from "core/theme/theme";
-import { formatTime, parseInstant } from "shared/utils/dates";
+import {
+  countDaysSince,
+  formatDay,
+  formatDuration,
+  formatInstant,
+  formatTime,
+  parseInstant,
+} from "shared/utils/dates";
 import { formatCount } from "shared/utils/format";
 
 export const TICKET_BADGES: Record<Ticket["status"], { label: string; tone: Tone }> = {
@@ -30,6 +37,13 @@ export function formatPeriod({ startAt, endAt }: EventSummary, now: DateTime): s
   return parseInstant(startAt).hasSame(parseInstant(endAt), "day")
     ? `${start}–${formatTime(endAt)}`
     : `${start} – ${formatDayAndTime(endAt, now)}`;
+}
+
+/** Formats as "On now", "Today", "Tomorrow" or "In 3 weeks", for an event that has not ended. */
+export function formatCountdown(startAt: string, now: DateTime): string {
+  if (startAt <= formatInstant(now)) return "On now";
+  const dayCount = -countDaysSince(startAt, now);
+  return dayCount > 1 ? `In ${formatDuration(dayCount)}` : formatDay(startAt, now);
 }
 
 /** Tells the organizer how a ticket reaches its guest. */

@@ -1,9 +1,8 @@
-import CalendarIcon from "lucide-react-native/icons/calendar";
+import TicketIcon from "lucide-react-native/icons/ticket";
 import type { AppFeature } from "core/features/feature";
 import { EventCodeSheet } from "./components/EventCodeSheet";
 import { NewEventMenuItem } from "./components/NewEventMenuItem";
 import { RunningEventPlace } from "./components/RunningEventPlace";
-import { TodayEvents } from "./components/TodayEvents";
 import { EditEventPage } from "./pages/EditEventPage";
 import { EventPage } from "./pages/EventPage";
 import { EventPeoplePage } from "./pages/EventPeoplePage";
@@ -23,13 +22,13 @@ declare module "core/navigation/routes" {
 }
 
 export const eventsFeature: AppFeature = {
-  tab: { name: "Events", component: EventsPage, icon: CalendarIcon },
+  tab: { name: "Events", component: EventsPage, icon: TicketIcon },
   pages: {
     Event: { component: EventPage, path: "events/:eventId" },
     NewEvent: { component: NewEventPage, path: "new-event" },
     EditEvent: { component: EditEventPage, path: "events/:eventId/edit" },
     EventPeople: { component: EventPeoplePage, path: "events/:eventId/people" },
   },
-  slots: { session: RunningEventPlace, newMenu: NewEventMenuItem, homeNotices: TodayEvents },
+  slots: { session: RunningEventPlace, newMenu: NewEventMenuItem },
   codeSheets: { event: EventCodeSheet },
 };

@@ -1,6 +1,5 @@
 import type { AppFeature } from "core/features/feature";
 import { ExchangeMenuItems } from "./components/ExchangeMenuItems";
-import { ExchangeNotices } from "./components/ExchangeNotices";
 import { FinishScanButton } from "./components/FinishScanButton";
 import { ProfileCodeSheet } from "./components/ProfileCodeSheet";
 import { WaitingBadge } from "./components/WaitingBadge";
@@ -21,7 +20,6 @@ export const exchangeFeature: AppFeature = {
   },
   slots: {
     newMenu: ExchangeMenuItems,
-    homeNotices: ExchangeNotices,
     contactBadges: WaitingBadge,
     refusedWriteActions: FinishScanButton,
   },

@@ -5,6 +5,7 @@ import SearchIcon from "lucide-react-native/icons/search";
 import UsersIcon from "lucide-react-native/icons/users";
 import { type ReactNode, useMemo, useRef, useState } from "react";
 import type { PageProps } from "core/navigation/routes";
+import { useEventTickets } from "features/events";
 import { EmptyState } from "shared/components/EmptyState";
 import { Notice } from "shared/components/Notice";
 import { Page } from "shared/components/Page";
@@ -16,7 +17,6 @@ import { useAppSelector } from "store/use-store";
 import { EventUnavailable } from "../components/EventUnavailable";
 import { GuestRow } from "../components/GuestRow";
 import { type GuestFilter, listGuests, searchGuests } from "../guest-list";
-import { useEventTickets } from "../hooks/use-event-tickets";
 import { useOrganizedEvent } from "../hooks/use-organized-event";
 
 const TITLE = "Guest list";

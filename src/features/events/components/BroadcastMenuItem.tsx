@@ -50,5 +50,5 @@ export function BroadcastMenuItem({ eventId }: { eventId: string }): ReactNode {
     );
   }
 
-  return <MenuItem icon={MegaphoneIcon} label={LABEL} onPress={chooseRecipients} />;
+  return <MenuItem icon={MegaphoneIcon} tone="violet" label={LABEL} onPress={chooseRecipients} />;
 }

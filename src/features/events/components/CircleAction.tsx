@@ -36,7 +36,7 @@ export function CircleAction({ event }: { event: EventRecord }): ReactNode {
     const counts = await dispatch(callRouteAndPull(eventRoutes.exportAttendees, { id: event.id }));
     showToast(describeExport(counts));
   }, showErrorToast);
-  // The organizer's primary action is Scan tickets.
+  // The organizer's primary action is in the page's header.
   const variant = ticket ? "primary" : "secondary";
 
   if (circle?.sharesCard) {

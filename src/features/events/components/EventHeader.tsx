@@ -10,9 +10,10 @@ import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
 import { Column, Row } from "shared/components/Stack";
 import { useNow } from "shared/hooks/use-now";
-import { formatInstant } from "shared/utils/dates";
+import { countDaysSince, formatInstant } from "shared/utils/dates";
 import { formatCount } from "shared/utils/format";
 import { useEventPeople } from "../hooks/use-event-people";
+import { useEventTickets } from "../hooks/use-event-tickets";
 import { EventDetails } from "./EventDetails";
 import { IssueTicketsSheet } from "./IssueTicketsSheet";
 
@@ -43,7 +44,10 @@ export function EventHeader({
 }): ReactNode {
   const { openDrawer } = useDrawer();
   const { openPage } = useAppNavigation();
-  const hasStarted = event.startAt <= formatInstant(useNow("minute"));
+  const now = useNow("minute");
+  const hasStarted = event.startAt <= formatInstant(now);
+  const hasTickets = useEventTickets(event.id).length > 0;
+  const isTimeToScan = hasTickets && countDaysSince(event.startAt, now) >= 0;
   return (
     <Column gutter gap="md">
       <EventDetails event={event} titleVariant="display" />
@@ -55,13 +59,14 @@ export function EventHeader({
         <Row gap="sm">
           <Button
             fill
-            variant="secondary"
+            variant={isTimeToScan ? "secondary" : "primary"}
             icon={TicketPlusIcon}
             label="Issue tickets"
             onPress={() => openDrawer(<IssueTicketsSheet eventId={event.id} />)}
           />
           <Button
             fill
+            variant={isTimeToScan ? "primary" : "secondary"}
             icon={ScanLineIcon}
             label="Scan tickets"
             onPress={() => openPage("Door", { eventId: event.id })}

@@ -6,6 +6,7 @@ import { useDrawer } from "core/drawer/use-drawer";
 import { ScanMessage } from "features/exchange";
 import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
+import { ShareCodeButton } from "shared/components/ShareCodeButton";
 import { Sheet } from "shared/components/Sheet";
 import { Row } from "shared/components/Stack";
 import { useAsyncAction } from "shared/hooks/use-async-action";
@@ -14,7 +15,6 @@ import { useContact, useRecord } from "store/records/use-records";
 import { callRouteAndPull } from "store/sync/thunks";
 import { useAppDispatch } from "store/use-store";
 import { describeDelivery } from "../event-display";
-import { ShareCodeButton } from "./ShareCodeButton";
 import { TicketPanel } from "./TicketPanel";
 
 export function IssuedTicketSheet({ ticketId: id }: { ticketId: string }): ReactNode {

@@ -1,30 +1,25 @@
-import { buildWebLink, formatCode } from "@kithline/domain/codes/codes";
 import { updateEvent } from "@kithline/domain/events/commands";
 import { eventCollection } from "@kithline/domain/events/event";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
-import { useServices } from "core/services/use-services";
 import { Button } from "shared/components/Button";
 import { Panel } from "shared/components/Panel";
-import { QrCode } from "shared/components/QrCode";
+import { ShareCodeButton } from "shared/components/ShareCodeButton";
 import { Sheet } from "shared/components/Sheet";
-import { Column } from "shared/components/Stack";
-import { Text } from "shared/components/Text";
 import { showErrorToast } from "shared/components/Toast";
 import { Toggle } from "shared/components/Toggle";
+import { WebLinkQrCode } from "shared/components/WebLinkQrCode";
 import { useConfirm } from "shared/hooks/use-confirm";
 import { useRecord } from "store/records/use-records";
 import { callRouteAndPull, submitCommand } from "store/sync/thunks";
 import { useAppDispatch } from "store/use-store";
-import { ShareCodeButton } from "./ShareCodeButton";
 
 const QR_SIZE = 216;
 
 export function JoinCodeSheet({ eventId: id }: { eventId: string }): ReactNode {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const { serverUrl } = useServices();
   const event = useRecord(eventCollection, id);
   if (!event?.joinCode) return null;
 
@@ -56,16 +51,7 @@ export function JoinCodeSheet({ eventId: id }: { eventId: string }): ReactNode {
       {event.isJoinOpen && (
         <>
           <Panel>
-            <Column align="center" gap="sm">
-              <QrCode
-                label="Join QR code"
-                value={buildWebLink(serverUrl, event.joinCode)}
-                size={QR_SIZE}
-              />
-              <Text selectable weight="medium">
-                {formatCode(event.joinCode)}
-              </Text>
-            </Column>
+            <WebLinkQrCode label="Join QR code" code={event.joinCode} size={QR_SIZE} />
           </Panel>
           <ShareCodeButton label="Share join link" code={event.joinCode} />
         </>

@@ -2,7 +2,7 @@ import type { EventRecord } from "@kithline/domain/events/event";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import { isActiveTicket, type Ticket } from "@kithline/domain/events/ticket";
 import UsersIcon from "lucide-react-native/icons/users";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useFullBrightness } from "features/exchange";
 import { Avatar } from "shared/components/Avatar";
 import { IconBadge } from "shared/components/IconBadge";
@@ -10,9 +10,10 @@ import { Skeleton } from "shared/components/Skeleton";
 import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
 import { useRouteQuery } from "store/sync/use-route-query";
-import { useAppSelector } from "store/use-store";
+import { useAppDispatch, useAppSelector } from "store/use-store";
 import { describeAttendeeCount } from "../event-display";
 import { selectHeldTicket } from "../event-selectors";
+import { markTicketViewed } from "../new-tickets";
 import { CircleAction } from "./CircleAction";
 import { type EventTabProps, EventTabScroll } from "./EventTabScroll";
 import { TicketPanel } from "./TicketPanel";
@@ -40,7 +41,9 @@ function AttendeeSummary({ eventId }: { eventId: string }): ReactNode {
 }
 
 function ValidTicket({ event, ticket }: { event: EventRecord; ticket: Ticket }): ReactNode {
+  const dispatch = useAppDispatch();
   useFullBrightness();
+  useEffect(() => dispatch(markTicketViewed(ticket.id)), [dispatch, ticket.id]);
   return (
     <>
       <TicketPanel ticket={ticket} />

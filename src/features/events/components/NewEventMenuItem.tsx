@@ -6,6 +6,11 @@ import { MenuItem } from "shared/components/MenuItem";
 export function NewEventMenuItem(): ReactNode {
   const { openPage } = useAppNavigation();
   return (
-    <MenuItem icon={CalendarPlusIcon} label="New event" onPress={() => openPage("NewEvent")} />
+    <MenuItem
+      icon={CalendarPlusIcon}
+      tone="amber"
+      label="New event"
+      onPress={() => openPage("NewEvent")}
+    />
   );
 }

@@ -1,5 +1,4 @@
 import { isActiveTicket, type Ticket, ticketCollection } from "@kithline/domain/events/ticket";
-import { useIsFocused } from "@react-navigation/native";
 import TicketIcon from "lucide-react-native/icons/ticket";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
@@ -10,10 +9,9 @@ import { ProgressBar } from "shared/components/ProgressBar";
 import { SkeletonList } from "shared/components/Skeleton";
 import { Column } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
-import { selectTable } from "store/records/selectors";
 import { useIsLoading } from "store/records/use-records";
-import { useAppSelector } from "store/use-store";
 import { describeDelivery, describeTicketCount, TICKET_BADGES } from "../event-display";
+import { useEventTickets } from "../hooks/use-event-tickets";
 import { EventTabList } from "./EventTabList";
 import type { EventTabProps } from "./EventTabScroll";
 import { IssuedTicketSheet } from "./IssuedTicketSheet";
@@ -24,14 +22,8 @@ function getSearchText(ticket: Ticket): string {
 
 export function TicketsTab({ event, header }: EventTabProps): ReactNode {
   const { openDrawer } = useDrawer();
-  const isFocused = useIsFocused();
   const isLoading = useIsLoading(ticketCollection);
-  // While the door covers this page, a check-in must not sort the list again.
-  const table = useAppSelector(
-    (state) => selectTable(state, ticketCollection),
-    (previous, next) => previous === next || !isFocused,
-  );
-  const tickets = table.findBy("eventId", event.id);
+  const tickets = useEventTickets(event.id);
   const activeCount = tickets.filter(isActiveTicket).length;
 
   const summary = tickets.length > 0 && (

@@ -1,10 +1,9 @@
 import { eventCollection } from "@kithline/domain/events/event";
 import { FlashList } from "@shopify/flash-list";
-import CalendarIcon from "lucide-react-native/icons/calendar";
 import PlusIcon from "lucide-react-native/icons/plus";
 import TicketIcon from "lucide-react-native/icons/ticket";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { spacing } from "core/theme/theme";
@@ -18,8 +17,8 @@ import { formatInstant } from "shared/utils/dates";
 import { useIsLoading } from "store/records/use-records";
 import { useAppSelector } from "store/use-store";
 import { EventCodeEntrySheet } from "../components/EventCodeEntrySheet";
-import { EventRow } from "../components/EventRow";
-import { selectEvents } from "../event-selectors";
+import { EventRow, NextEventRow } from "../components/EventRow";
+import { selectEvents, selectIsAttending } from "../event-selectors";
 
 const PERIODS = [
   { value: "upcoming", label: "Upcoming" },
@@ -49,6 +48,9 @@ export function EventsPage(): ReactNode {
     period === "upcoming"
       ? allEvents.filter(({ endAt }) => endAt > nowInstant)
       : allEvents.filter(({ endAt }) => endAt <= nowInstant).reverse();
+  const nextEvent = useAppSelector((state) =>
+    allEvents.find((event) => event.endAt > nowInstant && selectIsAttending(state, event)),
+  );
 
   const joinButton = (
     <Button
@@ -58,11 +60,36 @@ export function EventsPage(): ReactNode {
       onPress={() => openDrawer(<EventCodeEntrySheet />)}
     />
   );
-  const emptyState = (
-    <EmptyState icon={CalendarIcon} {...EMPTY_TEXTS[period]}>
-      {period === "upcoming" && joinButton}
-    </EmptyState>
-  );
+
+  function renderList(): ReactNode {
+    if (events.length === 0 && !isLoading) {
+      return (
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          <EmptyState icon={TicketIcon} {...EMPTY_TEXTS[period]}>
+            {period === "upcoming" && joinButton}
+          </EmptyState>
+        </ScrollView>
+      );
+    }
+    return (
+      <FlashList
+        key={period}
+        data={events}
+        keyExtractor={(event) => event.id}
+        renderItem={({ item }) =>
+          item === nextEvent ? (
+            <NextEventRow event={item} now={now} />
+          ) : (
+            <EventRow event={item} now={now} />
+          )
+        }
+        ListEmptyComponent={<SkeletonList />}
+        ListFooterComponent={events.length > 0 ? joinButton : null}
+        ListFooterComponentStyle={styles.footer}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    );
+  }
 
   return (
     <Column fill gap="sm">
@@ -70,18 +97,12 @@ export function EventsPage(): ReactNode {
         <PillTabs label="Period" options={PERIODS} value={period} onChange={setPeriod} />
         <Button size="small" icon={PlusIcon} label="Create" onPress={() => openPage("NewEvent")} />
       </Row>
-      <FlashList
-        key={period}
-        data={events}
-        keyExtractor={(event) => event.id}
-        renderItem={({ item }) => <EventRow event={item} now={now} />}
-        ListEmptyComponent={isLoading ? <SkeletonList /> : emptyState}
-        ListFooterComponent={events.length > 0 ? joinButton : null}
-        ListFooterComponentStyle={styles.footer}
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+      {renderList()}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  footer: { paddingVertical: spacing.sm },
+});

@@ -1,20 +1,40 @@
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import ScanLineIcon from "lucide-react-native/icons/scan-line";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
-import { MenuItem } from "shared/components/MenuItem";
+import { spacing } from "core/theme/theme";
+import { Button } from "shared/components/Button";
+import { Row } from "shared/components/Stack";
 
+/** Buttons rather than rows, so that swapping cards stands out from the rest of the New menu. */
 export function ExchangeMenuItems(): ReactNode {
+  const { closeDrawer } = useDrawer();
   const { openPage } = useAppNavigation();
+
+  function closeMenuAndOpen(pageName: "MyQr" | "Scanner"): void {
+    closeDrawer();
+    openPage(pageName);
+  }
+
   return (
-    <>
-      <MenuItem
-        icon={ScanLineIcon}
-        tone="accent"
-        label="Scan QR"
-        onPress={() => openPage("Scanner")}
+    <Row gutter gap="sm" style={styles.row}>
+      <Button
+        fill
+        variant="secondary"
+        icon={QrCodeIcon}
+        label="My QR"
+        onPress={() => closeMenuAndOpen("MyQr")}
       />
-      <MenuItem icon={QrCodeIcon} tone="accent" label="My QR" onPress={() => openPage("MyQr")} />
-    </>
+      <Button
+        fill
+        icon={ScanLineIcon}
+        label="Scan QR"
+        onPress={() => closeMenuAndOpen("Scanner")}
+      />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });

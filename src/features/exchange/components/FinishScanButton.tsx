@@ -38,6 +38,7 @@ export function FinishScanButton({
   if (entry?.refusal?.code !== CODE_EXPIRED) return null;
   return (
     <Button
+      variant="secondary"
       size="small"
       label={label}
       onPress={() => openDrawer(<FinishScanSheet entry={entry} />)}

@@ -19,12 +19,7 @@ import { SuggestionSheet } from "./SuggestionSheet";
 // Below this, the avatar and both buttons leave too little room for the name.
 const MIN_AVATAR_WINDOW_WIDTH = 360;
 
-interface SuggestionRowProps {
-  suggestion: Suggestion;
-  hasDivider: boolean;
-}
-
-export function SuggestionRow({ suggestion, hasDivider }: SuggestionRowProps): ReactNode {
+export function SuggestionRow({ suggestion }: { suggestion: Suggestion }): ReactNode {
   const { id, memberId, details } = suggestion;
   const dispatch = useAppDispatch();
   const isNarrow = useWindowDimensions().width < MIN_AVATAR_WINDOW_WIDTH;
@@ -46,6 +41,7 @@ export function SuggestionRow({ suggestion, hasDivider }: SuggestionRowProps): R
   const actions = (
     <>
       <Button
+        variant="secondary"
         size="small"
         label="Add"
         aria-label={`Add ${details.name}`}
@@ -68,7 +64,7 @@ export function SuggestionRow({ suggestion, hasDivider }: SuggestionRowProps): R
       {...(isNarrow && { leading: null })}
       subtitle={memberId ? "Shared their card" : "Sent their details"}
       actions={actions}
-      hasDivider={hasDivider}
+      hasDivider={false}
       onPress={openPreview}
     />
   );

@@ -11,12 +11,7 @@ import { formatTime } from "shared/utils/dates";
 import type { UnsentScan } from "../hooks/use-unsent-scans";
 import { FinishScanButton } from "./FinishScanButton";
 
-interface UnsentScanRowProps {
-  entry: UnsentScan;
-  hasDivider: boolean;
-}
-
-export function UnsentScanRow({ entry, hasDivider }: UnsentScanRowProps): ReactNode {
+export function UnsentScanRow({ entry }: { entry: UnsentScan }): ReactNode {
   const { openPage } = useAppNavigation();
   const { id, at, name, contactId = deriveContactId(id) } = entry.input;
   const title = entry.context?.name ?? (name || WAITING_CONTACT_NAME);
@@ -28,7 +23,7 @@ export function UnsentScanRow({ entry, hasDivider }: UnsentScanRowProps): ReactN
         title={title}
         subtitle="Code expired"
         actions={<FinishScanButton entryId={entry.id} label="Finish" />}
-        hasDivider={hasDivider}
+        hasDivider={false}
       />
     );
   }
@@ -42,7 +37,7 @@ export function UnsentScanRow({ entry, hasDivider }: UnsentScanRowProps): ReactN
           {formatTime(at)}
         </Text>
       }
-      hasDivider={hasDivider}
+      hasDivider={false}
       onPress={() => openPage("Contact", { contactId })}
     />
   );

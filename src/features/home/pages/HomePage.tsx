@@ -7,6 +7,7 @@ import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { spacing } from "core/theme/theme";
 import { Button } from "shared/components/Button";
 import { Column, Row } from "shared/components/Stack";
+import { HomeNotices } from "../components/HomeNotices";
 
 export function HomePage(): ReactNode {
   const { openPage } = useAppNavigation();
@@ -23,6 +24,7 @@ export function HomePage(): ReactNode {
           />
           <Button fill icon={ScanLineIcon} label="Scan" onPress={() => openPage("Scanner")} />
         </Row>
+        <HomeNotices />
         <Slot name="homeNotices" />
       </Column>
       <Slot name="homeSections" />

@@ -1,0 +1,11 @@
+import type { ReactNode } from "react";
+import { useEventNotices } from "features/events";
+import { useExchangeNotices } from "features/exchange";
+import { ExpandablePanel } from "shared/components/ExpandablePanel";
+
+/** One panel for every feature's notices, most urgent first, so that reminders stay in view. */
+export function HomeNotices(): ReactNode {
+  const eventRows = useEventNotices();
+  const exchangeRows = useExchangeNotices();
+  return <ExpandablePanel rows={[...eventRows, ...exchangeRows]} />;
+}
