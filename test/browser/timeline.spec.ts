@@ -1,10 +1,12 @@
 import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { timelineRoutes } from "@kithline/domain/timeline/routes";
+import { sendText } from "../../dev/chat-messages";
 import { getInstantDaysAgo } from "../../dev/seed/seed-step";
 import { getControl, getField, getText, tap } from "../support/app-actions";
 import { expect, test } from "../support/browser-fixtures";
 import { setNetworkMode } from "../support/browser-network";
 import { recordOpenedUrls, returnToApp } from "../support/external-apps";
+import { tapAndReadDownload } from "../support/import-actions";
 import { listInteractions, saveContact, saveEntry } from "../support/timeline-records";
 
 test("a meeting logged offline for two people survives a restart and reaches a second device", async ({
@@ -138,4 +140,48 @@ test("coming back from WhatsApp offers to log the message", async ({ openApp, se
   await tap(page, "Log message");
 
   await expect.poll(() => listInteractions(ana)).toMatchObject([{ kind: "message" }]);
+});
+
+test("a deleted contact is restored from its own page", async ({ openApp, server }) => {
+  const member = await server.createMember();
+  const contact = await saveContact(member);
+  await saveEntry(member, contact, { summary: "Wants the pilot results." });
+  const page = await openApp(member);
+  await tap(page, "Open Ben Adler");
+  await member.api.call(contactRoutes.deleteContact, { id: contact.id });
+
+  await tap(page, "Restore");
+
+  await expect(getText(page, "Wants the pilot results.")).toBeVisible();
+  await expect
+    .poll(async () => (await member.api.call(contactRoutes.listContacts, {})).items)
+    .toMatchObject([{ id: contact.id, deletedAt: null }]);
+});
+
+test("a contact is shared as a vCard without its notes", async ({ openApp, server }) => {
+  const member = await server.createMember();
+  await saveContact(member, { notes: "Likes sailing" });
+  const page = await openApp(member);
+  await tap(page, "Open Ben Adler");
+  await tap(page, "More");
+
+  const { content } = await tapAndReadDownload(page, /^Share as vCard/);
+
+  expect(content.toString()).toContain("FN:Ben Adler");
+  expect(content.toString()).not.toContain("sailing");
+});
+
+test("a day of chat shows its message count on the timeline", async ({ openApp, server }) => {
+  const [ana, ben] = [
+    await server.createMember(),
+    await server.createMember({ name: "Ben Adler" }),
+  ];
+  await saveContact(ana, { linkedUserId: ben.id });
+  await sendText(ana, ben, "Coffee on Tuesday?");
+  await sendText(ben, ana, "Yes, at ten.");
+  const page = await openApp(ana);
+
+  await tap(page, "Open Ben Adler");
+
+  await expect(getText(page, "2 messages")).toBeVisible();
 });

@@ -1,5 +1,4 @@
 import type { AppFeature } from "core/features/feature";
-import { ContactSafetyMenuItems } from "./components/SafetyMenuItems";
 import { SafetySettings } from "./components/SafetySettings";
 import { BlockedMembersPage } from "./pages/BlockedMembersPage";
 
@@ -11,5 +10,5 @@ declare module "core/navigation/routes" {
 
 export const safetyFeature: AppFeature = {
   pages: { BlockedMembers: { component: BlockedMembersPage, path: "blocked" } },
-  slots: { settings: SafetySettings, contactMenu: ContactSafetyMenuItems },
+  slots: { settings: SafetySettings },
 };

@@ -5,12 +5,10 @@ import EllipsisIcon from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
-import { Slot } from "core/features/Slot";
 import { createThemedStyles } from "core/theme/use-theme";
-import { ContactMenuItems } from "features/contacts";
 import { IconButton } from "shared/components/IconButton";
-import { Sheet } from "shared/components/Sheet";
 import { TopBar } from "shared/components/TopBar";
+import { ContactMenu } from "./ContactMenu";
 
 /** Overlays the banner, and gains a background and the name when `isOpaque`. */
 export function ContactTopBar({
@@ -23,15 +21,7 @@ export function ContactTopBar({
   const styles = useStyles();
   const isFocused = useIsFocused();
   const { openDrawer } = useDrawer();
-
-  function openMenu(): void {
-    openDrawer(
-      <Sheet isList title={contact.name}>
-        <Slot name="contactMenu" contact={contact} />
-        <ContactMenuItems contact={contact} />
-      </Sheet>,
-    );
-  }
+  const openMenu = (): void => openDrawer(<ContactMenu contact={contact} />);
 
   return (
     <View style={[styles.bar, isOpaque && styles.opaque]}>

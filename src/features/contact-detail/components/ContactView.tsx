@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "core/theme/theme";
+import { SyncStatusBar } from "features/sync";
 import { TimelineHeader, TimelineListItem, useOpenLogSheet, useTimeline } from "features/timeline";
 import { Button } from "shared/components/Button";
 import { PillTabs } from "shared/components/PillTabs";
@@ -49,25 +50,28 @@ export function ContactView({ contact }: { contact: Contact }): ReactNode {
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      {timeline.isSearching ? (
-        <TopBar title={contact.name} />
-      ) : (
-        <ContactTopBar contact={contact} isOpaque={isScrolled} />
-      )}
-      <FlashList
-        data={tab === "timeline" ? timeline.rows : []}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        renderItem={({ item }) => <TimelineListItem row={item} now={timeline.now} />}
-        ListHeaderComponent={header}
-        contentContainerStyle={{ paddingBottom: bottom + spacing.xxl }}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.md)}
-      />
-    </KeyboardAvoidingView>
+    <Column fill style={{ paddingBottom: bottom }}>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        {timeline.isSearching ? (
+          <TopBar title={contact.name} />
+        ) : (
+          <ContactTopBar contact={contact} isOpaque={isScrolled} />
+        )}
+        <FlashList
+          data={tab === "timeline" ? timeline.rows : []}
+          keyExtractor={(row) => row.key}
+          getItemType={(row) => row.type}
+          renderItem={({ item }) => <TimelineListItem row={item} now={timeline.now} />}
+          ListHeaderComponent={header}
+          contentContainerStyle={styles.content}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.md)}
+        />
+        <SyncStatusBar />
+      </KeyboardAvoidingView>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1 } });
+const styles = StyleSheet.create({ page: { flex: 1 }, content: { paddingBottom: spacing.xxl } });

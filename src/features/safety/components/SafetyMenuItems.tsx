@@ -2,7 +2,6 @@ import type { Card } from "@kithline/domain/profile/card";
 import BanIcon from "lucide-react-native/icons/ban";
 import FlagIcon from "lucide-react-native/icons/flag";
 import type { ReactNode } from "react";
-import type { SlotProps } from "core/features/feature";
 import { MenuItem } from "shared/components/MenuItem";
 import { useBlocking } from "../hooks/use-blocking";
 import { useReportSheet } from "../hooks/use-report-sheet";
@@ -25,9 +24,4 @@ export function SafetyMenuItems({ member }: { member: Card }): ReactNode {
       )}
     </>
   );
-}
-
-export function ContactSafetyMenuItems({ contact }: SlotProps["contactMenu"]): ReactNode {
-  if (!contact.linkedUserId) return null;
-  return <SafetyMenuItems member={{ id: contact.linkedUserId, name: contact.name }} />;
 }

@@ -42,7 +42,7 @@ export function TimelineHeader({
       label: "Last spoke",
       value: lastSpokeAt ? capitalizeText(formatTimeAgo(lastSpokeAt, now)) : "Not yet",
     },
-    { label: "How often", value: formatInterval(intervalDays) },
+    { label: "Usually speak", value: formatInterval(intervalDays) },
   ];
   return (
     <Column gap="xs">

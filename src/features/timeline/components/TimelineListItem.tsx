@@ -11,6 +11,7 @@ import { Text } from "shared/components/Text";
 import { countDaysSince, formatDay, formatDayAndMonth, formatDuration } from "shared/utils/dates";
 import { useContact } from "store/records/use-records";
 import { KIND_DISPLAYS } from "../entry-kinds";
+import { useChatLabel } from "../hooks/use-chat-label";
 import { formatOrigin, getItemBadge } from "../item-display";
 import type { TimelineListRow } from "../timeline-rows";
 import { EntrySheet } from "./EntrySheet";
@@ -46,6 +47,7 @@ function EditableRow({ item, hasConnector, now }: EditableRowProps): ReactNode {
   const { id, kind, at, summary, place, contact } = item;
   const { openDrawer } = useDrawer();
   const introducer = useContact(contact.introducedById);
+  const chatLabel = useChatLabel(item);
   const commonProps = {
     ...getItemBadge(item),
     hasConnector,
@@ -74,7 +76,7 @@ function EditableRow({ item, hasConnector, now }: EditableRowProps): ReactNode {
   return (
     <TimelineRow
       {...commonProps}
-      title={joinNonEmpty([label, place], " at ")}
+      title={joinNonEmpty([chatLabel ?? label, place], " at ")}
       paragraphs={[caption, summary]}
       onPress={() => openDrawer(<EntrySheet entry={entry} />)}
     />
