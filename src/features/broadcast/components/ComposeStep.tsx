@@ -48,6 +48,14 @@ export function ComposeStep({
   const cursorIndexRef = useRef<number>(undefined);
   const isAudienceEmpty = audience.recipients.length + audience.unreachable.length === 0;
   const textError = textSchema.safeParse(text).error?.issues[0]?.message;
+  const hasEmptyCircles =
+    isAudienceEmpty &&
+    selection.circleIds.length > 0 &&
+    !circleMembers.isLoading &&
+    !circleMembers.hasFailed;
+  const emptyHint = hasEmptyCircles
+    ? "No recipients yet. Add people to the circle first."
+    : undefined;
   const audienceError =
     hasSubmitted && isAudienceEmpty
       ? "Choose at least one person."
@@ -71,7 +79,7 @@ export function ComposeStep({
         </Text>
         <AudienceField
           selection={selection}
-          hint={isAudienceEmpty ? undefined : formatAudience(audience)}
+          hint={isAudienceEmpty ? emptyHint : formatAudience(audience)}
           error={audienceError}
           onChange={onSelectionChange}
         />
