@@ -21,6 +21,19 @@ async function listSeriousViolations(page: Page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
 }
 
+/** The app repaints in a later render. The server's own pages have no `#root` and follow at once. */
+async function waitForTheme(page: Page, colorScheme: "dark" | "light") {
+  await page.waitForFunction((isDarkExpected) => {
+    const appBackground = [...document.querySelectorAll("#root div")]
+      .map((element) => getComputedStyle(element).backgroundColor)
+      .find((color) => color.startsWith("rgb("));
+    if (!appBackground) return true;
+    const redChannel = Number(/\d+/.exec(appBackground));
+    const isDark = redChannel < 128;
+    return isDark === isDarkExpected;
+  }, colorScheme === "dark");
+}
+
 async function saveOverview(name: string, screenshots: { input: Buffer; width: number }[]) {
   let left = GAP;
   const overlays = screenshots.map(({ input, width }) => {
@@ -43,6 +56,7 @@ export async function captureScreen(page: Page, name: string) {
   const screenshots = [];
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
+    await waitForTheme(page, colorScheme);
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       await page.waitForTimeout(LAYOUT_DELAY_MS);

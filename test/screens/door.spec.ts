@@ -1,7 +1,14 @@
 import { buildAppLink } from "@kithline/domain/codes/codes";
 import { createRunningEvent, issueNamedTickets, uploadScans } from "../../dev/door-actions";
 import { seedArrivals } from "../../dev/seed/door";
-import { enterCode, getField, getText, tap } from "../support/app-actions";
+import {
+  enterCode,
+  getControl,
+  getField,
+  getText,
+  signInWithoutSync,
+  tap,
+} from "../support/app-actions";
 import { test } from "../support/browser-fixtures";
 import { setNetworkMode } from "../support/browser-network";
 import { getVerdict, openEvent } from "../support/door-page";
@@ -77,4 +84,18 @@ test("a ticket outside the door", async ({ openApp, server, camera }) => {
   await page.goto(`/app/t/${secondTicket.code}`);
   await getVerdict(page, /^Not arrived yet/).waitFor();
   await captureScreen(page, "ticket-linked");
+});
+
+test("the door while it loads, and for someone else's event", async ({ openApp, server }) => {
+  const event = await createRunningEvent(await server.createMember());
+  const member = await server.createMember();
+  const page = await openApp();
+  await signInWithoutSync(page, server, member.email);
+  await page.goto(`/app/events/${event.id}/door`);
+  await getControl(page, "Loading", "progressbar").waitFor();
+  await captureScreen(page, "door-loading");
+  await page.unrouteAll();
+  await page.reload();
+  await getText(page, "Not one of your events").waitFor();
+  await captureScreen(page, "door-not-organizer");
 });

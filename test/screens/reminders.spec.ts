@@ -1,7 +1,7 @@
 import { circleRoutes } from "@kithline/domain/circles/routes";
 import { createId } from "@kithline/domain/ids";
 import { TEST_ACCOUNTS } from "../../dev/test-accounts";
-import { getControl, getText, signIn, tap } from "../support/app-actions";
+import { getControl, getText, signInWithoutSync, tap } from "../support/app-actions";
 import { test } from "../support/browser-fixtures";
 import { setNetworkMode } from "../support/browser-network";
 import { getInstantDaysAgo, putCall, putContact } from "../support/contact-records";
@@ -108,16 +108,14 @@ test("a circle's goal", async ({ openApp, server }) => {
   await putGoal(owner, id, { targetType: "circle" });
   const page = await openApp(owner);
   await tap(page, "New");
-  await tap(page, "Set goal");
+  await tap(page, "New goal");
   await captureScreen(page, "goal-target");
 });
 
 test("loading, empty and invalid states", async ({ openApp, server }) => {
   const owner = await server.createMember(TEST_ACCOUNTS.ana);
   const page = await openApp();
-  await page.route(/\/sync/, () => undefined);
-  await signIn(page, server, owner.email);
-  await getControl(page, "Loading", "progressbar").waitFor();
+  await signInWithoutSync(page, server, owner.email);
   await captureScreen(page, "home-loading");
   await page.unrouteAll();
   await page.reload();

@@ -4,8 +4,9 @@ import { seedConnections } from "../../dev/seed/connections";
 import { seedHistory } from "../../dev/seed/history";
 import type { SeedMembers } from "../../dev/seed/seed-step";
 import { TEST_ACCOUNTS } from "../../dev/test-accounts";
-import { getControl, getField, getText, tap } from "../support/app-actions";
+import { getControl, getField, getText, signInWithoutSync, tap } from "../support/app-actions";
 import { test } from "../support/browser-fixtures";
+import { setNetworkMode } from "../support/browser-network";
 import { recordOpenedUrls, returnToApp } from "../support/external-apps";
 import type { TestServer } from "../support/test-server";
 import { saveContact, saveEntry } from "../support/timeline-records";
@@ -104,4 +105,31 @@ test("empty, bare, deleted and missing states", async ({ openApp, server }) => {
   await page.goto(`/app/contacts/${createId()}`);
   await getText(page, "Contact not found").waitFor();
   await captureScreen(page, "contact-not-found");
+});
+
+test("loading states", async ({ openApp, server }) => {
+  const member = await server.createMember();
+  const contact = await saveContact(member);
+  const page = await openApp();
+  await signInWithoutSync(page, server, member.email);
+  await page.goto(`/app/contacts/${contact.id}`);
+  await getControl(page, "Loading", "progressbar").waitFor();
+  await captureScreen(page, "contact-loading");
+  await page.goto("/app/history");
+  await getControl(page, "Loading", "progressbar").waitFor();
+  await captureScreen(page, "history-loading");
+});
+
+test("offline states", async ({ openApp, server }) => {
+  const member = await server.createMember();
+  await saveEntry(member, await saveContact(member), { summary: "Wants the pilot results." });
+  const page = await openApp(member);
+  await tap(page, "History");
+  await getControl(page, /^Call with Ben/).waitFor();
+  await setNetworkMode(page, "offline");
+  await tap(page, /^Call with Ben/);
+  await getText(page, /^Offline/).waitFor();
+  await captureScreen(page, "contact-offline");
+  await tap(page, "Back");
+  await captureScreen(page, "history-offline");
 });

@@ -43,3 +43,14 @@ export async function enterCode(page: Page, code: string) {
   await getField(page, "Code").fill(code);
   await tap(page, "Continue");
 }
+
+/** Signs in while the change feed never answers, so that every page stays in its loading state. */
+export async function signInWithoutSync(
+  page: Page,
+  server: Pick<TestServer, "inbox">,
+  email: string,
+) {
+  await page.route(/\/sync/, () => undefined);
+  await signIn(page, server, email);
+  await getControl(page, "Loading", "progressbar").waitFor();
+}
