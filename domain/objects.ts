@@ -2,8 +2,12 @@ import { dequal } from "dequal/lite";
 
 /** Applies a partial update in which `undefined` means "leave unchanged" and `null` clears. */
 export function applyPatch<Value extends object>(value: Value, patch: Partial<Value>): Value {
-  const definedEntries = Object.entries(patch).filter(([, fieldValue]) => fieldValue !== undefined);
-  return { ...value, ...Object.fromEntries(definedEntries) };
+  const patchedValue = { ...value };
+  for (const field in patch) {
+    const fieldValue = patch[field];
+    if (fieldValue !== undefined) patchedValue[field] = fieldValue;
+  }
+  return patchedValue;
 }
 
 /** Keeps the first item for each key. */

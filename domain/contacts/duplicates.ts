@@ -1,3 +1,4 @@
+import { parseDigits } from "libphonenumber-js/min";
 import { getOrInsert } from "../objects";
 import { shortenUrl, type SocialLink } from "../profile/social-links";
 import { foldText } from "../text";
@@ -76,7 +77,7 @@ function listMatchKeys(person: MatchablePerson, region: string | null): MatchKey
 /** The last digits before any extension, which every spelling of a number shares. */
 function getPhoneSuffix(phone: string): string {
   const number = phone.replace(/(\d)[\s(.-]*[a-z#;,].*$/i, "$1");
-  return number.replace(/\D/g, "").slice(-PHONE_SUFFIX_LENGTH);
+  return parseDigits(number).slice(-PHONE_SUFFIX_LENGTH);
 }
 
 /** Keys that need no phone parsing. People who share none of them need not be compared. */

@@ -92,8 +92,6 @@ function acceptValue(
   text: string,
   linkType: SocialLinkType | undefined,
 ): boolean {
-  const setOnce = (value: string | undefined): boolean =>
-    value !== undefined && (accepted.texts[field] ??= value) === value;
   // Phones and emails have a primary value besides the list of others.
   const maxMethodCount = LIMITS.valuesPerField + 1;
 
@@ -114,16 +112,24 @@ function acceptValue(
       accepted.notes.add(text);
       return true;
     case "connectedAt":
-      return setOnce(instantSchema.safeParse(text).data);
+      return setOnce(accepted, field, instantSchema.safeParse(text).data);
     case "bio":
-      return text.length <= LIMITS.textLength && setOnce(text);
+      return text.length <= LIMITS.textLength && setOnce(accepted, field, text);
     case "title":
     case "company":
     case "place":
-      return text.length <= LIMITS.shortTextLength && setOnce(text);
+      return text.length <= LIMITS.shortTextLength && setOnce(accepted, field, text);
     default:
-      return setOnce(text);
+      return setOnce(accepted, field, text);
   }
+}
+
+function setOnce(
+  { texts }: AcceptedValues,
+  field: ContactField,
+  text: string | undefined,
+): boolean {
+  return text !== undefined && (texts[field] ??= text) === text;
 }
 
 function appendItem<Item>(items: Item[], item: Item, maxCount: number): boolean {

@@ -14,6 +14,7 @@ export function splitEscapedText(text: string, separator: string): string[] {
 }
 
 export function unescapeText(text: string): string {
+  if (!text.includes("\\")) return text;
   return text.replace(/\\([n\\;,:"])/gi, (_escape, character: string) =>
     character.toLowerCase() === "n" ? "\n" : character,
   );

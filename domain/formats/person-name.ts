@@ -16,7 +16,9 @@ export function joinNameParts({ givenName, middleName, familyName }: NameParts):
 }
 
 export function isPartOfName(part: string, fullName: string): boolean {
-  const foldedName = foldText(fullName.slice(0, MAX_COMPARED_LENGTH));
+  const comparedName = fullName.slice(0, MAX_COMPARED_LENGTH);
+  if (comparedName.includes(part)) return true;
+  const foldedName = foldText(comparedName);
   return foldText(part)
     .split(/[\s,.]+/)
     .every((word) => foldedName.includes(word));

@@ -1,14 +1,19 @@
+import { getOrInsert } from "../objects";
+
 export interface VCardProperty {
   /** Apple and Google tie a label to a property with a shared group, as in `item1.TEL`. */
   group: string;
   /** In upper case, like the keys of `parameters`. */
   name: string;
-  parameters: Map<string, string>;
+  parameters: ReadonlyMap<string, string>;
   isQuotedPrintable: boolean;
   /** Unfolded, but still encoded and escaped. */
   rawValue: string;
 }
 
+type PropertyHeader = Omit<VCardProperty, "rawValue">;
+
+const MAX_CACHED_HEADERS = 1_000;
 const QUOTED_PRINTABLE_HEADER = /^[^:]*QUOTED-PRINTABLE/i;
 const CARD_END = /^END:VCARD\s*$/i;
 
@@ -55,25 +60,34 @@ function findHeaderEnd(line: string): number {
   return line.indexOf(":");
 }
 
+function parseHeader(header: string): PropertyHeader {
+  const [qualifiedName = "", ...parameterTexts] = header.split(";");
+  const nameIndex = qualifiedName.lastIndexOf(".") + 1;
+  const parameters = new Map<string, string>();
+  for (const parameterText of parameterTexts) {
+    const [key = "", value = ""] = parameterText.split("=");
+    parameters.set(key.trim().toUpperCase(), value.replace(/"/g, "").trim());
+  }
+  return {
+    group: qualifiedName.slice(0, nameIndex).toUpperCase(),
+    name: qualifiedName.slice(nameIndex).trim().toUpperCase(),
+    parameters,
+    isQuotedPrintable: QUOTED_PRINTABLE_HEADER.test(header),
+  };
+}
+
 export function* parseProperties(text: string): Generator<VCardProperty> {
+  // Every card of a file repeats the same few headers.
+  const parsedHeaders = new Map<string, PropertyHeader>();
   for (const line of unfoldLines(text)) {
     if (!line) continue;
     const headerEnd = findHeaderEnd(line);
     // A line without a header is the rest of a value whose line break was not escaped.
     const header = headerEnd < 0 ? "NOTE" : line.slice(0, headerEnd);
-    const [qualifiedName = "", ...parameterTexts] = header.split(";");
-    const nameIndex = qualifiedName.lastIndexOf(".") + 1;
-    const parameters = new Map<string, string>();
-    for (const parameterText of parameterTexts) {
-      const [key = "", value = ""] = parameterText.split("=");
-      parameters.set(key.trim().toUpperCase(), value.replace(/"/g, "").trim());
-    }
-    yield {
-      group: qualifiedName.slice(0, nameIndex).toUpperCase(),
-      name: qualifiedName.slice(nameIndex).trim().toUpperCase(),
-      parameters,
-      isQuotedPrintable: QUOTED_PRINTABLE_HEADER.test(header),
-      rawValue: line.slice(headerEnd + 1),
-    };
+    if (parsedHeaders.size > MAX_CACHED_HEADERS) parsedHeaders.clear();
+    const { group, name, parameters, isQuotedPrintable } = getOrInsert(parsedHeaders, header, () =>
+      parseHeader(header),
+    );
+    yield { group, name, parameters, isQuotedPrintable, rawValue: line.slice(headerEnd + 1) };
   }
 }

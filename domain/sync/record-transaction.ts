@@ -35,6 +35,7 @@ export function getIndexValue(record: SyncedRecord, index: string): string | nul
  */
 export class RecordTransaction {
   private readonly entriesByCollection = new Map<Collection, Map<string, RecordChange>>();
+  private readonly emptyValuesByLookup = new Map<string, Set<string>>();
 
   constructor(
     private readonly source: RecordSource,
@@ -50,10 +51,11 @@ export class RecordTransaction {
     const entries = this.getEntries(collection);
     const uniqueIds = [...new Set(ids)];
     const unreadIds = uniqueIds.filter((id) => !entries.has(id));
-    if (unreadIds.length > 0) {
-      this.cacheRecords(collection, await this.source.getMany(collection, unreadIds));
-      for (const id of unreadIds) this.getEntry(collection, id);
+    const sourceIds = this.omitEmptyLookups(collection, "id", unreadIds);
+    if (sourceIds.length > 0) {
+      this.cacheRecords(collection, await this.source.getMany(collection, sourceIds));
     }
+    for (const id of unreadIds) this.getEntry(collection, id);
     return uniqueIds.flatMap((id) => entries.get(id)?.after ?? []);
   }
 
@@ -82,7 +84,10 @@ export class RecordTransaction {
   ): Promise<Item[]> {
     const values = new Set(typeof value === "string" ? [value] : value);
     if (values.size === 0) return [];
-    this.cacheRecords(collection, await this.source.findBy(collection, index, [...values]));
+    const sourceValues = this.omitEmptyLookups(collection, index, [...values]);
+    if (sourceValues.length > 0) {
+      this.cacheRecords(collection, await this.source.findBy(collection, index, sourceValues));
+    }
 
     const matches: Item[] = [];
     for (const { after } of this.getEntries(collection).values()) {
@@ -90,6 +95,13 @@ export class RecordTransaction {
       if (indexValue && values.has(indexValue)) matches.push(after);
     }
     return matches;
+  }
+
+  /** Notes that the source has no record whose `field` equals `value`, so it need not be asked. */
+  markEmptyLookup(collection: Collection, field: string, value: string): void {
+    getOrInsert(this.emptyValuesByLookup, buildLookupKey(collection, field), () => new Set()).add(
+      value,
+    );
   }
 
   /** Inserts or replaces `record`. Read it first unless its id is new: triggers need `before`. */
@@ -128,6 +140,11 @@ export class RecordTransaction {
     return touchedIds;
   }
 
+  private omitEmptyLookups(collection: Collection, field: string, values: string[]): string[] {
+    const emptyValues = this.emptyValuesByLookup.get(buildLookupKey(collection, field));
+    return emptyValues ? values.filter((value) => !emptyValues.has(value)) : values;
+  }
+
   private cacheRecords<Item extends SyncedRecord>(
     collection: Collection<Item>,
     records: readonly Item[],
@@ -152,6 +169,10 @@ export class RecordTransaction {
     const entries = getOrInsert(this.entriesByCollection, collection, () => new Map());
     return entries as Map<string, RecordChange<Item>>;
   }
+}
+
+function buildLookupKey(collection: Collection, field: string): string {
+  return `${collection.name}.${field}`;
 }
 
 function isChanged(entry: RecordChange): boolean {

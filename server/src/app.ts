@@ -3,28 +3,27 @@ import swagger from "@fastify/swagger";
 import { SERVER_TIME_HEADER } from "@kithline/domain/api/headers";
 import { LIMITS } from "@kithline/domain/limits";
 import Fastify, { type FastifyInstance } from "fastify";
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from "fastify-type-provider-zod";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import type { Config } from "./config";
 import type { ServerContext } from "./context";
 import { sendErrorResponse } from "./http/error-responses";
 import { logSerializers } from "./http/log-serializers";
+import { RequestLogController } from "./http/request-log";
 import { registerRouteHandler } from "./http/route-handler";
+import { compileSerializer, compileValidator } from "./http/schema-compilers";
 import { registerSecurityHeaders } from "./http/security-headers";
 import { registerWebApp } from "./http/web-app";
 
 export function createApp(config: Config): FastifyInstance {
   const app = Fastify({
     logger: { level: config.LOG_LEVEL, serializers: logSerializers },
+    logController: new RequestLogController(),
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: config.TRUST_PROXY,
     frameworkErrors: sendErrorResponse,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler((_request, reply) =>
     reply.code(404).send({ code: "not_found", message: "We couldn't find that address." }),

@@ -1,6 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
-import type { MemberContext } from "../context";
 import { definePreparedQuery } from "../db/database";
+import { defineStatement, queryBuilder } from "../db/statements";
+import type { SaveContext } from "./repository";
 import { appliedWritesTable } from "./tables";
 
 const getSelectResultQuery = definePreparedQuery((db) =>
@@ -17,21 +18,19 @@ const getSelectResultQuery = definePreparedQuery((db) =>
     .prepare("select_applied_write"),
 );
 
-const getInsertResultQuery = definePreparedQuery((db) =>
-  db
-    .insert(appliedWritesTable)
-    .values({
-      userId: sql.placeholder("userId"),
-      key: sql.placeholder("key"),
-      command: sql.placeholder("command"),
-      result: sql.placeholder("result"),
-    })
-    .prepare("insert_applied_write"),
+const insertResult = defineStatement(
+  "insert_applied_write",
+  queryBuilder.insert(appliedWritesTable).values({
+    userId: sql.placeholder("userId"),
+    key: sql.placeholder("key"),
+    command: sql.placeholder("command"),
+    result: sql.placeholder("result"),
+  }),
 );
 
 /** Returns the stored result for `key`, or runs `execute`. Needs the member's write lock. */
 export async function executeOnce<Result>(
-  { db, userId }: MemberContext,
+  { db, userId, batch }: SaveContext,
   command: string,
   key: string,
   execute: () => Promise<Result>,
@@ -40,6 +39,6 @@ export async function executeOnce<Result>(
   if (appliedWrite) return appliedWrite.result.value as Result;
 
   const value = await execute();
-  await getInsertResultQuery(db).execute({ userId, key, command, result: { value } });
+  batch.add({ statement: insertResult, values: { userId, key, command, result: { value } } });
   return value;
 }

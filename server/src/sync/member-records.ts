@@ -4,13 +4,14 @@ import { assertWithinLimit, countNetInserts } from "@kithline/domain/sync/collec
 import { type RecordSource, RecordTransaction } from "@kithline/domain/sync/record-transaction";
 import { sql } from "drizzle-orm";
 import type { MemberContext } from "../context";
-import { definePreparedQuery } from "../db/database";
+import { defineStatement, queryBuilder } from "../db/statements";
 import type { PendingFeedChanges } from "./feed-writer";
-import { getRepository, type Repository } from "./repository";
+import { getRepository, type Repository, type SaveContext } from "./repository";
 import { recordCountsTable } from "./tables";
 
-const getAddToCountQuery = definePreparedQuery((db) =>
-  db
+const addToCount = defineStatement(
+  "add_to_record_count",
+  queryBuilder
     .insert(recordCountsTable)
     .values({
       userId: sql.placeholder("userId"),
@@ -21,8 +22,7 @@ const getAddToCountQuery = definePreparedQuery((db) =>
       target: [recordCountsTable.userId, recordCountsTable.collection],
       set: { count: sql`${recordCountsTable.count} + excluded.count` },
     })
-    .returning({ count: recordCountsTable.count })
-    .prepare("add_to_record_count"),
+    .returning({ count: recordCountsTable.count }),
 );
 
 /** Opens the member's records for reading. Changes are saved only through `runWrite`. */
@@ -47,7 +47,7 @@ export function openRecords(
 }
 
 export async function saveRecords(
-  context: MemberContext,
+  context: SaveContext,
   records: RecordTransaction,
   feedChanges: PendingFeedChanges,
 ): Promise<void> {
@@ -57,7 +57,7 @@ export async function saveRecords(
     const repository = getRepository(context, collection.name);
     if (!repository.save) throw new Error(`The "${collection.name}" repository is read-only`);
     const changes = records.listChanges(collection);
-    if (collection.limit) await updateRecordCount(context, collection, countNetInserts(changes));
+    if (collection.limit) updateRecordCount(context, collection, countNetInserts(changes));
     await repository.save(context, changes);
     feedChanges.add(
       [context.userId],
@@ -67,16 +67,17 @@ export async function saveRecords(
   }
 }
 
-async function updateRecordCount(
-  { db, userId }: MemberContext,
+function updateRecordCount(
+  { batch, userId }: SaveContext,
   collection: Collection,
   delta: number,
-): Promise<void> {
+): void {
   if (delta === 0) return;
-  const [row] = await getAddToCountQuery(db).execute({
-    userId,
-    collection: collection.name,
-    delta,
+  batch.add<{ count: number }>({
+    statement: addToCount,
+    values: { userId, collection: collection.name, delta },
+    checkRows([row]) {
+      if (row && delta > 0) assertWithinLimit(collection, row.count);
+    },
   });
-  if (row && delta > 0) assertWithinLimit(collection, row.count);
 }

@@ -1,11 +1,18 @@
 import { buildPage, type Page, type PageQuery } from "@kithline/domain/api/pagination";
 import { createNotFoundError } from "@kithline/domain/errors";
 import type { Collection, SyncedRecord } from "@kithline/domain/sync/collection";
-import { and, eq, getTableColumns, gt, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { MemberContext } from "../context";
 import { equalsAny } from "../db/columns";
-import { type Database, definePreparedQuery } from "../db/database";
+import { selectJsonRows } from "../db/json-rows";
+import {
+  buildStatement,
+  defineStatement,
+  queryBuilder,
+  selectFieldsFrom,
+  runStatement,
+} from "../db/statements";
 import type { Repository } from "./repository";
 
 type OwnedTable = PgTable & { id: AnyPgColumn; ownerId: AnyPgColumn };
@@ -28,32 +35,38 @@ export function createOwnedRepository<Item extends SyncedRecord, Table extends O
   typedTable: Table,
   ...[mapping]: Table["$inferSelect"] extends Item ? [] : [RowMapping<Item, Table["$inferSelect"]>]
 ): OwnedRepository<Item> {
+  type Row = Table["$inferSelect"];
   const table: OwnedTable = typedTable;
   const isOwned = eq(table.ownerId, sql.placeholder("userId"));
-  const getUpsertQuery = definePreparedQuery((db) => prepareUpsert(db, table, collection.name));
-  const selectQueries = new Map(
-    Object.entries(getTableColumns(table)).map(([field, column]) => [
-      field,
-      definePreparedQuery((db) =>
-        db
-          .select()
-          .from(table)
-          .where(and(isOwned, equalsAny(column, sql.placeholder("values"))))
-          .prepare(`select_${collection.name}_by_${field}`),
-      ),
-    ]),
+  const selectWhere = (condition: SQL | undefined): SQL =>
+    sql`${selectFieldsFrom(table)} WHERE ${and(isOwned, condition)}`;
+  const upsertRows = defineStatement(`upsert_${collection.name}`, buildUpsert(table));
+  // PostgreSQL plans an array comparison again at each run, so one value has its own statement.
+  const selectStatements = new Map(
+    Object.entries(getTableColumns(table)).map(([field, column]) => {
+      const name = `select_${collection.name}_by_${field}`;
+      const byValue = defineStatement(name, selectWhere(eq(column, sql.placeholder("value"))));
+      const byValues = defineStatement(
+        `${name}_list`,
+        selectWhere(equalsAny(column, sql.placeholder("values"))),
+      );
+      return [field, { byValue, byValues }];
+    }),
   );
 
-  function convertRows(context: MemberContext, rows: Table["$inferSelect"][]): Item[] {
+  function convertRows(context: MemberContext, rows: Row[]): Item[] {
     return mapping
       ? rows.map((row) => mapping.toRecord(row, context))
       : (rows as unknown as Item[]);
   }
 
   const findBy: OwnedRepository<Item>["findBy"] = async (context, field, values) => {
-    const getQuery = selectQueries.get(field);
-    if (!getQuery) throw new Error(`The table of "${collection.name}" has no column "${field}"`);
-    const rows = await getQuery(context.db).execute({ userId: context.userId, values });
+    const statements = selectStatements.get(field);
+    if (!statements) throw new Error(`The table of "${collection.name}" has no column "${field}"`);
+    const { db, userId } = context;
+    const rows = await (values.length === 1
+      ? runStatement<Row>(db, statements.byValue, { userId, value: values[0] })
+      : runStatement<Row>(db, statements.byValues, { userId, values }));
     return convertRows(context, rows);
   };
 
@@ -64,16 +77,14 @@ export function createOwnedRepository<Item extends SyncedRecord, Table extends O
 
     async listPage(context, { cursor, limit }, filter) {
       const isAfterCursor = cursor ? gt(table.id, cursor) : undefined;
-      const rows = await context.db
-        .select()
-        .from(table)
-        .where(and(eq(table.ownerId, context.userId), isAfterCursor, filter))
-        .orderBy(table.id)
-        .limit(limit + 1);
+      const statement = buildStatement(
+        sql`${selectWhere(and(isAfterCursor, filter))} ORDER BY ${table.id} LIMIT ${limit + 1}`,
+      );
+      const rows = await runStatement<Row>(context.db, statement, { userId: context.userId });
       return buildPage(convertRows(context, rows), limit, (record) => record.id);
     },
 
-    async save({ db, userId }, changes) {
+    async save({ db, userId, batch }, changes) {
       // Removals go first, so that a merge can move a unique value to the surviving record.
       const removedIds = changes.flatMap(({ id, after }) => (after ? [] : id));
       if (removedIds.length > 0) {
@@ -85,34 +96,30 @@ export function createOwnedRepository<Item extends SyncedRecord, Table extends O
         after ? { ...(mapping?.toRow(after) ?? after), ownerId: userId } : [],
       );
       if (rows.length === 0) return;
-      const { rowCount } = await getUpsertQuery(db).execute({ rows: JSON.stringify(rows) });
-      // A row is skipped only when its id belongs to another member.
-      if (rowCount !== rows.length) throw createNotFoundError(collection.label);
+      batch.add({
+        statement: upsertRows,
+        values: { rows: JSON.stringify(rows) },
+        checkRows(savedRows) {
+          // A row is skipped only when its id belongs to another member.
+          if (savedRows.length !== rows.length) throw createNotFoundError(collection.label);
+        },
+      });
     },
   };
 }
 
-interface UpsertQuery {
-  execute(parameters: { rows: string }): Promise<{ rowCount: number | null }>;
-}
-
 /** The rows travel as one JSON parameter, so one prepared statement serves any number of them. */
-function prepareUpsert(db: Database, table: OwnedTable, name: string): UpsertQuery {
-  const columns = Object.entries(getTableColumns(table));
-  const columnTypes = sql.join(
-    columns.map(([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`),
-    sql`, `,
-  );
-  const assignments = columns.map(
+function buildUpsert(table: OwnedTable): SQLWrapper {
+  const assignments = Object.entries(getTableColumns(table)).map(
     ([field, column]) => [field, sql`excluded.${sql.identifier(column.name)}`] as const,
   );
-  return db
+  return queryBuilder
     .insert(table)
-    .select(sql`SELECT * FROM json_to_recordset(${sql.placeholder("rows")}) AS r(${columnTypes})`)
+    .select(selectJsonRows(table))
     .onConflictDoUpdate({
       target: table.id,
       set: Object.fromEntries(assignments),
       setWhere: sql`${table.ownerId} = excluded.${sql.identifier(table.ownerId.name)}`,
     })
-    .prepare(`upsert_${name}`);
+    .returning({ isSaved: sql`true`.as("isSaved") });
 }

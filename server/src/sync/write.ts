@@ -1,13 +1,13 @@
 import type { Collection } from "@kithline/domain/sync/collection";
 import type { RecordTransaction } from "@kithline/domain/sync/record-transaction";
-import { SYNC_NUDGE_EVENT } from "@kithline/domain/sync/routes";
 import type { PoolClient } from "pg";
 import type { ServerContext } from "../context";
 import { getDatabase } from "../db/database";
 import { getSqlState, SQL_STATES } from "../db/errors";
-import { getUserRoom } from "../sockets/rooms";
+import { StatementBatch } from "../db/statement-batch";
 import { PendingFeedChanges } from "./feed-writer";
 import { openRecords, saveRecords } from "./member-records";
+import { nudgeDevices } from "./nudges";
 
 const MAX_RETRY_COUNT = 3;
 // A foreign key fails when a row that `work` read was deleted meanwhile. A retry reads it afresh.
@@ -21,6 +21,8 @@ type AfterCommitCallback = (context: ServerContext) => unknown;
 /** One database transaction. Its `db` is that transaction. */
 export interface Write extends ServerContext {
   now: string;
+  /** Writes that nothing reads back. They are sent at the next `flushRecords`, or before commit. */
+  batch: StatementBatch;
   /** Locks a member's records and opens them. Their changes are saved at commit. */
   lockRecords(userId: string): Promise<RecordTransaction>;
   /** Saves a member's changes before commit. That `RecordTransaction` is then for reading only. */
@@ -79,6 +81,7 @@ async function runTransaction<Result>(
     ...context,
     db: getDatabase(client),
     now: new Date().toISOString(),
+    batch: new StatementBatch(),
     markChanged: (userIds, collection, ids) => feedChanges.add(userIds, collection, ids),
     afterCommit: (callback) => callbacks.push(callback),
     async lockRecords(userId) {
@@ -93,16 +96,16 @@ async function runTransaction<Result>(
       const records = recordsByUserId.get(userId);
       recordsByUserId.delete(userId);
       if (records) await saveRecords({ ...write, userId }, records, feedChanges);
+      await write.batch.execute(client);
     },
   };
 
   const result = await work(write);
   for (const userId of recordsByUserId.keys()) await write.flushRecords(userId);
+  await write.batch.execute(client);
   await feedChanges.save(client);
   await client.query("COMMIT");
 
-  const rooms = feedChanges.listUserIds().map(getUserRoom);
-  // An empty room list would broadcast to every socket.
-  if (rooms.length > 0) context.sockets.to(rooms).emit(SYNC_NUDGE_EVENT);
+  nudgeDevices(context.sockets, feedChanges.listUserIds());
   return result;
 }

@@ -1,11 +1,12 @@
 import type { RouteResponse } from "@kithline/domain/api/route";
 import { findContact } from "@kithline/domain/contacts/aliases";
 import { saveScan } from "@kithline/domain/exchange/commands";
-import type { ScanResult } from "@kithline/domain/exchange/meeting";
+import { deriveContactId, type ScanResult } from "@kithline/domain/exchange/meeting";
 import { getEarlierInstant } from "@kithline/domain/instants";
 import type { RecordTransaction } from "@kithline/domain/sync/record-transaction";
 import { handleCommand } from "../../sync/command-handler";
-import { findWebCard, getCardByShareToken, grantCardAccess } from "../profile/cards";
+import { batchCardGrant, findWebCard, getCardByShareToken } from "../profile/cards";
+import { markEmptyScanLookups } from "./scan-lookups";
 import { shareCardBack } from "./share-back";
 
 export async function respondWithContact(
@@ -24,12 +25,14 @@ export const scanHandler = handleCommand(saveScan, {
     return recipient ? [recipient.card.id] : [];
   },
   async execute(request) {
-    const { input, userId, records } = request;
+    const { db, input, userId, records } = request;
     const card = await getCardByShareToken(request, input.shareToken);
-    const result = await saveScan.apply(records, input, card);
+    const contactId = input.contactId ?? deriveContactId(input.id);
+    await markEmptyScanLookups(db, records, { scanId: input.id, contactId, memberId: card.id });
+    const result = await saveScan.apply(records, { ...input, contactId }, card);
     if (result.outcome === "self") return result;
 
-    await grantCardAccess(request, userId, [card.id]);
+    batchCardGrant(request, userId, card.id);
     if (input.shareBack) {
       const metAt = getEarlierInstant(input.at, records.now);
       await shareCardBack(request, { senderId: userId, recipientId: card.id, metAt });

@@ -5,6 +5,8 @@ import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import type { MemberContext, ServerContext } from "../../context";
 import { equalsAny } from "../../db/columns";
 import { definePreparedQuery } from "../../db/database";
+import { defineStatement, queryBuilder, runStatement } from "../../db/statements";
+import type { Write } from "../../sync/write";
 import { signMediaUrl } from "../media/media-urls";
 import { blocksTable, cardGrantsTable, type UserRow, usersTable } from "./tables";
 
@@ -18,6 +20,22 @@ export function buildNotBlockedCondition(first: UserIdExpression, second: UserId
        OR (${blockerId} = ${second} AND ${blockedId} = ${first}))`;
 }
 
+const cardColumns = {
+  id: usersTable.id,
+  name: usersTable.name,
+  title: usersTable.title,
+  company: usersTable.company,
+  phone: usersTable.phone,
+  email: usersTable.email,
+  bio: usersTable.bio,
+  photoMediaId: usersTable.photoMediaId,
+  socialLinks: usersTable.socialLinks,
+  sharedFields: usersTable.sharedFields,
+  shareToken: usersTable.shareToken,
+};
+
+type CardRow = Pick<UserRow, keyof typeof cardColumns>;
+
 const viewerIdParameter = sql.placeholder("viewerId");
 const isVisibleToViewer = and(
   sql`${usersTable.name} <> ''`,
@@ -26,7 +44,7 @@ const isVisibleToViewer = and(
 
 const getMemberByShareTokenQuery = definePreparedQuery((db) =>
   db
-    .select()
+    .select(cardColumns)
     .from(usersTable)
     .where(and(eq(usersTable.shareToken, sql.placeholder("shareToken")), isVisibleToViewer))
     .prepare("select_member_by_share_token"),
@@ -34,7 +52,7 @@ const getMemberByShareTokenQuery = definePreparedQuery((db) =>
 
 const getMembersWithGrantsQuery = definePreparedQuery((db) =>
   db
-    .select({ member: usersTable, grantedViewerId: cardGrantsTable.viewerId })
+    .select({ member: cardColumns, grantedViewerId: cardGrantsTable.viewerId })
     .from(usersTable)
     .leftJoin(
       cardGrantsTable,
@@ -47,23 +65,23 @@ const getMembersWithGrantsQuery = definePreparedQuery((db) =>
     .prepare("select_members_with_grants"),
 );
 
-const getInsertGrantsQuery = definePreparedQuery((db) =>
-  db
+const insertGrants = defineStatement(
+  "insert_card_grants",
+  queryBuilder
     .insert(cardGrantsTable)
     .select(sql`SELECT ${viewerIdParameter}::uuid, unnest(${sql.placeholder("memberIds")}::uuid[])`)
-    .onConflictDoNothing()
-    .prepare("insert_card_grants"),
+    .onConflictDoNothing(),
 );
 
 /**
  * The only place where a member's profile becomes something that another person sees. A `null`
  * viewer is a visitor to the web card, whose photo address expires with the code.
  */
-function presentCard(viewer: MemberContext | null, member: UserRow, hasFullAccess: boolean): Card {
+function presentCard(viewer: MemberContext | null, member: CardRow, hasFullAccess: boolean): Card {
   const { photoMediaId, shareToken } = member;
   const photoUrl =
     photoMediaId && (viewer ? signMediaUrl(viewer, photoMediaId) : `/cards/${shareToken}/photo`);
-  return buildCard({ ...member, photoUrl }, hasFullAccess ? "full" : "public");
+  return buildCard({ photoUrl, ...member }, hasFullAccess ? "full" : "public");
 }
 
 export interface WebCard {
@@ -127,5 +145,10 @@ export async function grantCardAccess(
   viewerId: string,
   memberIds: readonly string[],
 ): Promise<void> {
-  await getInsertGrantsQuery(db).execute({ viewerId, memberIds });
+  await runStatement(db, insertGrants, { viewerId, memberIds });
+}
+
+/** Saves the round trip of `grantCardAccess`, for a write that does not read the grant back. */
+export function batchCardGrant({ batch }: Write, viewerId: string, memberId: string): void {
+  batch.add({ statement: insertGrants, values: { viewerId, memberIds: [memberId] } });
 }
