@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from "node:zlib";
 import compress from "@fastify/compress";
 import swagger from "@fastify/swagger";
 import { SERVER_TIME_HEADER } from "@kithline/domain/api/headers";
@@ -13,6 +14,8 @@ import { registerRouteHandler } from "./http/route-handler";
 import { compileSerializer, compileValidator } from "./http/schema-compilers";
 import { registerSecurityHeaders } from "./http/security-headers";
 import { registerWebApp } from "./http/web-app";
+
+const COMPRESSION_CHUNK_BYTES = 64 * 1_024;
 
 export function createApp(config: Config): FastifyInstance {
   const app = Fastify({
@@ -42,8 +45,12 @@ export async function registerAppRoutes(
   await registerSecurityHeaders(app, context.config);
   // The fastest level already shrinks a sync page several times over.
   await app.register(compress, {
-    encodings: ["gzip"],
-    zlibOptions: { level: 1 },
+    encodings: ["br", "gzip"],
+    brotliOptions: {
+      chunkSize: COMPRESSION_CHUNK_BYTES,
+      params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 },
+    },
+    zlibOptions: { chunkSize: COMPRESSION_CHUNK_BYTES, level: 1 },
     threshold: 4_096,
     globalDecompression: false,
   });

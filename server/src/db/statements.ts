@@ -36,9 +36,9 @@ export function defineStatement(name: string, query: SQLWrapper): NamedStatement
   return { ...buildStatement(query), name };
 }
 
-/** Selects every column of `table` under its field name. */
-export function selectFieldsFrom(table: PgTable): SQL {
-  const fields = Object.entries(getTableColumns(table)).map(
+/** Selects `columns` of `table` under their field names. */
+export function selectFieldsFrom(table: PgTable, columns = getTableColumns(table)): SQL {
+  const fields = Object.entries(columns).map(
     ([field, column]) => sql`${column} AS ${sql.identifier(field)}`,
   );
   return sql`SELECT ${sql.join(fields, sql`, `)} FROM ${table}`;

@@ -4,7 +4,8 @@ import { DomainError } from "@kithline/domain/errors";
 import { eq, sql } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import type { ServerContext } from "../../context";
-import { definePreparedQuery } from "../../db/database";
+import { defineBatchedLookup } from "../../db/batched-lookup";
+import { selectFieldsFrom } from "../../db/statements";
 import { getSessionRoom } from "../../sockets/rooms";
 import { getUser } from "../profile/user-repository";
 import { sessionsTable } from "./tables";
@@ -14,12 +15,10 @@ export interface SessionIdentity {
   userId: string;
 }
 
-const getSessionQuery = definePreparedQuery((db) =>
-  db
-    .select({ sessionId: sessionsTable.id, userId: sessionsTable.userId })
-    .from(sessionsTable)
-    .where(eq(sessionsTable.tokenHash, sql.placeholder("tokenHash")))
-    .prepare("select_session"),
+const findSessionByHash = defineBatchedLookup<{ tokenHash: string }, SessionIdentity>(
+  "select_sessions",
+  sql`${selectFieldsFrom(sessionsTable, { sessionId: sessionsTable.id, userId: sessionsTable.userId })}
+    WHERE ${sessionsTable.tokenHash} = lookup.key->>'tokenHash'`,
 );
 
 function hashToken(token: string): string {
@@ -37,8 +36,7 @@ export async function findSession(
   token: unknown,
 ): Promise<SessionIdentity | undefined> {
   if (typeof token !== "string") return undefined;
-  const [identity] = await getSessionQuery(db).execute({ tokenHash: hashToken(token) });
-  return identity;
+  return findSessionByHash(db, { tokenHash: hashToken(token) });
 }
 
 export async function authenticateRequest(

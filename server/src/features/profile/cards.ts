@@ -3,14 +3,15 @@ import { buildCard, type Card } from "@kithline/domain/profile/card";
 import { and, eq, type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import type { MemberContext, ServerContext } from "../../context";
+import { defineBatchedLookup } from "../../db/batched-lookup";
 import { equalsAny } from "../../db/columns";
 import { definePreparedQuery } from "../../db/database";
-import { defineStatement, queryBuilder, runStatement } from "../../db/statements";
+import { defineStatement, queryBuilder, runStatement, selectFieldsFrom } from "../../db/statements";
 import type { Write } from "../../sync/write";
 import { signMediaUrl } from "../media/media-urls";
 import { blocksTable, cardGrantsTable, type UserRow, usersTable } from "./tables";
 
-type UserIdExpression = string | AnyPgColumn | Placeholder;
+type UserIdExpression = string | AnyPgColumn | Placeholder | SQL;
 
 /** True when neither member has blocked the other. */
 export function buildNotBlockedCondition(first: UserIdExpression, second: UserIdExpression): SQL {
@@ -37,17 +38,19 @@ const cardColumns = {
 type CardRow = Pick<UserRow, keyof typeof cardColumns>;
 
 const viewerIdParameter = sql.placeholder("viewerId");
-const isVisibleToViewer = and(
-  sql`${usersTable.name} <> ''`,
-  buildNotBlockedCondition(usersTable.id, viewerIdParameter),
-);
 
-const getMemberByShareTokenQuery = definePreparedQuery((db) =>
-  db
-    .select(cardColumns)
-    .from(usersTable)
-    .where(and(eq(usersTable.shareToken, sql.placeholder("shareToken")), isVisibleToViewer))
-    .prepare("select_member_by_share_token"),
+function buildVisibleCondition(viewerId: UserIdExpression): SQL | undefined {
+  return and(sql`${usersTable.name} <> ''`, buildNotBlockedCondition(usersTable.id, viewerId));
+}
+
+const findMemberByShareToken = defineBatchedLookup<
+  { shareToken: string; viewerId: string | null },
+  CardRow
+>(
+  "select_members_by_share_token",
+  sql`${selectFieldsFrom(usersTable, cardColumns)}
+    WHERE ${usersTable.shareToken} = lookup.key->>'shareToken'
+      AND ${buildVisibleCondition(sql`(lookup.key->>'viewerId')::uuid`)}`,
 );
 
 const getMembersWithGrantsQuery = definePreparedQuery((db) =>
@@ -61,7 +64,12 @@ const getMembersWithGrantsQuery = definePreparedQuery((db) =>
         eq(cardGrantsTable.viewerId, viewerIdParameter),
       ),
     )
-    .where(and(equalsAny(usersTable.id, sql.placeholder("memberIds")), isVisibleToViewer))
+    .where(
+      and(
+        equalsAny(usersTable.id, sql.placeholder("memberIds")),
+        buildVisibleCondition(viewerIdParameter),
+      ),
+    )
     .prepare("select_members_with_grants"),
 );
 
@@ -96,7 +104,7 @@ export async function findWebCard(
   { db }: ServerContext,
   shareToken: string,
 ): Promise<WebCard | undefined> {
-  const [member] = await getMemberByShareTokenQuery(db).execute({ viewerId: null, shareToken });
+  const member = await findMemberByShareToken(db, { viewerId: null, shareToken });
   if (!member) return undefined;
   const card = presentCard(null, member, true);
   return { card, shareToken, photoMediaId: card.photoUrl ? member.photoMediaId : null };
@@ -107,8 +115,7 @@ export async function getCardByShareToken(
   viewer: MemberContext,
   shareToken: string,
 ): Promise<Card> {
-  const query = getMemberByShareTokenQuery(viewer.db);
-  const [member] = await query.execute({ viewerId: viewer.userId, shareToken });
+  const member = await findMemberByShareToken(viewer.db, { viewerId: viewer.userId, shareToken });
   if (!member) throw createCodeExpiredError();
   return presentCard(viewer, member, true);
 }
