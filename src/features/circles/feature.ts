@@ -1,6 +1,5 @@
 import CircleDashedIcon from "lucide-react-native/icons/circle-dashed";
 import type { AppFeature } from "core/features/feature";
-import { CircleNotices } from "./components/CircleNotices";
 import { ContactCircleBadges, ContactCirclesSection } from "./components/ContactCircles";
 import { InviteCodeSheet } from "./components/InviteCodeSheet";
 import {
@@ -33,7 +32,6 @@ export const circlesFeature: AppFeature = {
   },
   slots: {
     newMenu: NewCircleMenuItem,
-    homeNotices: CircleNotices,
     contactBadges: ContactCircleBadges,
     contactMenu: FileContactMenuItem,
     contactDetails: ContactCirclesSection,

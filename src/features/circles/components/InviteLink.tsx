@@ -1,19 +1,15 @@
 import type { Circle } from "@kithline/domain/circles/circle";
 import { circleRoutes } from "@kithline/domain/circles/routes";
-import { buildWebLink, formatCode } from "@kithline/domain/codes/codes";
 import RefreshIcon from "lucide-react-native/icons/refresh-cw";
-import ShareIcon from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
-import { useServices } from "core/services/use-services";
 import { useFullBrightness } from "features/exchange";
 import { Button } from "shared/components/Button";
 import { DetailLine } from "shared/components/DetailLine";
 import { Panel } from "shared/components/Panel";
-import { QrCode } from "shared/components/QrCode";
+import { ShareCodeButton } from "shared/components/ShareCodeButton";
 import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
-import { showErrorToast, showToast } from "shared/components/Toast";
-import { useAsyncAction } from "shared/hooks/use-async-action";
+import { WebLinkQrCode } from "shared/components/WebLinkQrCode";
 import { useConfirm } from "shared/hooks/use-confirm";
 import { useUser } from "store/session/use-user";
 import { callRouteAndPull } from "store/sync/thunks";
@@ -29,14 +25,8 @@ export function InviteLink({
 }): ReactNode {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const { serverUrl, sharing } = useServices();
   const isOwner = useUser().id === circle.ownerId;
-  const link = buildWebLink(serverUrl, inviteCode);
   useFullBrightness();
-
-  const share = useAsyncAction(async () => {
-    if ((await sharing.shareText(link)) === "copied") showToast("Link copied.");
-  }, showErrorToast);
 
   function confirmReset(): void {
     confirm({
@@ -62,12 +52,7 @@ export function InviteLink({
             {formatCircleSummary(circle)}
           </Text>
         </Column>
-        <Column align="center" gap="md">
-          <QrCode label="Invite QR code" value={link} size={252} />
-          <Text selectable variant="small" color="secondary">
-            {formatCode(inviteCode)}
-          </Text>
-        </Column>
+        <WebLinkQrCode label="Invite QR code" code={inviteCode} size={252} />
       </Panel>
       <Row gap="sm">
         {isOwner && (
@@ -79,13 +64,7 @@ export function InviteLink({
             onPress={confirmReset}
           />
         )}
-        <Button
-          fill
-          variant="secondary"
-          icon={ShareIcon}
-          label="Share link"
-          onPress={() => share.run()}
-        />
+        <ShareCodeButton fill variant="secondary" label="Share link" code={inviteCode} />
       </Row>
       <DetailLine icon={getCircleKind(circle).icon} text={accessText} />
     </Column>

@@ -10,6 +10,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
+import { ExpandablePanel } from "shared/components/ExpandablePanel";
 import { Icon } from "shared/components/Icon";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { SkeletonList } from "shared/components/Skeleton";
@@ -17,9 +18,9 @@ import { Column, Row } from "shared/components/Stack";
 import { useIsLoading } from "store/records/use-records";
 import { useAppSelector } from "store/use-store";
 import { formatCircleSummary } from "../circle-display";
-import { CircleNotices } from "../components/CircleNotices";
 import { CircleRow } from "../components/CircleRow";
 import { selectFiledContactsByCircleId } from "../filing";
+import { useCircleNotices } from "../hooks/use-circle-notices";
 import { useCircles } from "../hooks/use-circles";
 import { useNewCircleSheet } from "../hooks/use-new-circle-sheet";
 
@@ -39,29 +40,38 @@ function OwnCircleRow({ circle }: { circle: Circle }): ReactNode {
   );
 }
 
+/** A string is a heading. Every event adds a circle, so those are listed apart. */
+function buildRows(circles: readonly Circle[]): (string | Circle)[] {
+  const sections = {
+    "Your circles": circles.filter((circle) => !circle.eventId),
+    "From events": circles.filter((circle) => circle.eventId),
+  };
+  return Object.entries(sections).flatMap(([title, sectionCircles]) =>
+    sectionCircles.length > 0 ? [title, ...sectionCircles] : [],
+  );
+}
+
 export function CirclesPage(): ReactNode {
   const circles = useCircles();
   const isLoading = useIsLoading(circleCollection);
   const { openPage } = useAppNavigation();
   const openNewCircleSheet = useNewCircleSheet();
+  const noticeRows = useCircleNotices({ includesOwnRequests: true });
 
   const header = (
-    <>
-      <Column gutter gap="md">
-        <Row gap="sm">
-          <Button
-            fill
-            variant="secondary"
-            icon={CompassIcon}
-            label="Discover"
-            onPress={() => openPage("DiscoverCircles")}
-          />
-          <Button fill icon={PlusIcon} label="Create" onPress={openNewCircleSheet} />
-        </Row>
-        <CircleNotices includesOwnRequests />
-      </Column>
-      {circles.length > 0 && <SectionHeading title="Your circles" />}
-    </>
+    <Column gutter gap="md">
+      <Row gap="sm">
+        <Button
+          fill
+          variant="secondary"
+          icon={CompassIcon}
+          label="Discover"
+          onPress={() => openPage("DiscoverCircles")}
+        />
+        <Button fill icon={PlusIcon} label="Create" onPress={openNewCircleSheet} />
+      </Row>
+      <ExpandablePanel rows={noticeRows} />
+    </Column>
   );
   if (circles.length === 0 && !isLoading) {
     return (
@@ -77,12 +87,15 @@ export function CirclesPage(): ReactNode {
   }
   return (
     <FlashList
-      data={circles}
-      keyExtractor={(circle) => circle.id}
+      data={buildRows(circles)}
+      keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
+      getItemType={(row) => typeof row}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={<SkeletonList />}
-      renderItem={({ item }) => <OwnCircleRow circle={item} />}
+      renderItem={({ item }) =>
+        typeof item === "string" ? <SectionHeading title={item} /> : <OwnCircleRow circle={item} />
+      }
     />
   );
 }

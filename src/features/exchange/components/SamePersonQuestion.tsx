@@ -40,6 +40,11 @@ export function SamePersonQuestion({ choice }: { choice: SamePersonChoice }): Re
 }
 
 const styles = StyleSheet.create({
-  panel: { marginTop: spacing.md, padding: spacing.md, paddingBottom: spacing.xs },
+  panel: {
+    marginTop: spacing.md,
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   answers: { columnGap: spacing.sm, marginTop: spacing.xs },
 });

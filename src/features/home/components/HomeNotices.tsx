@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useCircleNotices } from "features/circles";
 import { useEventNotices } from "features/events";
 import { useExchangeNotices } from "features/exchange";
 import { ExpandablePanel } from "shared/components/ExpandablePanel";
@@ -7,5 +8,6 @@ import { ExpandablePanel } from "shared/components/ExpandablePanel";
 export function HomeNotices(): ReactNode {
   const eventRows = useEventNotices();
   const exchangeRows = useExchangeNotices();
-  return <ExpandablePanel rows={[...eventRows, ...exchangeRows]} />;
+  const circleRows = useCircleNotices();
+  return <ExpandablePanel rows={[...eventRows, ...exchangeRows, ...circleRows]} />;
 }
