@@ -185,7 +185,7 @@ test("the follow-up under People I met adds a reminder for each person", async (
   await tap(page, /Your event/);
   await tap(page, "People I met");
   await tap(page, "Follow up with 1 person");
-  await tap(page, /^Remind me/);
+  await tap(page, "Add reminder");
 
   await tap(page, "Save");
 

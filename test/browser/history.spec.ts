@@ -25,7 +25,7 @@ test("a folded row leads to its place, where one form logs for everyone", async 
   await expect(getText(page, "3 people over 2 days")).toBeVisible();
   await page.reload();
   await tap(page, "Follow up with 3 people");
-  await tap(page, /^Log for all/);
+  await tap(page, /^Log interaction/);
   await tap(page, "Email");
 
   await expect.poll(() => listInteractions(ana)).toHaveLength(3);

@@ -165,7 +165,7 @@ test("a selection gets a goal and a reminder for each contact", async ({ openApp
   await tap(page, "Contacts", "tab");
   await getControl(page, /^Ben Adler/).click({ delay: 700 });
   await tap(page, /^Ivy Chen/, "checkbox");
-  for (const action of [/^Set a goal for each/, /^Remind me/]) {
+  for (const action of [/^Set goal/, /^Add reminder/]) {
     await tap(page, "Actions");
     await tap(page, action);
     await tap(page, "Save");

@@ -1,6 +1,6 @@
 import type { AppFeature } from "core/features/feature";
-import { LogForAllMenuItem, LogMenuItem } from "./components/LogMenuItems";
+import { GroupLogMenuItem, LogMenuItem } from "./components/LogMenuItems";
 
 export const timelineFeature: AppFeature = {
-  slots: { contactMenu: LogMenuItem, contactGroupMenu: LogForAllMenuItem },
+  slots: { contactMenu: LogMenuItem, contactGroupMenu: GroupLogMenuItem },
 };

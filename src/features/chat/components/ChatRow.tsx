@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { type ForegroundColor, radius, spacing } from "core/theme/theme";
 import { createThemedStyles } from "core/theme/use-theme";
+import { useBlocking } from "features/safety";
 import { Avatar } from "shared/components/Avatar";
 import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
@@ -23,6 +24,8 @@ interface Preview {
   text: string;
 }
 
+const BLOCKED_PREVIEW: Preview = { text: "Blocked" };
+
 function buildPreview({ member, lastMessage, unreadCount }: ChatSummary, draft: string): Preview {
   if (draft.trim() && unreadCount === 0)
     return { prefix: "Draft", prefixColor: "amber", text: draft };
@@ -37,12 +40,17 @@ export function ChatRow({ chat, now }: { chat: ChatSummary; now: DateTime }): Re
   const { openPage } = useAppNavigation();
   const { member, unreadCount } = chat;
   const [draft] = usePreference(getDraftPreference(member.id));
+  const { isBlocked } = useBlocking(member);
 
   const isUnread = unreadCount > 0;
   const { createdAt } = chat.lastMessage;
   const time =
     countDaysSince(createdAt, now) > 0 ? formatDay(createdAt, now) : formatTime(createdAt);
-  const { prefix, prefixColor = "hint", text } = buildPreview(chat, draft);
+  const {
+    prefix,
+    prefixColor = "hint",
+    text,
+  } = isBlocked ? BLOCKED_PREVIEW : buildPreview(chat, draft);
   const line = text.slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, " ");
   const unreadLabel = isUnread && `${unreadCount} unread`;
 

@@ -1,8 +1,12 @@
 import { setUnreadEmail } from "@kithline/domain/chat/commands";
 import { unreadEmailSettingCollection } from "@kithline/domain/chat/email-setting";
+import MailIcon from "lucide-react-native/icons/mail";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { spacing } from "core/theme/theme";
+import { IconBadge } from "shared/components/IconBadge";
 import { SectionHeading } from "shared/components/SectionHeading";
-import { Column } from "shared/components/Stack";
+import { Column, Row } from "shared/components/Stack";
 import { showErrorToast } from "shared/components/Toast";
 import { Toggle } from "shared/components/Toggle";
 import { useRecord } from "store/records/use-records";
@@ -23,14 +27,19 @@ export function ChatSettings(): ReactNode {
   return (
     <>
       <SectionHeading title="Messages" />
-      <Column gutter>
-        <Toggle
-          label="Email me what I missed"
-          description="Unread messages and invitations, at most once a day and never with their text."
-          value={setting?.isEnabled ?? true}
-          onChange={saveSetting}
-        />
-      </Column>
+      <Row gutter gap="md" style={styles.row}>
+        <IconBadge icon={MailIcon} tone="blue" size={36} />
+        <Column fill>
+          <Toggle
+            label="Email me what I missed"
+            description="At most once a day, and never with what a message says"
+            value={setting?.isEnabled ?? true}
+            onChange={saveSetting}
+          />
+        </Column>
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });

@@ -9,6 +9,8 @@ import { IconButton } from "shared/components/IconButton";
 import { Page } from "shared/components/Page";
 import { PillTabs } from "shared/components/PillTabs";
 import { Column } from "shared/components/Stack";
+import { useNow } from "shared/hooks/use-now";
+import { formatInstant } from "shared/utils/dates";
 import { useUser } from "store/session/use-user";
 import { AboutTab } from "../components/AboutTab";
 import { AttendeesTab } from "../components/AttendeesTab";
@@ -39,10 +41,17 @@ function CheckInsTab({ event, header }: EventTabProps): ReactNode {
   );
 }
 
+/** After an event, who came matters more than the tickets. */
+function chooseInitialTab(isOrganizer: boolean, hasEnded: boolean): typeof AboutTab {
+  if (isOrganizer) return hasEnded ? CheckInsTab : TicketsTab;
+  return hasEnded ? AttendeesTab : MyTicketTab;
+}
+
 function EventView({ event }: { event: EventRecord }): ReactNode {
   const { openDrawer } = useDrawer();
   const isOrganizer = useUser().id === event.organizerId;
-  const [Tab, setTab] = useState(() => (isOrganizer ? TicketsTab : MyTicketTab));
+  const hasEnded = event.endAt <= formatInstant(useNow("minute"));
+  const [Tab, setTab] = useState(() => chooseInitialTab(isOrganizer, hasEnded));
   useAttendeeRefresh(event.circleId);
 
   const header = (

@@ -53,6 +53,8 @@ export function CircleGoalMenuItem({ circleId }: SlotProps["circleMenu"]): React
 }
 
 export function GroupGoalMenuItem({ contacts }: SlotProps["contactGroupMenu"]): ReactNode {
+  const [contact] = contacts;
+  if (contact && contacts.length === 1) return <ContactGoalMenuItem contact={contact} />;
   const sheet = <GroupGoalFormSheet targets={contacts.map(buildContactTarget)} />;
-  return <GoalMenuItem label="Set a goal for each" sheet={sheet} />;
+  return <GoalMenuItem label="Set goal" description="One for each person" sheet={sheet} />;
 }

@@ -1,8 +1,6 @@
-import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import TargetIcon from "lucide-react-native/icons/target";
 import type { ReactNode } from "react";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
-import { Icon } from "shared/components/Icon";
 import { MenuItem } from "shared/components/MenuItem";
 
 export function GoalSettings(): ReactNode {
@@ -10,9 +8,9 @@ export function GoalSettings(): ReactNode {
   return (
     <MenuItem
       icon={TargetIcon}
+      tone="violet"
       label="Goals"
       description="How often you keep in touch"
-      trailing={<Icon icon={ChevronRightIcon} color="hint" />}
       onPress={() => openPage("Goals")}
     />
   );

@@ -23,7 +23,13 @@ export function NotificationSettings(): ReactNode {
     <>
       <SectionHeading title="Reminders" />
       <ListRow
-        leading={<IconBadge icon={permission === "granted" ? BellIcon : BellOffIcon} size={36} />}
+        leading={
+          <IconBadge
+            icon={permission === "granted" ? BellIcon : BellOffIcon}
+            tone="amber"
+            size={36}
+          />
+        }
         title="Notifications"
         subtitle={status}
         hasDivider={false}

@@ -47,8 +47,7 @@ export function GroupReminderMenuItem({ contacts }: SlotProps["contactGroupMenu"
       : `One for each of ${contacts.length.toLocaleString()} people`;
   return (
     <ReminderMenuItem
-      label="Remind me"
-      hint="One reminder for each person"
+      hint={contacts.length > 1 ? "One for each person" : undefined}
       description={description}
       contactIds={contacts.map((contact) => contact.id)}
       defaults={{ title: "Follow up" }}

@@ -15,6 +15,7 @@ export function SafetySettings(): ReactNode {
       <SectionHeading title="Privacy" />
       <MenuItem
         icon={BanIcon}
+        tone="red"
         label="Blocked members"
         description={blockedCount > 0 ? formatCount(blockedCount, "member") : "Nobody is blocked"}
         onPress={() => openPage("BlockedMembers")}

@@ -4,27 +4,19 @@ import type { SlotProps } from "core/features/feature";
 import { MenuItem } from "shared/components/MenuItem";
 import { useOpenLogSheet } from "../hooks/use-open-log-sheet";
 
-export function LogMenuItem({ contact }: SlotProps["contactMenu"]): ReactNode {
+export function GroupLogMenuItem({ contacts }: SlotProps["contactGroupMenu"]): ReactNode {
   const openLogSheet = useOpenLogSheet();
   return (
     <MenuItem
       icon={NotebookPenIcon}
       tone="accent"
       label="Log interaction"
-      onPress={() => openLogSheet([contact])}
+      description={contacts.length > 1 ? "One entry on each timeline" : undefined}
+      onPress={() => openLogSheet(contacts)}
     />
   );
 }
 
-export function LogForAllMenuItem({ contacts }: SlotProps["contactGroupMenu"]): ReactNode {
-  const openLogSheet = useOpenLogSheet();
-  return (
-    <MenuItem
-      icon={NotebookPenIcon}
-      tone="accent"
-      label="Log for all"
-      description="Add one entry to each timeline"
-      onPress={() => openLogSheet(contacts)}
-    />
-  );
+export function LogMenuItem({ contact }: SlotProps["contactMenu"]): ReactNode {
+  return <GroupLogMenuItem contacts={[contact]} />;
 }
