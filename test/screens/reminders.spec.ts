@@ -1,7 +1,7 @@
 import { circleRoutes } from "@kithline/domain/circles/routes";
 import { createId } from "@kithline/domain/ids";
 import { TEST_ACCOUNTS } from "../../dev/test-accounts";
-import { getControl, getText, signInWithoutSync, tap } from "../support/app-actions";
+import { getText, signInWithoutSync, tap } from "../support/app-actions";
 import { test } from "../support/browser-fixtures";
 import { setNetworkMode } from "../support/browser-network";
 import { getInstantDaysAgo, putCall, putContact } from "../support/contact-records";

@@ -15,7 +15,7 @@ export function MessageMenu({ row: { message, status } }: { row: MessageRow }): 
   const openReportSheet = useReportSheet();
 
   function copyText(): void {
-    sharing.copyText(message.text).then(() => showToast("Message copied"), showErrorToast);
+    sharing.copyText(message.text).then(() => showToast("Message copied."), showErrorToast);
   }
 
   return (

@@ -42,7 +42,7 @@ export function GuestRow({ ticket }: { ticket: Ticket }): ReactNode {
     const display = describeScanResult(await dispatch(scanTicket(ticket.eventId, ticket.code)));
     announceVerdict(display);
     if (display.isAdmission)
-      showToast(`${name} checked in`, { label: "Undo", onPress: undoCheckIn });
+      showToast(`${name} checked in.`, { label: "Undo", onPress: undoCheckIn });
     else showToast(display.headline);
   }
 

@@ -5,5 +5,5 @@ import { undoLatestCheckIn } from "../door-thunks";
 export function useUndoCheckIn(ticketId: string): () => Promise<void> {
   const dispatch = useAppDispatch();
   return () =>
-    dispatch(undoLatestCheckIn(ticketId)).then(() => showToast("Check-in undone"), showErrorToast);
+    dispatch(undoLatestCheckIn(ticketId)).then(() => showToast("Check-in undone."), showErrorToast);
 }

@@ -27,14 +27,14 @@ export function useBlocking({ id: memberId, name }: Card): Blocking {
       confirmLabel: "Block",
       async onConfirm() {
         await dispatch(submitCommand(blockMember, { memberId, name }));
-        showToast(`${name} is blocked`);
+        showToast(`${name} is blocked.`);
       },
     });
   }
 
   function removeBlock(): void {
     dispatch(submitCommand(unblockMember, { memberId })).then(
-      () => showToast(`${name} is unblocked`),
+      () => showToast(`${name} is unblocked.`),
       showErrorToast,
     );
   }
