@@ -3,13 +3,14 @@ import type { ComponentType, ReactNode } from "react";
 import { Slot } from "core/features/Slot";
 import { appPages } from "./features";
 import { MainTabs } from "./MainTabs";
+import { stackOptions } from "./stack-options";
 
 const Stack = createNativeStackNavigator();
 
 export function SignedInStack(): ReactNode {
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator {...stackOptions}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         {appPages.map(([name, { component }]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
