@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { type ForegroundColor, resolveColor } from "core/theme/theme";
 import { useTheme } from "core/theme/use-theme";
@@ -10,11 +10,15 @@ interface IconProps {
   color?: ForegroundColor;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = "main" }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = "main",
+}: IconProps): ReactNode {
   const theme = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={resolveColor(theme, color)} strokeWidth={1.8} />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { layout, spacing } from "core/theme/theme";
 import { createThemedStyles } from "core/theme/use-theme";
 import { Column, Row } from "./Stack";
@@ -26,8 +27,9 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const contentStyle = [styles.content, !actions && styles.trailingGutter];
   const content = (
-    <Row gap="md" style={[styles.content, !actions && styles.trailingGutter]}>
+    <>
       {leading}
       <Column fill>
         <Text weight="medium" numberOfLines={2}>
@@ -40,14 +42,18 @@ export function ListRow({
         ) : null}
       </Column>
       {trailing}
-    </Row>
+    </>
   );
 
   return (
     <Row gap="sm" style={hasDivider && styles.divider}>
-      <Column fill>
-        {touchableProps.onPress ? <Touchable {...touchableProps}>{content}</Touchable> : content}
-      </Column>
+      {touchableProps.onPress ? (
+        <Touchable {...touchableProps} style={contentStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
       {actions ? (
         <Row gap="xs" style={styles.trailingGutter}>
           {actions}
@@ -58,7 +64,15 @@ export function ListRow({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { minHeight: 52, paddingLeft: layout.gutter, paddingVertical: spacing.sm + 2 },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 52,
+    paddingLeft: layout.gutter,
+    paddingVertical: spacing.sm + 2,
+  },
   trailingGutter: { paddingRight: layout.gutter },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
 }));

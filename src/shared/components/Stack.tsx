@@ -1,3 +1,4 @@
+import { getOrInsert } from "@kithline/domain/objects";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { layout, spacing } from "core/theme/theme";
@@ -12,6 +13,16 @@ interface StackProps extends ViewProps {
   gutter?: boolean;
 }
 
+const flexStyles = new Map<string, ViewStyle>();
+
+/** Returns one static style per combination, since an inline one is resolved on every render. */
+function getFlexStyle({ gap, align, justify }: StackProps): ViewStyle {
+  return getOrInsert(flexStyles, `${gap}/${align}/${justify}`, () => {
+    const flex = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify };
+    return StyleSheet.create({ flex }).flex;
+  });
+}
+
 export function Column({
   gap,
   align,
@@ -21,7 +32,7 @@ export function Column({
   style,
   ...props
 }: StackProps): ReactNode {
-  const flexStyle = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify };
+  const flexStyle = getFlexStyle({ gap, align, justify });
   return (
     <View style={[flexStyle, fill && styles.fill, gutter && styles.gutter, style]} {...props} />
   );

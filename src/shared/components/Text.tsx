@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { fontFamilies, type ForegroundColor, resolveColor, typography } from "core/theme/theme";
-import { useTheme } from "core/theme/use-theme";
+import { createThemedStyles } from "core/theme/use-theme";
 
 export const MAX_FONT_SCALE = 2;
 
@@ -21,17 +21,36 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const theme = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        typography[variant],
-        { color: resolveColor(theme, color), textAlign: align, flexShrink: 1 },
-        weight && { fontFamily: fontFamilies[weight] },
+        styles.text,
+        styles[variant],
+        styles[align],
+        weight && styles[weight],
+        colorStyles[color],
         style,
       ]}
       {...props}
     />
   );
 }
+
+// Static styles are resolved once. Inline ones would be resolved for every text of every row.
+const styles = StyleSheet.create({
+  ...typography,
+  text: { flexShrink: 1 },
+  left: { textAlign: "left" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+  regular: { fontFamily: fontFamilies.regular },
+  medium: { fontFamily: fontFamilies.medium },
+  semibold: { fontFamily: fontFamilies.semibold },
+});
+
+const useColorStyles = createThemedStyles((theme) => {
+  const names = Object.keys({ ...theme.colors, ...theme.tones }) as ForegroundColor[];
+  return Object.fromEntries(names.map((name) => [name, { color: resolveColor(theme, name) }]));
+});

@@ -1,4 +1,5 @@
 import { DateTime } from "luxon";
+import { getDayNumber } from "./day-numbers";
 import { formatCount } from "./format";
 
 // Every function here takes ISO instants and works in the device's zone and locale.
@@ -26,9 +27,7 @@ export function formatDayAndMonth(instant: string): string {
 
 /** Counts calendar days from `instant` to `now`. It is negative for a future day. */
 export function countDaysSince(instant: string, now: DateTime): number {
-  const elapsed = now.startOf("day").diff(parseInstant(instant).startOf("day"));
-  // Rounding absorbs the hour that a clock change adds or removes.
-  return Math.round(elapsed.as("days"));
+  return getDayNumber(now.toMillis()) - getDayNumber(instant);
 }
 
 const DAY_NAMES_BY_AGE = new Map([

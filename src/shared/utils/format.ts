@@ -1,7 +1,10 @@
 import { joinNonEmpty } from "@kithline/domain/text";
 
+// `toLocaleString` builds a formatter on each call, which is too slow for list rows.
+const countFormat = new Intl.NumberFormat();
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins English words as "a, b and c". Hermes has no `Intl.ListFormat`. */
