@@ -9,7 +9,6 @@ import ScanLineIcon from "lucide-react-native/icons/scan-line";
 import ShareIcon from "lucide-react-native/icons/share";
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { captureRef } from "react-native-view-shot";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { useServices } from "core/services/use-services";
 import { layout } from "core/theme/theme";
@@ -65,6 +64,8 @@ export function MyQrPage(): ReactNode {
   }
 
   const shareImage = useAsyncAction(async () => {
+    // In a browser this library brings html2canvas, which nothing else needs.
+    const { captureRef } = await import("react-native-view-shot");
     await sharing.sharePng(await captureRef(cardRef, { result: "base64" }), "kithline-card.png");
   }, showErrorToast);
 
