@@ -33,6 +33,7 @@ function createSearchPredicate(terms: readonly string[]): ItemPredicate {
       const contactText = foldText(`${contact.name} ${contact.company ?? ""}`);
       return terms.filter((term) => !contactText.includes(term));
     });
+    if (remainingTerms.length === 0) return true;
     const itemText = foldText(place ? `${summary} ${place}` : summary);
     return remainingTerms.every((term) => itemText.includes(term));
   };

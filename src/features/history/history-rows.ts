@@ -33,6 +33,8 @@ interface HistoryQuery {
 }
 
 export interface HistoryRows {
+  /** The filter that `rows` match. */
+  filter: HistoryFilter;
   rows: HistoryRow[];
   hasMore: boolean;
 }
@@ -119,5 +121,5 @@ export async function buildHistoryRows(
       return "continue";
     },
   });
-  return { rows: rows.slice(0, rowLimit), hasMore: rows.length > rowLimit };
+  return { filter, rows: rows.slice(0, rowLimit), hasMore: rows.length > rowLimit };
 }

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import CompassIcon from "lucide-react-native/icons/compass";
 import SearchXIcon from "lucide-react-native/icons/search-x";
-import { type ReactNode, useMemo } from "react";
+import { memo, type ReactNode, useMemo } from "react";
 import { Keyboard } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
@@ -10,6 +10,7 @@ import { EmptyState } from "shared/components/EmptyState";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { SkeletonList } from "shared/components/Skeleton";
 import { useNow } from "shared/hooks/use-now";
+import { LIST_DRAW_DISTANCE } from "shared/utils/lists";
 import type { ContactOrder } from "store/search/contact-order";
 import { buildResultItems, buildSectionItems, type ContactListItem } from "../contact-sections";
 import type { ContactSearch } from "../hooks/use-contact-search";
@@ -19,7 +20,6 @@ import { ORDER_LABELS, SortSheet } from "./SortSheet";
 
 interface ContactListProps {
   search: ContactSearch;
-  searchText: string;
   order: ContactOrder;
   filterId: string;
   /** When set, the rows are checkboxes. */
@@ -46,9 +46,8 @@ function NoMatches({ searchText }: { searchText: string }): ReactNode {
   );
 }
 
-export function ContactList({
-  search: { query, matches, typoMatches, isPending },
-  searchText,
+export const ContactList = memo(function ContactList({
+  search: { text: searchText, query, matches, typoMatches, isPending },
   order,
   filterId,
   selectedIds,
@@ -68,6 +67,7 @@ export function ContactList({
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={LIST_DRAW_DISTANCE}
       extraData={selectedIds}
       keyExtractor={(item) => item.id}
       getItemType={(item) => ("heading" in item ? "heading" : "contact")}
@@ -96,4 +96,4 @@ export function ContactList({
       }
     />
   );
-}
+});

@@ -32,6 +32,7 @@ export function NoContacts(): ReactNode {
           <Button icon={ScanLineIcon} label="Scan" onPress={() => openPage("Scanner")} />
         </EmptyState>
       </View>
+      <Button variant="link" label="Import contacts" onPress={() => openPage("Import")} />
       {hasDeletedContacts && (
         <Button
           variant="link"

@@ -2,6 +2,7 @@ import { type Contact, contactCollection } from "@kithline/domain/contacts/conta
 import { timelineCollection } from "@kithline/domain/timeline/entry";
 import { useEffect, useMemo, useState, useSyncExternalStore } from "react";
 import { useBackgroundTask } from "shared/hooks/use-background-task";
+import { useDebouncedValue } from "shared/hooks/use-debounced-value";
 import { useIsLoading, useTable } from "store/records/use-records";
 import { getContactSearchIndex } from "store/search/contact-index";
 import { createPrefixSearch } from "store/search/prefix-search";
@@ -15,6 +16,8 @@ const MAX_MATCHES_FOR_TYPO_SEARCH = 10;
 const NO_TYPO_MATCHES: readonly TypoMatch[] = [];
 
 export interface ContactSearch {
+  /** The text that these results are for. It follows the typed text by one task. */
+  text: string;
   /** `null` while the text is blank, when `matches` is every contact. */
   query: SearchQuery | null;
   matches: readonly Contact[];
@@ -23,7 +26,9 @@ export interface ContactSearch {
   isPending: boolean;
 }
 
-export function useContactSearch(contacts: readonly Contact[], text: string): ContactSearch {
+export function useContactSearch(contacts: readonly Contact[], typedText: string): ContactSearch {
+  // The field shows a keystroke before the list is searched and drawn.
+  const text = useDebouncedValue(typedText, 0);
   const dispatch = useAppDispatch();
   const [index] = useState(() => dispatch(getContactSearchIndex()));
   const contactTable = useTable(contactCollection);
@@ -52,7 +57,7 @@ export function useContactSearch(contacts: readonly Contact[], text: string): Co
   const isPending =
     query !== null && (typoSearch.isPending || !snapshot.isComplete || isTimelineLoading);
   return useMemo(
-    () => ({ query, matches, typoMatches, isPending }),
-    [query, matches, typoMatches, isPending],
+    () => ({ text, query, matches, typoMatches, isPending }),
+    [text, query, matches, typoMatches, isPending],
   );
 }

@@ -104,7 +104,6 @@ export function ContactsPage(): ReactNode {
       ) : (
         <ContactList
           search={search}
-          searchText={searchText}
           order={order}
           filterId={filter.id}
           selectedIds={isSelecting ? selectedIds : undefined}

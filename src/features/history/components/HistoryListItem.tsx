@@ -1,7 +1,7 @@
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import UsersIcon from "lucide-react-native/icons/users";
 import type { DateTime } from "luxon";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { getItemBadge, TimelineInset, TimelineRow } from "features/timeline";
 import { Icon } from "shared/components/Icon";
@@ -20,7 +20,11 @@ interface HistoryListItemProps {
   onToggleGroup: (key: string) => void;
 }
 
-export function HistoryListItem({ row, now, onToggleGroup }: HistoryListItemProps): ReactNode {
+export const HistoryListItem = memo(function HistoryListItem({
+  row,
+  now,
+  onToggleGroup,
+}: HistoryListItemProps): ReactNode {
   const { openPage } = useAppNavigation();
   switch (row.type) {
     case "heading":
@@ -66,4 +70,4 @@ export function HistoryListItem({ row, now, onToggleGroup }: HistoryListItemProp
         </TimelineInset>
       );
   }
-}
+});

@@ -1,4 +1,5 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
+import { useDebouncedValue } from "shared/hooks/use-debounced-value";
 import { getFirstDayOfMonth } from "shared/utils/day-numbers";
 import { EMPTY_HISTORY_FILTER, type HistoryFilter } from "../history-filter";
 import type { HistoryIndex } from "../history-index";
@@ -6,9 +7,11 @@ import { buildHistoryRows, type HistoryRow } from "../history-rows";
 import { useHistoryQuery } from "./use-history-index";
 
 const PAGE_ROW_COUNT = 200;
+// The previous filter's rows stay up this long, so that a quick query does not flash a skeleton.
+const MAX_STALE_ROWS_MS = 250;
 
 interface HistoryList {
-  /** `undefined` while loading. */
+  /** `undefined` while loading, and while a slow search or filter runs. */
   rows: readonly HistoryRow[] | undefined;
   filter: HistoryFilter;
   /** The month number that the list starts from. `null` starts it from today. */
@@ -29,9 +32,18 @@ export function useHistoryList(index: HistoryIndex | undefined): HistoryList {
     return { filter, maxDay, expandedKeys, rowLimit };
   }, [expandedKeys, filter, rowLimit, selectedMonth]);
   const result = useHistoryQuery(index, buildHistoryRows, query);
+  const isStale = result?.filter !== filter;
+  const isSlow = useDebouncedValue(isStale, MAX_STALE_ROWS_MS) && isStale;
+  const toggleGroup = useCallback(
+    (key: string) =>
+      setExpandedKeys((keys) =>
+        keys.includes(key) ? keys.filter((otherKey) => otherKey !== key) : [...keys, key],
+      ),
+    [],
+  );
 
   return {
-    rows: result?.rows,
+    rows: isSlow ? undefined : result?.rows,
     filter,
     selectedMonth,
     updateFilter(patch) {
@@ -45,10 +57,7 @@ export function useHistoryList(index: HistoryIndex | undefined): HistoryList {
       setFilter((current) => ({ ...current, dateRange: null }));
       setRowLimit(PAGE_ROW_COUNT);
     },
-    toggleGroup: (key) =>
-      setExpandedKeys((keys) =>
-        keys.includes(key) ? keys.filter((otherKey) => otherKey !== key) : [...keys, key],
-      ),
+    toggleGroup,
     loadMore() {
       if (result?.hasMore) setRowLimit(result.rows.length + PAGE_ROW_COUNT);
     },

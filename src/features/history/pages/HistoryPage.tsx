@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import ClockIcon from "lucide-react-native/icons/clock";
+import ImportIcon from "lucide-react-native/icons/import";
 import ScanLineIcon from "lucide-react-native/icons/scan-line";
 import SearchIcon from "lucide-react-native/icons/search";
 import SearchXIcon from "lucide-react-native/icons/search-x";
@@ -16,6 +17,7 @@ import { SearchField } from "shared/components/SearchField";
 import { SkeletonList } from "shared/components/Skeleton";
 import { Column } from "shared/components/Stack";
 import { useNow } from "shared/hooks/use-now";
+import { LIST_DRAW_DISTANCE } from "shared/utils/lists";
 import { selectActiveContacts } from "store/records/selectors";
 import { useAppSelector } from "store/use-store";
 import { HistoryChart } from "../components/HistoryChart";
@@ -53,6 +55,12 @@ export function HistoryPage(): ReactNode {
           title="No history yet"
           message="Everyone you meet and every conversation you log will be here, day by day."
         >
+          <Button
+            variant="secondary"
+            icon={ImportIcon}
+            label="Import contacts"
+            onPress={() => openPage("Import")}
+          />
           <Button icon={ScanLineIcon} label="Scan" onPress={() => openPage("Scanner")} />
         </EmptyState>
       </ScrollPage>
@@ -117,6 +125,7 @@ export function HistoryPage(): ReactNode {
       <FlashList
         ref={listRef}
         data={rows}
+        drawDistance={LIST_DRAW_DISTANCE}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={({ item }) => (
