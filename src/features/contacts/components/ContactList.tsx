@@ -9,6 +9,7 @@ import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { SkeletonList } from "shared/components/Skeleton";
+import { useGradualItems } from "shared/hooks/use-gradual-items";
 import { useNow } from "shared/hooks/use-now";
 import { LIST_DRAW_DISTANCE } from "shared/utils/lists";
 import type { ContactOrder } from "store/search/contact-order";
@@ -61,12 +62,13 @@ export const ContactList = memo(function ContactList({
     () => (query ? buildResultItems(matches, typoMatches) : buildSectionItems(matches, order, now)),
     [query, matches, typoMatches, order, now],
   );
+  const shownItems = useGradualItems(items);
   const sortAction = { label: ORDER_LABELS[order].short, onPress: () => openDrawer(<SortSheet />) };
 
   return (
     <FlashList
       ref={listRef}
-      data={items}
+      data={shownItems}
       drawDistance={LIST_DRAW_DISTANCE}
       extraData={selectedIds}
       keyExtractor={(item) => item.id}

@@ -16,6 +16,7 @@ import { ScrollPage } from "shared/components/ScrollPage";
 import { SearchField } from "shared/components/SearchField";
 import { SkeletonList } from "shared/components/Skeleton";
 import { Column } from "shared/components/Stack";
+import { useGradualItems } from "shared/hooks/use-gradual-items";
 import { useNow } from "shared/hooks/use-now";
 import { LIST_DRAW_DISTANCE } from "shared/utils/lists";
 import { selectActiveContacts } from "store/records/selectors";
@@ -29,6 +30,8 @@ import { formatMonth } from "../history-text";
 import { useHistoryIndex } from "../hooks/use-history-index";
 import { useHistoryList } from "../hooks/use-history-list";
 
+const NO_ROWS: readonly HistoryRow[] = [];
+
 export function HistoryPage(): ReactNode {
   const { openPage } = useAppNavigation();
   const now = useNow();
@@ -36,6 +39,7 @@ export function HistoryPage(): ReactNode {
   const hasContacts = useAppSelector((state) => selectActiveContacts(state).length > 0);
   const { rows, filter, selectedMonth, updateFilter, selectMonth, toggleGroup, loadMore } =
     useHistoryList(index);
+  const shownRows = useGradualItems(rows ?? NO_ROWS);
   const [isSearching, setIsSearching] = useState(false);
   const listRef = useRef<FlashListRef<HistoryRow>>(null);
   useEffect(() => {
@@ -85,7 +89,7 @@ export function HistoryPage(): ReactNode {
           />
         </Column>
       )}
-      {!rows && <SkeletonList />}
+      {!rows && <SkeletonList rowCount={3} />}
       {rows?.length === 0 && (
         <EmptyState
           icon={SearchXIcon}
@@ -124,7 +128,7 @@ export function HistoryPage(): ReactNode {
     >
       <FlashList
         ref={listRef}
-        data={rows}
+        data={shownRows}
         drawDistance={LIST_DRAW_DISTANCE}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
@@ -134,7 +138,7 @@ export function HistoryPage(): ReactNode {
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        onEndReached={loadMore}
+        onEndReached={shownRows === rows ? loadMore : undefined}
         onEndReachedThreshold={3}
       />
     </Page>
