@@ -24,7 +24,14 @@ function createProject(platform) {
     testMatch: ["**/*.test.ts?(x)"],
     modulePaths: ["<rootDir>/src"],
     setupFilesAfterEnv: ["<rootDir>/test/native/setup.ts"],
-    transform: { "\\.mjs$": "babel-jest" },
+    transform: {
+      // With Metro's `engine`, Babel skips the transforms that Hermes does not need.
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, engine: "hermes" } },
+      ],
+      "\\.mjs$": "babel-jest",
+    },
     transformIgnorePatterns: [`node_modules/(?!${COMPILED_PACKAGES.join("|")})`],
   };
 }

@@ -1,5 +1,8 @@
 import "react-native-gesture-handler/jestSetup";
 
+// React captures a stack trace for each element in development, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 15;
+
 // Each library's own Jest mock, where it ships one.
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () =>

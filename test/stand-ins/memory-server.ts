@@ -27,7 +27,7 @@ import {
   updateTable,
 } from "store/records/record-tables";
 
-export function buildUser(fields: Partial<User> = {}): User {
+function buildUser(fields: Partial<User> = {}): User {
   const signInEmail = fields.signInEmail ?? `${createId()}@example.com`;
   return {
     id: createId(),
