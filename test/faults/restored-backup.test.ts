@@ -65,6 +65,17 @@ async function reconnectDevice(device: TestDevice) {
   await device.waitUntilSynced();
 }
 
+function blockPulls(device: TestDevice) {
+  const { sendRequest } = device.services.transport;
+  return vi
+    .spyOn(device.services.transport, "sendRequest")
+    .mockImplementation((request) =>
+      request.route === syncRoutes.pullChanges
+        ? Promise.reject(new Error("Pulls are blocked"))
+        : sendRequest(request),
+    );
+}
+
 async function fetchContacts({ api }: ApiMember) {
   const { items } = await api.call(contactRoutes.listContacts, {});
   return items.toSorted((first, second) => first.name.localeCompare(second.name));
@@ -126,14 +137,7 @@ test("a cursor from before the backup continues without a reset", async () => {
 test("a queued edit that was refused for want of the lost contact is sent again", async () => {
   const { member, device, lostId } = await setUpLostContact();
   await device.submit(updateContact, { id: lostId, notes: "Typed offline" });
-  const { sendRequest } = device.services.transport;
-  const pullBlocker = vi
-    .spyOn(device.services.transport, "sendRequest")
-    .mockImplementation((request) =>
-      request.route === syncRoutes.pullChanges
-        ? Promise.reject(new Error("Pulls are blocked"))
-        : sendRequest(request),
-    );
+  const pullBlocker = blockPulls(device);
   device.setNetworkMode("online");
   await vi.waitUntil(() => device.listOutboxEntries()[0].refusal, 10_000);
 
@@ -141,6 +145,20 @@ test("a queued edit that was refused for want of the lost contact is sent again"
   await device.waitUntilSynced();
 
   expect(await fetchContacts(member)).toMatchObject([{}, { name: "Lost", notes: "Typed offline" }]);
+});
+
+test("a write that was acknowledged but never pulled is sent again", async () => {
+  const member = await server.createMember();
+  const device = await startDevice(member);
+  const restoreBackup = await createBackup();
+  const pullBlocker = blockPulls(device);
+  await device.submit(createContact, { id: createId(), name: "Lost" });
+  await restoreBackup(device);
+
+  pullBlocker.mockRestore();
+  await reconnectDevice(device);
+
+  expect(await fetchContacts(member)).toMatchObject([{ name: "Lost" }]);
 });
 
 test("a contact that was purged after the restore stays deleted", async () => {

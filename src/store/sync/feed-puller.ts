@@ -3,6 +3,7 @@ import { type SyncPage, syncRoutes } from "@kithline/domain/sync/routes";
 import type { ApiClient } from "shared/api/api-client";
 import { updateTable } from "store/records/record-tables";
 import { getRetryDelayMs } from "./backoff";
+import type { CommandCall } from "./command-call";
 import type { LocalStore } from "./local-store";
 import type { OutboxSender } from "./outbox-sender";
 import { buildRecoveryCalls } from "./recovery-calls";
@@ -110,12 +111,26 @@ export class FeedPuller {
     } while (page.hasMore);
 
     this.partialDownload = undefined;
-    const { replica, removedIdsSinceReset } = download;
-    const wasAheadOfServer =
-      removedIdsSinceReset && previous.cursor && previous.cursor !== replica.cursor;
-    if (!wasAheadOfServer) return this.localStore.replaceReplica(replica, confirmedEntryIds);
+    await this.saveDownload(previous, download, confirmedEntryIds);
+  }
 
-    const calls = buildRecoveryCalls(previous.tables, replica.tables, removedIdsSinceReset);
-    await this.sender.runWhilePaused(() => this.localStore.resetReplica(replica, calls));
+  private saveDownload(
+    previous: Replica,
+    { replica, removedIdsSinceReset }: Download,
+    confirmedEntryIds: readonly string[],
+  ): Promise<void> {
+    if (removedIdsSinceReset && previous.cursor && previous.cursor !== replica.cursor) {
+      const calls = buildRecoveryCalls(previous.tables, replica.tables, removedIdsSinceReset);
+      return this.resetReplica(replica, calls);
+    }
+    // A server can fail right after an acknowledgement, and come back from a backup without it.
+    const isUnchangedAfterOutage = this.failureCount > 0 && replica.tables === previous.tables;
+    return isUnchangedAfterOutage && confirmedEntryIds.length > 0
+      ? this.resetReplica(replica, [])
+      : this.localStore.replaceReplica(replica, confirmedEntryIds);
+  }
+
+  private resetReplica(replica: Replica, recoveryCalls: readonly CommandCall[]): Promise<void> {
+    return this.sender.runWhilePaused(() => this.localStore.resetReplica(replica, recoveryCalls));
   }
 }
