@@ -8,6 +8,7 @@ import { migrateDatabase } from "./db/migrate";
 import { serverFeatures } from "./features";
 import { recoveryFeature } from "./features/recovery/feature";
 import { startJobRunner } from "./jobs/job-runner";
+import { MIGRATIONS_DIRECTORY } from "./paths";
 import { registerJsonLimits } from "./security/json-limits";
 import { acceptSocketConnections, createSocketServer } from "./sockets/socket-server";
 import { StartupError } from "./startup-error";
@@ -50,7 +51,7 @@ export async function startServer(
   const app = createApp(config);
   registerJsonLimits(app);
   const pool = await connectPool(config.DATABASE_URL, app.log);
-  await migrateDatabase(pool);
+  await migrateDatabase(pool, MIGRATIONS_DIRECTORY);
   await prepareMediaDirectory(config.MEDIA_DIR);
 
   const context: ServerContext = {

@@ -1,7 +1,6 @@
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { runMigrations } from "graphile-worker";
 import { DatabaseError, type Pool } from "pg";
-import { MIGRATIONS_DIRECTORY } from "../paths";
 import { StartupError } from "../startup-error";
 import { getDatabase } from "./database";
 import { unwrapQueryError } from "./errors";
@@ -10,11 +9,11 @@ import { unwrapQueryError } from "./errors";
 const MIGRATION_LOCK_KEY = -1;
 
 /** Applies pending migrations. Servers that start together take turns. */
-export async function migrateDatabase(pool: Pool): Promise<void> {
+export async function migrateDatabase(pool: Pool, migrationsDirectory: string): Promise<void> {
   const client = await pool.connect();
   try {
     await client.query("SELECT pg_advisory_lock($1)", [MIGRATION_LOCK_KEY]);
-    await migrate(getDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await migrate(getDatabase(client), { migrationsFolder: migrationsDirectory });
     await runMigrations({ pgPool: pool });
   } catch (error) {
     const cause = unwrapQueryError(error);
