@@ -43,7 +43,8 @@ test("jobs keep running after a connection is lost while a job's result is saved
 
   for (const title of ["Founder", "Chair"]) {
     await member.api.call(profileRoutes.updateProfile, { title });
-    await waitForJobs(server);
+    // The pool can hand out the terminated connection once more.
+    await vi.waitFor(() => waitForJobs(server), 30_000);
   }
 
   expect(await owner.api.call(contactRoutes.getContact, contact)).toMatchObject({ title: "Chair" });

@@ -33,7 +33,9 @@ export function sendErrorResponse(
   reply: FastifyReply,
 ): void {
   const { status, code, message } = convertFastifyError(error, request);
-  // An abandoned upload is drained, because a phone reads the response only after sending it all.
+  // A phone reads the response only after sending the whole body, so the rest of it is drained.
+  // Closing the connection, as Fastify would, looks like a lost signal and is retried.
   request.raw.unpipe().resume();
+  reply.removeHeader("connection");
   void reply.code(status).type("application/json").send({ code, message });
 }
