@@ -15,6 +15,7 @@ import { ALL_FORMATS, FilePathSource, Input } from "mediabunny";
 import sharp from "sharp";
 import type { Config } from "../../config";
 import type { MemberContext } from "../../context";
+import { collectWrittenChunks } from "./chunk-collection";
 import { deleteMediaFiles, getMediaPath } from "./media-files";
 import { signMediaUrl } from "./media-urls";
 import { mediaTable } from "./tables";
@@ -82,7 +83,7 @@ async function storeUpload(
 ): Promise<MediaType> {
   const uploadPath = getMediaPath(context.config, mediaId, "upload");
   const output = createWriteStream(uploadPath, { flush: true });
-  await pipeline(upload, output).catch((error: NodeJS.ErrnoException) => {
+  await pipeline(upload, collectWrittenChunks, output).catch((error: NodeJS.ErrnoException) => {
     // Only the disk's errors name a system call. The rest come from a truncated request body.
     throw error.syscall ? error : createValidationError("That upload was cut short. Try again.");
   });
