@@ -1,5 +1,6 @@
 import { LIMITS } from "@kithline/domain/limits";
 import { getThumbnailUrl } from "@kithline/domain/media/media";
+import { ALL_FORMATS, BufferSource, Input, MovOutputFormat, Mp4OutputFormat } from "mediabunny";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { listMediaFiles } from "../support/server-state";
@@ -34,6 +35,22 @@ test.each([
 ])("%s renamed to .jpg is refused", async (_name, content) => {
   const body = `${FILE_HEADER}${content}\r\n--part--\r\n`;
   expect((await postMultipart(MULTIPART_TYPE, body)).status).toBe(415);
+});
+
+test.each([
+  ["MP4", new Mp4OutputFormat({ metadataFormat: "udta" }), "©xyz"],
+  ["MOV", new MovOutputFormat({ metadataFormat: "mdta" }), "com.apple.quicktime.location.ISO6709"],
+])("a video in %s loses its location and keeps its frames", async (_name, format, tagName) => {
+  const location = "+51.5007-000.1246/";
+  const original = await createVideo(5, 64, format, { raw: { [tagName]: location } });
+  expect(original.includes(location)).toBe(true);
+
+  const { url } = await uploadFile(member, original);
+
+  const stored = Buffer.from(await (await fetch(url)).arrayBuffer());
+  expect(stored.includes(location)).toBe(false);
+  const input = new Input({ source: new BufferSource(stored), formats: ALL_FORMATS });
+  expect(await input.computeDuration()).toBe(5);
 });
 
 test("a photo loses its location and keeps its orientation", async () => {

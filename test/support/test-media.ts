@@ -3,7 +3,9 @@ import {
   BufferTarget,
   EncodedPacket,
   EncodedVideoPacketSource,
+  type MetadataTags,
   Output,
+  type OutputFormat,
   WebMOutputFormat,
 } from "mediabunny";
 import sharp from "sharp";
@@ -13,9 +15,15 @@ export function createImage(width = 64, height = 64) {
   return sharp({ create: { width, height, channels: 3, background: "#175CD3" } }).jpeg();
 }
 
-/** A real WebM container with one frame a second. The frames themselves do not decode. */
-export async function createVideo(durationSeconds: number, frameBytes = 64) {
-  const output = new Output({ format: new WebMOutputFormat(), target: new BufferTarget() });
+/** A real container with one frame a second. The frames themselves do not decode. */
+export async function createVideo(
+  durationSeconds: number,
+  frameBytes = 64,
+  format: OutputFormat = new WebMOutputFormat(),
+  tags: MetadataTags = {},
+) {
+  const output = new Output({ format, target: new BufferTarget() });
+  output.setMetadataTags(tags);
   const source = new EncodedVideoPacketSource("vp8");
   output.addVideoTrack(source);
   await output.start();

@@ -24,7 +24,7 @@ const SECTIONS = [
     heading: "On your phone",
     paragraphs: [
       "The camera reads codes on your device, and its pictures are never uploaded. Your address book is read only when you import it. Kithline never asks for your location.",
-      "We remove the location and other hidden details from photos. Videos are stored as your device sends them, which can include where they were filmed.",
+      "We remove the location and other hidden details from photos, and the location tag from videos that a phone recorded.",
     ],
   },
   {

@@ -19,6 +19,7 @@ import { collectWrittenChunks } from "./chunk-collection";
 import { deleteMediaFiles, getMediaPath } from "./media-files";
 import { signMediaUrl } from "./media-urls";
 import { mediaTable } from "./tables";
+import { eraseVideoMetadata } from "./video-metadata";
 
 const IMAGE_EDGE_PIXELS = { full: LIMITS.imageEdgePixels, thumbnail: 720 } as const;
 
@@ -99,6 +100,12 @@ async function storeUpload(
   } else {
     const durationSeconds = await measureVideoSeconds(uploadPath);
     assertMediaWithinLimits({ mediaType, byteCount, durationSeconds });
+    // Phones record MP4 or MOV. WebM comes from browsers, which record no location.
+    if (mime !== "video/webm") {
+      await eraseVideoMetadata(uploadPath).catch((error: NodeJS.ErrnoException) => {
+        throw error.syscall ? error : createUnsupportedFileError();
+      });
+    }
     await rename(uploadPath, getMediaPath(context.config, mediaId, "full"));
   }
   const mimeType = mediaType === "image" ? "image/jpeg" : mime;
