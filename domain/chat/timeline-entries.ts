@@ -1,7 +1,7 @@
 import { DateTime } from "luxon";
 import { type Contact, contactCollection } from "../contacts/contact";
 import { deriveId } from "../ids";
-import { userCollection } from "../profile/user";
+import { getOwnerTimeZone } from "../profile/time-zone";
 import type { RecordTransaction } from "../sync/record-transaction";
 import { timelineCollection, type TimelineEntry } from "../timeline/entry";
 import { updateLastInteractions } from "../timeline/last-interaction";
@@ -41,7 +41,7 @@ export async function logSentMessages(
   const contacts = linkedContacts.filter((contact) => !contact.deletedAt);
   if (contacts.length === 0) return;
 
-  const { timeZone } = await records.getOrThrow(userCollection, records.ownerId);
+  const timeZone = await getOwnerTimeZone(records);
   const at = records.now;
   const date = getLocalDate(at, timeZone);
   const entries = contacts.map((contact) => buildChatEntry(contact, { kind: "message", at, date }));

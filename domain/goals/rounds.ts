@@ -3,7 +3,7 @@ import { circleCollection } from "../circles/circle";
 import { contactCollection } from "../contacts/contact";
 import { deriveId } from "../ids";
 import { groupBy } from "../objects";
-import { userCollection } from "../profile/user";
+import { getOwnerTimeZone } from "../profile/time-zone";
 import {
   buildReminder,
   getOpenStatus,
@@ -83,7 +83,7 @@ export async function reconcileRounds(
   const reminders = await records.findBy(reminderCollection, "goalId", goalIds);
   const remindersByGoalId = groupBy(reminders, (reminder) => reminder.goalId);
   const targetNames = await loadTargetNames(records, goals);
-  const zone = (await records.get(userCollection, records.ownerId))?.timeZone ?? "UTC";
+  const zone = await getOwnerTimeZone(records);
 
   for (const storedGoal of goals) {
     const goal = { ...storedGoal, dueAt: computeDueAt(storedGoal, zone) };
