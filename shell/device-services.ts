@@ -13,6 +13,7 @@ import { subscribeToConnectivity } from "./connectivity";
 import { display } from "./display";
 import { documentPicker } from "./document-picker";
 import { externalApps } from "./external-apps";
+import { clearFileCaches } from "./file-caches";
 import { playHaptic } from "./haptics";
 import { subscribeToLinks } from "./incoming-links";
 import { mediaPicker } from "./media-picker";
@@ -35,6 +36,7 @@ export function createDeviceServices(serverUrl: string): AppServices {
     }),
     addressBook,
     attachments,
+    clearFileCaches,
     display,
     documentPicker,
     externalApps,

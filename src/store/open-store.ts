@@ -1,6 +1,12 @@
 import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
 import type { DataServices, KeyValueStorage } from "core/services/data-services";
-import { type Persistor, persistReducer, persistStore, type Storage } from "redux-persist";
+import {
+  KEY_PREFIX,
+  type Persistor,
+  persistReducer,
+  persistStore,
+  type Storage,
+} from "redux-persist";
 import { ApiClient } from "shared/api/api-client";
 import { clockOffsetMeasured } from "./device/slice";
 import { reachabilityChanged } from "./network/slice";
@@ -48,6 +54,8 @@ export async function openStore(services: DataServices): Promise<OpenedStore> {
     // After a timeout redux-persist would overwrite the stored state with the initial one.
     timeout: 0,
   };
+  // redux-persist takes a failed read for an empty store, which would sign the member out.
+  await persistConfig.storage.getItem(KEY_PREFIX + persistConfig.key);
   const store = configureStore({
     reducer: persistReducer(persistConfig, rootReducer),
     // The development checks would walk every record on every action.

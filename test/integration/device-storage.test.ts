@@ -120,3 +120,12 @@ test("an offline sign-out revokes the session when the connection returns", asyn
     .poll(() => member.api.call(profileRoutes.getProfile, {}).catch((error) => error.status))
     .toBe(401);
 });
+
+test("sign-out clears the cached pictures and exports", async () => {
+  const { device } = await startDeviceWithUnsentWrite();
+  const clearFileCaches = vi.spyOn(device.services, "clearFileCaches");
+
+  await device.store.dispatch(signOut());
+
+  expect(clearFileCaches).toHaveBeenCalledOnce();
+});

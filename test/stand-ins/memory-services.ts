@@ -61,6 +61,7 @@ export function createMemoryDevice() {
     tokenVault: createMemoryTokenVault(),
     attachments: createMemoryAttachments(),
     notifier: createRecordingNotifier(getDeviceTime),
+    clearFileCaches: async () => undefined,
     subscribeToConnectivity: connectivity.subscribe,
     subscribeToForeground: foreground.subscribe,
     getDeviceTime,

@@ -82,6 +82,8 @@ export interface DataServices {
   tokenVault: TokenVault;
   attachments: AttachmentStorage;
   notifier: Notifier;
+  /** Deletes cached pictures, picked files and exports. */
+  clearFileCaches(): Promise<void>;
   subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe;
   subscribeToForeground(listener: () => void): Unsubscribe;
   /** The device's clock in epoch milliseconds. */

@@ -25,7 +25,8 @@ function endSession(dataToDelete: "replica" | "all"): AppThunk<Promise<void>> {
     dependencies.engine = null;
     dependencies.api.setToken(null);
     dispatch(sessionEnded());
-    await Promise.all([stopping, dependencies.services.tokenVault.clearToken()]);
+    const { services } = dependencies;
+    await Promise.all([stopping, services.tokenVault.clearToken(), services.clearFileCaches()]);
   };
 }
 
