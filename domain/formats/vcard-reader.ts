@@ -77,12 +77,14 @@ function readCard(
   }
 
   const fullName = unescapeText(decodedProperties.find(([{ name }]) => name === "FN")?.[1] ?? "");
-  const values = decodedProperties.flatMap(([property, value]) => {
-    if (property.name === "N") {
-      return mapStructuredName(value).filter(({ text }) => text && !isPartOfName(text, fullName));
-    }
-    return mapProperty(property, value, labelsByGroup.get(property.group));
-  });
+  const values: FieldValue[] = [];
+  for (const [property, value] of decodedProperties) {
+    const propertyValues =
+      property.name === "N"
+        ? mapStructuredName(value).filter(({ text }) => text && !isPartOfName(text, fullName))
+        : mapProperty(property, value, labelsByGroup.get(property.group));
+    values.push(...propertyValues);
+  }
   return buildReadEntry(location, [...values, ...undecodedValues]);
 }
 
