@@ -48,11 +48,12 @@ export const idListSchema = z
   );
 
 const INVALID_DATE_MESSAGE = "That date is not valid.";
+const CANONICAL_INSTANT_END = /\.\d{3}Z$/;
 
 export const instantSchema = z.iso
   .datetime({ offset: true, error: INVALID_DATE_MESSAGE })
   .refine((text) => text >= "1900" && text < "2200", INVALID_DATE_MESSAGE)
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => (CANONICAL_INSTANT_END.test(text) ? text : new Date(text).toISOString()));
 
 export const nameSchema = createTextSchema("Name", LIMITS.nameLength).min(1, "Enter a name.");
 

@@ -30,6 +30,7 @@ interface AcceptedValues {
 }
 
 const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
+const PLAIN_LINE = /^[ -~\u00a1-\ud7ff]*$/;
 const DIGIT = /\p{Nd}/u;
 const TRUNCATION_NOTICE = `\n[Cut here: notes hold ${formatLimit(LIMITS.notesLength)} characters.]`;
 
@@ -53,14 +54,12 @@ export function buildContactDraft(values: readonly FieldValue[]): ContactDraft {
   }
 
   const { title = null, company = null, connectedAt, place, bio } = accepted.texts;
-  const methods = buildContactMethods(accepted.phones, accepted.emails);
+  const { phone, otherPhones, email, otherEmails } = buildContactMethods(
+    accepted.phones,
+    accepted.emails,
+  );
   const fullName =
-    accepted.texts.name ||
-    joinNameParts(accepted.texts) ||
-    company ||
-    methods.email ||
-    methods.phone ||
-    "";
+    accepted.texts.name || joinNameParts(accepted.texts) || company || email || phone || "";
   const name = truncateText(fullName, LIMITS.nameLength);
   if (name !== fullName) labelledLines.add(`${FIELD_LABELS.name}: ${fullName}`);
   for (const field of accepted.texts.name ? NAME_PART_FIELDS : []) {
@@ -72,7 +71,10 @@ export function buildContactDraft(values: readonly FieldValue[]): ContactDraft {
     name,
     title,
     company,
-    ...methods,
+    phone,
+    otherPhones,
+    email,
+    otherEmails,
     socialLinks: deduplicateLinks(accepted.links),
     notes: limitNotes(joinNonEmpty([...accepted.notes, [...labelledLines].join("\n")], "\n\n")),
     ...(connectedAt && { connectedAt }),
@@ -151,6 +153,7 @@ function cleanText({ field, text }: FieldValue): string {
 }
 
 function cleanLine(text: string): string {
+  if (PLAIN_LINE.test(text)) return text.trim();
   return text
     .replace(UNSTORABLE_CHARACTERS, "")
     .replace(/[\r\n\t\u00a0]+/g, " ")

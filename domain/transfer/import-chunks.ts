@@ -36,7 +36,7 @@ export function* buildImportChunks(
   let chunk: ImportedContact[] = [];
   let characterCount = 0;
   for (const draft of drafts) {
-    const contact = { ...draft, id: createImportedId(importId) };
+    const contact = { id: createImportedId(importId), ...draft };
     const { length } = JSON.stringify(contact);
     if (chunk.length === MAX_CHUNK_CONTACTS || characterCount + length > MAX_CHUNK_CHARACTERS) {
       yield chunk;

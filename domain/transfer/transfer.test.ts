@@ -33,6 +33,14 @@ describe("the import plan", () => {
     expect(plan.existingPeople).toHaveLength(1);
   });
 
+  test("suggests a contact whose shared phone is written in Arabic digits", async () => {
+    const plan = await planImport(
+      [{ name: "Ines Brito", phone: "٢٠٢٥٥٥٠١٨٨" }],
+      [{ name: "Ivy Chen", phone: "+12025550188" }],
+    );
+    expect(plan.newPeople).toMatchObject([{ similarContactName: "Ivy Chen" }]);
+  });
+
   test("finds a row that has only a name and a company", async () => {
     const person = { name: "Ivy Chen", company: "Loomwork" };
     const plan = await planImport([person], [{ ...person, phone: "+12025550188" }]);
