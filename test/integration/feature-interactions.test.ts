@@ -12,8 +12,9 @@ import { goalRoutes } from "@kithline/domain/goals/routes";
 import { createId } from "@kithline/domain/ids";
 import { updateProfile } from "@kithline/domain/profile/commands";
 import { blockMember, unblockMember } from "@kithline/domain/safety/commands";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { iterateSendableEntries } from "store/sync/send-order";
+import { callRouteAndPull } from "store/sync/thunks";
 import { sendText } from "../../dev/chat-messages";
 import { inviteMember, removeMember } from "../support/circle-state";
 import { createTestEvent, issueTicket, joinByCode } from "../support/event-actions";
@@ -84,6 +85,30 @@ test("a share-back is not sent ahead of an edit that hides a field", async () =>
 
   expect([...iterateSendableEntries(device.listOutboxEntries())]).toMatchObject([
     { commandName: "updateProfile" },
+  ]);
+});
+
+test("joining an event circle waits for a profile edit that is being retried", async () => {
+  const [ana, sam] = await createPair();
+  const event = await createTestEvent(ana);
+  const device = await startDevice(sam);
+  const { transport } = device.services;
+  const { sendRequest } = transport;
+  const sendWrite = vi.fn(sendRequest).mockResolvedValueOnce({ status: 503, data: {} });
+  transport.sendRequest = (request) =>
+    request.route.method === "GET" ? sendRequest(request) : sendWrite(request);
+  await device.submit(updateProfile, { phone: null });
+
+  await device.store.dispatch(
+    callRouteAndPull(eventRoutes.joinEvent, { joinCode: event.joinCode, joinCircle: true }, [
+      sam.id,
+    ]),
+  );
+
+  expect(sendWrite.mock.calls.map(([{ route }]) => route.path)).toEqual([
+    "/me",
+    "/me",
+    "/events/join",
   ]);
 });
 

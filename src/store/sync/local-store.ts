@@ -175,7 +175,7 @@ export class LocalStore {
       await yieldIfDue();
       const draft = await this.outbox.buildEntry(call, firstSequence + entries.length, createdAt);
       const applied = await applyEntry(tables, draft, this.user.id);
-      entries.push({ ...draft, readIds: applied.readIds, writtenIds: applied.writtenIds });
+      entries.push({ ...draft, ...applied.touchedIds });
       results.push(applied.result);
       ({ tables } = applied);
     }

@@ -17,7 +17,14 @@ export interface OutboxAttachment {
   localUri: string;
 }
 
-export interface OutboxEntry {
+/** What a command touched when it was first applied, which decides the send order. */
+export interface TouchedIds {
+  readIds: readonly string[];
+  writtenIds: readonly string[];
+  insertedIds: readonly string[];
+}
+
+export interface OutboxEntry extends TouchedIds {
   /** Also the idempotency key. */
   id: string;
   sequence: number;
@@ -25,14 +32,12 @@ export interface OutboxEntry {
   input: object;
   context?: unknown;
   createdAt: string;
-  /** What the command read and wrote when it was first applied, which decides the send order. */
-  readIds: readonly string[];
-  writtenIds: readonly string[];
   attachment?: OutboxAttachment;
   refusal?: { code: string; message: string };
 }
 
-interface AppliedEntry extends Pick<OutboxEntry, "readIds" | "writtenIds"> {
+interface AppliedEntry {
+  touchedIds: TouchedIds;
   tables: RecordTables;
   result: unknown;
 }
@@ -40,7 +45,7 @@ interface AppliedEntry extends Pick<OutboxEntry, "readIds" | "writtenIds"> {
 /** Applies the entry's command to `tables`. Throws what the command throws. */
 export async function applyEntry(
   tables: RecordTables,
-  entry: Omit<OutboxEntry, "readIds" | "writtenIds">,
+  entry: Omit<OutboxEntry, keyof TouchedIds>,
   userId: string,
 ): Promise<AppliedEntry> {
   const { attachment } = entry;
@@ -52,9 +57,13 @@ export async function applyEntry(
   const result = await command.apply(records, input, entry.context);
 
   // Taken before the triggers run, because a derived field is no reason for another write to wait.
-  const { readIds, writtenIds } = records.listTouchedIds();
+  const insertedIds = records
+    .listChangedCollections()
+    .flatMap((collection) => records.listChanges(collection))
+    .flatMap(({ id, before }) => (before ? [] : id));
+  const touchedIds = { ...records.listTouchedIds(), insertedIds };
   await runTriggers(records);
-  return { tables: commitTransaction(tables, records), result, readIds, writtenIds };
+  return { tables: commitTransaction(tables, records), result, touchedIds };
 }
 
 /** Returns what the screens show: the server's records with the unconfirmed writes on top. */
@@ -71,7 +80,7 @@ export async function replayEntries(
     try {
       ({ tables } = await applyEntry(tables, entry, userId));
     } catch {
-      // The entry no longer applies here. It stays queued, and the server has the last word.
+      // The entry no longer applies here. It stays queued, and the server accepts or refuses it.
     }
   }
   return tables;

@@ -3,7 +3,7 @@ import { DomainError } from "@kithline/domain/errors";
 import { createId } from "@kithline/domain/ids";
 import type { DataServices, PickedMedia } from "core/services/data-services";
 import type { CommandCall } from "./command-call";
-import type { OutboxAttachment, OutboxEntry } from "./outbox-entry";
+import type { OutboxAttachment, OutboxEntry, TouchedIds } from "./outbox-entry";
 import { buildKeyPrefix, listKeysWithPrefix, parseJsonOrNull } from "./storage-format";
 
 // iOS players choose a decoder by file extension.
@@ -53,7 +53,7 @@ export class Outbox {
     { command, input, context, attachment, replacedEntryId }: CommandCall,
     sequence: number,
     createdAt: string,
-  ): Promise<Omit<OutboxEntry, "readIds" | "writtenIds">> {
+  ): Promise<Omit<OutboxEntry, keyof TouchedIds>> {
     const id = createId();
     const replacedEntry = replacedEntryId
       ? this.entries.find((entry) => entry.id === replacedEntryId)

@@ -10,6 +10,7 @@ function listSendableIndexes(...entries) {
     sequence,
     readIds: [],
     writtenIds: [],
+    insertedIds: [],
     ...entry,
   }));
   return Array.from(iterateSendableEntries(completeEntries), (entry) => entry.sequence);
@@ -44,6 +45,16 @@ test("a refused entry does not hold back a record that it only read", () => {
       { writtenIds: ["a"] },
     ),
   ).toEqual([1]);
+});
+
+test("a refused insert holds back the writes that need its record", () => {
+  const refusedInsert = { writtenIds: ["a"], insertedIds: ["a"], refusal: REFUSAL };
+  expect(listSendableIndexes(refusedInsert, { readIds: ["a"] })).toEqual([]);
+});
+
+test("a refused edit does not hold back the writes that use its record", () => {
+  const refusedEdit = { writtenIds: ["a"], refusal: REFUSAL };
+  expect(listSendableIndexes(refusedEdit, { readIds: ["a"] })).toEqual([1]);
 });
 
 test("entries with one ordering key go in order, past a refused one", () => {

@@ -3,7 +3,8 @@ import type { OutboxEntry } from "./outbox-entry";
 
 /**
  * Yields the entries that depend on no earlier one. An entry waits for an earlier entry that wrote
- * what it touches, or that is still going to be sent and read what it writes.
+ * what it touches, or read what it writes. A refused entry holds back only the entries that touch
+ * a record that it would have created.
  */
 export function* iterateSendableEntries(entries: readonly OutboxEntry[]): Generator<OutboxEntry> {
   const refusedIds = new Set<string>();
@@ -13,7 +14,7 @@ export function* iterateSendableEntries(entries: readonly OutboxEntry[]): Genera
   for (const entry of entries) {
     const touchedIds = [...entry.readIds, ...entry.writtenIds];
     if (entry.refusal || touchedIds.some((id) => refusedIds.has(id))) {
-      for (const id of entry.writtenIds) refusedIds.add(id);
+      for (const id of entry.insertedIds) refusedIds.add(id);
       continue;
     }
     const orderingKeys = getCommand(entry.commandName).getOrderingKeys?.(entry.input) ?? [];

@@ -4,6 +4,7 @@ import type { Unsubscribe } from "core/services/data-services";
 import type { AppThunk, StoreDependencies } from "store/types";
 import { buildCommandCall, type CommandCall, type CommandOptions } from "./command-call";
 import type { SyncEngine } from "./sync-engine";
+import { waitUntilSent } from "./wait-until-sent";
 
 function getEngine({ engine }: StoreDependencies): SyncEngine {
   if (!engine) throw new Error("The sync engine is not running, because there is no session");
@@ -43,12 +44,21 @@ export function callRoute<R extends Route>(
   return (_dispatch, _getState, { api }) => api.call(route, input, { signal });
 }
 
-/** Like `callRoute`, for a write: it also pulls, so that the store shows the result. */
+function listStrings(value: unknown): string[] {
+  return typeof value === "string" ? [value] : Object.values(value ?? {}).flatMap(listStrings);
+}
+
+/**
+ * Like `callRoute`, for a write. It goes after the queued writes to the records that `input` or
+ * `otherRecordIds` name, and then pulls, so that the store shows the result.
+ */
 export function callRouteAndPull<R extends Route>(
   route: R,
   input: RouteInput<R>,
+  otherRecordIds: readonly (string | null | undefined)[] = [],
 ): AppThunk<Promise<RouteResponse<R>>> {
   return async (dispatch, _getState, dependencies) => {
+    await dispatch(waitUntilSent(new Set(listStrings([input, otherRecordIds]))));
     const response = await dispatch(callRoute(route, input));
     await dependencies.engine?.pull();
     return response;

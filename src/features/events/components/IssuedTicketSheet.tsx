@@ -24,7 +24,7 @@ export function IssuedTicketSheet({ ticketId: id }: { ticketId: string }): React
   const ticket = useRecord(ticketCollection, id);
   const contact = useContact(ticket?.contactId);
   const emailing = useAsyncAction(() =>
-    dispatch(callRouteAndPull(eventRoutes.emailTicket, { id })),
+    dispatch(callRouteAndPull(eventRoutes.emailTicket, { id }, [contact?.id])),
   );
 
   if (!ticket || !isActiveTicket(ticket)) {

@@ -3,6 +3,7 @@ import { eventCollection } from "@kithline/domain/events/event";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
+import { useFullBrightness } from "features/exchange";
 import { Button } from "shared/components/Button";
 import { Panel } from "shared/components/Panel";
 import { ShareCodeButton } from "shared/components/ShareCodeButton";
@@ -21,6 +22,7 @@ export function JoinCodeSheet({ eventId: id }: { eventId: string }): ReactNode {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const event = useRecord(eventCollection, id);
+  useFullBrightness();
   if (!event?.joinCode) return null;
 
   function setJoinOpen(isJoinOpen: boolean): void {
