@@ -9,6 +9,7 @@ import { eventModule } from "./events/module";
 import { exchangeModule } from "./exchange/module";
 import { goalModule } from "./goals/module";
 import { profileModule } from "./profile/module";
+import { recoveryModule } from "./recovery/module";
 import { reminderModule } from "./reminders/module";
 import { safetyModule } from "./safety/module";
 import type { Collection } from "./sync/collection";
@@ -36,6 +37,7 @@ const modules: DomainModule[] = [
   reminderModule,
   goalModule,
   aboutModule,
+  recoveryModule,
 ];
 
 const triggers = modules.flatMap((module) => module.triggers ?? []);

@@ -1,10 +1,5 @@
-import { recoverRecords } from "../recovery/commands";
-import { recoveryRoutes } from "../recovery/routes";
 import type { DomainModule } from "../sync/module";
 import { importContacts } from "./commands";
 import { transferRoutes } from "./routes";
 
-export const transferModule: DomainModule = {
-  routes: { ...transferRoutes, ...recoveryRoutes },
-  commands: [importContacts, recoverRecords],
-};
+export const transferModule: DomainModule = { routes: transferRoutes, commands: [importContacts] };

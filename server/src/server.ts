@@ -6,7 +6,6 @@ import type { ServerContext, ServerServices } from "./context";
 import { connectPool, getDatabase } from "./db/database";
 import { migrateDatabase } from "./db/migrate";
 import { serverFeatures } from "./features";
-import { recoveryFeature } from "./features/recovery/feature";
 import { startJobRunner } from "./jobs/job-runner";
 import { MIGRATIONS_DIRECTORY } from "./paths";
 import { registerJsonLimits } from "./security/json-limits";
@@ -61,7 +60,7 @@ export async function startServer(
     db: getDatabase(pool),
     sockets: createSocketServer(app, pool),
     logger: app.log,
-    features: [...serverFeatures, recoveryFeature],
+    features: serverFeatures,
   };
   acceptSocketConnections(context);
   await registerAppRoutes(app, context);

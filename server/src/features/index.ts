@@ -11,6 +11,7 @@ import { exchangeFeature } from "./exchange/feature";
 import { goalFeature } from "./goals/feature";
 import { mediaFeature } from "./media/feature";
 import { profileFeature } from "./profile/feature";
+import { recoveryFeature } from "./recovery/feature";
 import { reminderFeature } from "./reminders/feature";
 import { safetyFeature } from "./safety/feature";
 import { timelineFeature } from "./timeline/feature";
@@ -33,4 +34,5 @@ export const serverFeatures: readonly ServerFeature[] = [
   reminderFeature,
   goalFeature,
   aboutFeature,
+  recoveryFeature,
 ];

@@ -73,7 +73,7 @@ export async function advanceMembersVersion(
   write.markChanged([circle.ownerId], circleCollection, [circle.id]);
 }
 
-/** Records that `userId` joined or left. Those who have them as a contact always hear at once. */
+/** Records that `userId` joined or left. Their contacts are always notified immediately. */
 export async function recordMemberChange(
   write: Write,
   circle: CircleRow,

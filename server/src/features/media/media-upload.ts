@@ -43,7 +43,7 @@ function createUnsupportedFileError(): DomainError {
 }
 
 function isDiskFull(error: unknown): boolean {
-  return error instanceof Error && /no space left/i.test(error.message);
+  return error instanceof Error && /no space left|quota exceeded/i.test(error.message);
 }
 
 /** Re-encoding drops all metadata, including the location. */
