@@ -12,6 +12,8 @@ const VIEWPORTS = [
 const GAP = 16;
 // The drawer follows a resize only after two layout passes.
 const LAYOUT_DELAY_MS = 200;
+const THEME_EVENT_DELAY_MS = 50;
+const THEME_TIMEOUT_MS = 3_000;
 
 async function listSeriousViolations(page: Page) {
   const builder = new AxeBuilder({ page }).options({ resultTypes: ["violations"] }).setLegacyMode();
@@ -21,17 +23,28 @@ async function listSeriousViolations(page: Page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
 }
 
-/** The app repaints in a later render. The server's own pages have no `#root` and follow at once. */
-async function waitForTheme(page: Page, colorScheme: "dark" | "light") {
-  await page.waitForFunction((isDarkExpected) => {
+/** Returns `undefined` on the server's own pages, whose theme is plain CSS. */
+function readAppTheme(page: Page) {
+  return page.evaluate(() => {
     const appBackground = [...document.querySelectorAll("#root div")]
       .map((element) => getComputedStyle(element).backgroundColor)
       .find((color) => color.startsWith("rgb("));
-    if (!appBackground) return true;
+    if (!appBackground) return undefined;
     const redChannel = Number(/\d+/.exec(appBackground));
-    const isDark = redChannel < 128;
-    return isDark === isDarkExpected;
-  }, colorScheme === "dark");
+    return redChannel < 128 ? "dark" : "light";
+  });
+}
+
+async function applyTheme(page: Page, colorScheme: "dark" | "light") {
+  // Chromium drops the change event if a render reads the media query first, so this retries.
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === "dark" ? "light" : "dark" });
+    await page.waitForTimeout(THEME_EVENT_DELAY_MS);
+    await page.emulateMedia({ colorScheme });
+    await expect
+      .poll(async () => (await readAppTheme(page)) ?? colorScheme, { timeout: THEME_TIMEOUT_MS })
+      .toBe(colorScheme);
+  }).toPass({ timeout: 10 * THEME_TIMEOUT_MS });
 }
 
 async function saveOverview(name: string, screenshots: { input: Buffer; width: number }[]) {
@@ -55,8 +68,7 @@ export async function captureScreen(page: Page, name: string) {
   await mkdir(path.join(OUTPUT_DIRECTORY, name), { recursive: true });
   const screenshots = [];
   for (const colorScheme of ["dark", "light"] as const) {
-    await page.emulateMedia({ colorScheme });
-    await waitForTheme(page, colorScheme);
+    await applyTheme(page, colorScheme);
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
