@@ -1,7 +1,7 @@
 import { isContactInCircle } from "@kithline/domain/circles/circle";
 import type { Contact } from "@kithline/domain/contacts/contact";
 import { createSelector } from "@reduxjs/toolkit";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Chip, ChipScroller } from "shared/components/Chip";
 import { selectCircles } from "store/records/circle-selectors";
 import { useAppSelector } from "store/use-store";
@@ -36,7 +36,7 @@ interface ContactFilterChipsProps {
   onSelect: (filterId: string) => void;
 }
 
-export function ContactFilterChips({
+export const ContactFilterChips = memo(function ContactFilterChips({
   filters,
   selectedId,
   contactCount,
@@ -54,4 +54,4 @@ export function ContactFilterChips({
       ))}
     </ChipScroller>
   );
-}
+});

@@ -1,6 +1,6 @@
 import SlidersHorizontalIcon from "lucide-react-native/icons/sliders-horizontal";
 import XIcon from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
 import { DISPLAYED_KINDS, KIND_DISPLAYS, SOURCE_OPTIONS } from "features/timeline";
 import { Chip, ChipScroller } from "shared/components/Chip";
@@ -37,6 +37,21 @@ interface HistoryChipsProps {
   onChange: (patch: Partial<HistoryFilter>) => void;
 }
 
+interface KindChipsProps extends Pick<HistoryChipsProps, "onChange"> {
+  selectedKind: HistoryFilter["kind"];
+}
+
+const KindChips = memo(function KindChips({ selectedKind, onChange }: KindChipsProps): ReactNode {
+  return KIND_OPTIONS.map(({ kind, label }) => (
+    <Chip
+      key={label}
+      label={label}
+      isSelected={selectedKind === kind}
+      onPress={() => onChange({ kind })}
+    />
+  ));
+});
+
 export function HistoryChips({ filter, onChange }: HistoryChipsProps): ReactNode {
   const { openDrawer } = useDrawer();
   return (
@@ -61,14 +76,7 @@ export function HistoryChips({ filter, onChange }: HistoryChipsProps): ReactNode
             />
           ) : null,
         )}
-        {KIND_OPTIONS.map(({ kind, label }) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={filter.kind === kind}
-            onPress={() => onChange({ kind })}
-          />
-        ))}
+        <KindChips selectedKind={filter.kind} onChange={onChange} />
       </ChipScroller>
       <HistoryCircleChips
         selectedId={filter.circle?.id}

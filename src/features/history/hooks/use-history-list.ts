@@ -34,6 +34,13 @@ export function useHistoryList(index: HistoryIndex | undefined): HistoryList {
   const result = useHistoryQuery(index, buildHistoryRows, query);
   const isStale = result?.filter !== filter;
   const isSlow = useDebouncedValue(isStale, MAX_STALE_ROWS_MS) && isStale;
+
+  const updateFilter = useCallback((patch: Partial<HistoryFilter>) => {
+    setFilter((current) => ({ ...current, ...patch }));
+    setRowLimit(PAGE_ROW_COUNT);
+    // A search or a date range must not be cut short by an earlier jump.
+    if (patch.query !== undefined || patch.dateRange) setSelectedMonth(null);
+  }, []);
   const toggleGroup = useCallback(
     (key: string) =>
       setExpandedKeys((keys) =>
@@ -46,12 +53,7 @@ export function useHistoryList(index: HistoryIndex | undefined): HistoryList {
     rows: isSlow ? undefined : result?.rows,
     filter,
     selectedMonth,
-    updateFilter(patch) {
-      setFilter((current) => ({ ...current, ...patch }));
-      setRowLimit(PAGE_ROW_COUNT);
-      // A search or a date range must not be cut short by an earlier jump.
-      if (patch.query !== undefined || patch.dateRange) setSelectedMonth(null);
-    },
+    updateFilter,
     selectMonth(monthNumber) {
       setSelectedMonth(monthNumber);
       setFilter((current) => ({ ...current, dateRange: null }));

@@ -1,11 +1,11 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import ClockIcon from "lucide-react-native/icons/clock";
 import ImportIcon from "lucide-react-native/icons/import";
 import ScanLineIcon from "lucide-react-native/icons/scan-line";
 import SearchIcon from "lucide-react-native/icons/search";
 import SearchXIcon from "lucide-react-native/icons/search-x";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
@@ -13,7 +13,6 @@ import { IconButton } from "shared/components/IconButton";
 import { Notice } from "shared/components/Notice";
 import { Page } from "shared/components/Page";
 import { ScrollPage } from "shared/components/ScrollPage";
-import { SearchField } from "shared/components/SearchField";
 import { SkeletonList } from "shared/components/Skeleton";
 import { Column } from "shared/components/Stack";
 import { useGradualItems } from "shared/hooks/use-gradual-items";
@@ -24,7 +23,8 @@ import { useAppSelector } from "store/use-store";
 import { HistoryChart } from "../components/HistoryChart";
 import { HistoryChips } from "../components/HistoryChips";
 import { HistoryListItem } from "../components/HistoryListItem";
-import { EMPTY_HISTORY_FILTER } from "../history-filter";
+import { HistorySearchField } from "../components/HistorySearchField";
+import { EMPTY_HISTORY_FILTER, type HistoryFilter } from "../history-filter";
 import type { HistoryRow } from "../history-rows";
 import { formatMonth } from "../history-text";
 import { useHistoryIndex } from "../hooks/use-history-index";
@@ -46,9 +46,14 @@ export function HistoryPage(): ReactNode {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter.query]);
 
-  function closeSearch(): void {
+  const renderRow = useCallback<ListRenderItem<HistoryRow>>(
+    ({ item }) => <HistoryListItem row={item} now={now} onToggleGroup={toggleGroup} />,
+    [now, toggleGroup],
+  );
+
+  function closeSearch(patch: Partial<HistoryFilter>): void {
     setIsSearching(false);
-    updateFilter({ query: "" });
+    updateFilter(patch);
   }
 
   if (index && !hasContacts) {
@@ -99,28 +104,19 @@ export function HistoryPage(): ReactNode {
           <Button
             variant="secondary"
             label="Show everything"
-            onPress={() => updateFilter(EMPTY_HISTORY_FILTER)}
+            onPress={() => closeSearch(EMPTY_HISTORY_FILTER)}
           />
         </EmptyState>
       )}
     </Column>
   );
-  const searchField = (
-    <SearchField
-      autoFocus
-      label="Search history"
-      placeholder="Name, place or topic"
-      value={filter.query}
-      onChangeText={(query) => updateFilter({ query })}
-    />
-  );
 
   return (
     <Page
-      title={isSearching ? searchField : "History"}
+      title={isSearching ? <HistorySearchField onChange={updateFilter} /> : "History"}
       right={
         isSearching ? (
-          <Button variant="link" label="Cancel" onPress={closeSearch} />
+          <Button variant="link" label="Cancel" onPress={() => closeSearch({ query: "" })} />
         ) : (
           <IconButton icon={SearchIcon} label="Search" onPress={() => setIsSearching(true)} />
         )
@@ -132,9 +128,7 @@ export function HistoryPage(): ReactNode {
         drawDistance={LIST_DRAW_DISTANCE}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        renderItem={({ item }) => (
-          <HistoryListItem row={item} now={now} onToggleGroup={toggleGroup} />
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
