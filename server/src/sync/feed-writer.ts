@@ -10,9 +10,12 @@ const CURRENT_EPOCH_SQL = `hashtextextended(
 // Each member's counter row stays locked until commit, so versions become visible in order and a
 // reader never skips a transaction that commits late. Rows are locked in id order, as the last
 // statement of the write, so counters cannot deadlock.
+//
+// The subqueries hide the arrays' lengths, or PostgreSQL would plan this again at every write.
 const APPEND_CHANGES_SQL = `
   WITH changed AS (
-    SELECT * FROM unnest($1::uuid[], $2::text[], $3::uuid[]) AS c(user_id, collection, record_id)
+    SELECT * FROM unnest((SELECT $1::uuid[]), (SELECT $2::text[]), (SELECT $3::uuid[]))
+      AS c(user_id, collection, record_id)
   ), advanced AS (
     INSERT INTO feed_versions AS head (user_id, version, epoch)
     SELECT user_id, count(*), (SELECT ${CURRENT_EPOCH_SQL}) FROM changed
