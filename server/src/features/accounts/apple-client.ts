@@ -47,10 +47,11 @@ function convertVerificationError(error: unknown): DomainError {
 
 function readCredentials(config: Config): { teamId: string; keyId: string; key: KeyObject } | null {
   const { APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId, APPLE_PRIVATE_KEY: pem } = config;
-  if (!teamId && !keyId && !pem) return null;
+  // The team id alone is valid: universal links need only that.
+  if (!keyId && !pem) return null;
   if (!teamId || !keyId || !pem) {
     throw new StartupError(
-      "Cannot start. Set all of APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY, or none.",
+      "Cannot start. An Apple key needs all of APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY.",
     );
   }
   try {
