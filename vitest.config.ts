@@ -2,6 +2,10 @@ import { availableParallelism } from "node:os";
 import path from "node:path";
 import { defineConfig } from "vitest/config";
 
+const TEST_FILES = ["{domain,server/src,src,dev,test/{integration,faults,fixtures}}/**/*.test.ts"];
+// These mock a module or change a library's global settings.
+const ISOLATED_FILES = ["**/{full-media-disk,door}.test.ts"];
+
 export default defineConfig({
   resolve: {
     alias: [
@@ -12,9 +16,22 @@ export default defineConfig({
     ],
   },
   test: {
-    include: ["{domain,server/src,src,dev,test/{integration,faults,fixtures}}/**/*.test.ts"],
-    globalSetup: "test/support/build-server.ts",
+    projects: [
+      // Sharing a worker's modules saves importing the whole server again for each file.
+      {
+        extends: true,
+        test: {
+          name: "shared",
+          include: TEST_FILES,
+          exclude: ISOLATED_FILES,
+          isolate: false,
+          globalSetup: "test/support/build-server.ts",
+        },
+      },
+      { extends: true, test: { name: "isolated", include: ISOLATED_FILES } },
+    ],
     env: { TZ: "UTC" },
+    unstubEnvs: true,
     // Each file starts a server with its own pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
