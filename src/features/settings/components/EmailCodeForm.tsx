@@ -25,7 +25,7 @@ export function EmailCodeForm({ email, onEditEmail }: EmailCodeFormProps): React
   const [typedCode, setTypedCode] = useState("");
   const confirmation = useAsyncAction(async (code: string) => {
     await dispatch(callRouteAndPull(accountRoutes.confirmEmailChange, { email, code }));
-    showToast("Sign-in email changed");
+    showToast("Sign-in email changed.");
     goBack();
   });
 
