@@ -5,6 +5,7 @@ export { TimelineHeader } from "./components/TimelineHeader";
 export { TimelineListItem } from "./components/TimelineListItem";
 export { TimelineInset, TimelineRow } from "./components/TimelineRow";
 export { DISPLAYED_KINDS, KIND_DISPLAYS } from "./entry-kinds";
+export { useChatLabel } from "./hooks/use-chat-label";
 export { useOpenChannel } from "./hooks/use-open-channel";
 export { useOpenLogSheet } from "./hooks/use-open-log-sheet";
 export { useTimeline } from "./hooks/use-timeline";

@@ -10,9 +10,10 @@ import { ListRow } from "shared/components/ListRow";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { formatDayHeading, formatTime } from "shared/utils/dates";
 import type { HistoryRow } from "../history-rows";
-import { formatItemDetail, formatItemTitle } from "../history-text";
+import { formatItemDetail } from "../history-text";
 import { FoldedRow } from "./FoldedRow";
 import { ItemPersonRow } from "./ItemPersonRow";
+import { ItemTitle } from "./ItemTitle";
 
 interface HistoryListItemProps {
   row: HistoryRow;
@@ -33,7 +34,7 @@ export const HistoryListItem = memo(function HistoryListItem({
       return (
         <TimelineRow
           {...getItemBadge(row.item)}
-          title={formatItemTitle(row.item)}
+          title={<ItemTitle item={row.item} />}
           time={formatTime(row.item.at)}
           paragraphs={[formatItemDetail(row.item)]}
           maxLineCount={3}

@@ -13,7 +13,7 @@ const BADGE_SIZE = 32;
 interface TimelineRowProps extends TouchableProps {
   icon: LucideIcon;
   tone: Tone;
-  title: string;
+  title: ReactNode;
   time: string;
   /** Paragraphs under the title. Empty ones are left out. */
   paragraphs: readonly (string | null | undefined)[];
