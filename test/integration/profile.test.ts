@@ -103,3 +103,14 @@ test("a contact that claims to come from a scan unlocks no more of the card", as
     bio: null,
   });
 });
+
+test("a route with no body accepts the JSON content type", async () => {
+  const { token } = await server.createMember();
+
+  const response = await fetch(`${server.url}/me/share-token`, {
+    method: "POST",
+    headers: { authorization: `Bearer ${token}`, "content-type": "application/json" },
+  });
+
+  expect(response.status).toBe(200);
+});

@@ -32,6 +32,8 @@ export function registerJsonLimits(app: FastifyInstance): void {
     "application/json",
     { parseAs: "string" },
     (request, body, done) => {
+      // Many clients send this content type on every request, including those with no body.
+      if (body === "") return done(null, undefined);
       if (isWithinLimits(body)) return parseJson(request, body, done);
       const message = `A request can hold at most ${formatLimit(MAX_OBJECT_COUNT)} records and ${formatLimit(MAX_VALUE_COUNT)} values.`;
       done(new DomainError(413, "too_large", message));
