@@ -10,6 +10,7 @@ import { fontAssets } from "core/theme/fonts";
 import { AppFrame } from "navigation/AppFrame";
 import { RootNavigator } from "navigation/RootNavigator";
 import { type OpenedStore, openStore } from "store/open-store";
+import { StoreOpenError } from "./AppErrorBoundary";
 
 interface AppProps {
   services: AppServices;
@@ -20,13 +21,17 @@ interface AppProps {
 export function App({ services, children }: AppProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const [store, setStore] = useState<OpenedStore["store"]>();
+  const [openError, setOpenError] = useState<StoreOpenError>();
 
   useEffect(() => {
-    const opening = openStore(services);
-    void opening.then((opened) => setStore(opened.store));
-    return () => void opening.then((opened) => opened.close());
+    const opening = openStore(services).catch((cause: unknown) =>
+      setOpenError(new StoreOpenError(cause)),
+    );
+    void opening.then((opened) => setStore(opened?.store));
+    return () => void opening.then((opened) => opened?.close());
   }, [services]);
 
+  if (openError) throw openError;
   if (!store || !(areFontsLoaded || fontError)) return null;
   return (
     <ServicesContext value={services}>

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import type { TabParams } from "core/navigation/routes";
 import { appTabs } from "./features";
 import { TabBar } from "./TabBar";
@@ -11,6 +13,11 @@ export function MainTabs(): ReactNode {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => (
+        <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.page}>
+          {children}
+        </KeyboardAvoidingView>
+      )}
       screenOptions={{ header: ({ route }) => <TabHeader title={route.name} /> }}
     >
       {appTabs.map(({ name, component }) => (
@@ -19,3 +26,5 @@ export function MainTabs(): ReactNode {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -72,7 +72,9 @@ export function ContactPickerSheet({
 
   const emptyMessage = (
     <Text variant="small" color="secondary" align="center">
-      {search.query ? "No contacts match that search." : "No contacts to choose from yet."}
+      {search.query
+        ? "No contacts match that search."
+        : "No contacts to choose from yet. Scan a code or add someone from the Contacts tab."}
     </Text>
   );
 

@@ -9,6 +9,7 @@ import { type ReactNode, useCallback, useEffect, useRef, useState } from "react"
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
+import { SyncStatusBar } from "features/sync";
 import { IconButton } from "shared/components/IconButton";
 import { Notice } from "shared/components/Notice";
 import { Page } from "shared/components/Page";
@@ -135,6 +136,7 @@ export function HistoryPage(): ReactNode {
         onEndReached={shownRows === rows ? loadMore : undefined}
         onEndReachedThreshold={3}
       />
+      <SyncStatusBar />
     </Page>
   );
 }
