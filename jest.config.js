@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 // These packages ship ES modules or JSX, which Jest has to compile.
 const COMPILED_PACKAGES = [
   "(jest-)?react-native",
@@ -36,4 +38,9 @@ function createProject(platform) {
   };
 }
 
-export default { projects: ["ios", "android"].map(createProject), testTimeout: 120_000 };
+export default {
+  projects: ["ios", "android"].map(createProject),
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  testTimeout: 120_000,
+};

@@ -17,6 +17,6 @@ const LONG_SCALE = {
 };
 
 /** `npm test` runs the short form, and `npm run test:faults` the long one. */
-export const scale = import.meta.env.MODE === "long" ? LONG_SCALE : SHORT_SCALE;
+export const scale = process.env.FAULT_SCALE === "long" ? LONG_SCALE : SHORT_SCALE;
 
 export const seed = Number(process.env.FAULT_SEED || 1);

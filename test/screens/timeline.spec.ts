@@ -77,9 +77,9 @@ test("History and a place", async ({ openApp, server }) => {
   await captureScreen(page, "history-no-matches");
   await tap(page, "Cancel");
   await tap(page, "Connections", "radio");
-  await tap(page, /^Met 5 people at Founders Summit/);
+  await tap(page, /^Met 3 people at Harbour Mixer/);
   await captureScreen(page, "history-expanded");
-  await tap(page, /^Founders Summit/);
+  await tap(page, /^Harbour Mixer/);
   await captureScreen(page, "place");
   await captureSheet(page, /^Follow up/, "place-follow-up");
 });

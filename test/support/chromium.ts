@@ -4,6 +4,16 @@ import { chromium } from "@playwright/test";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
+const DISABLED_FEATURES = [
+  // Each context would start renderers for a toolbar that a headless window never shows.
+  "InitialWebUI,PreloadTopChromeWebUI,SpareRendererForSitePerProcess",
+  "WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,WebUIOmniboxPopup,WebUIReloadButton",
+  // The flag replaces Playwright's own list, so the entries that matter here are repeated.
+  "AimEnabled,AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync",
+  "HttpsUpgrades,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints",
+  "DestroyProfileOnBrowserClose,PaintHolding,PreconnectToSearch",
+];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ||
@@ -23,6 +33,7 @@ export function launchChromium(videoPath: string) {
     args: [
       "--disable-gpu",
       "--disable-quic",
+      `--disable-features=${DISABLED_FEATURES.join(",")}`,
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
       "--deny-permission-prompts",
       "--use-fake-device-for-media-stream",
