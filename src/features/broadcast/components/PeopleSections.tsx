@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
+import { List } from "shared/components/List";
 import { PersonRow } from "shared/components/PersonRow";
 import { SectionHeading } from "shared/components/SectionHeading";
 
@@ -28,7 +28,7 @@ interface PeopleSectionsProps {
 
 export function PeopleSections({ header, sections }: PeopleSectionsProps): ReactNode {
   return (
-    <FlashList
+    <List
       tabIndex={0}
       data={sections.flatMap(listSectionItems)}
       keyExtractor={(item) => item.key}

@@ -1,6 +1,5 @@
 import { conversationCollection } from "@kithline/domain/chat/conversation";
 import { foldText, joinNonEmpty } from "@kithline/domain/text";
-import { FlashList } from "@shopify/flash-list";
 import MegaphoneIcon from "lucide-react-native/icons/megaphone";
 import MessagesSquareIcon from "lucide-react-native/icons/messages-square";
 import SearchIcon from "lucide-react-native/icons/search";
@@ -12,6 +11,7 @@ import { layout, spacing } from "core/theme/theme";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
 import { IconButton } from "shared/components/IconButton";
+import { List } from "shared/components/List";
 import { SearchField } from "shared/components/SearchField";
 import { SkeletonList } from "shared/components/Skeleton";
 import { Column, Row } from "shared/components/Stack";
@@ -84,7 +84,7 @@ export function ChatsPage(): ReactNode {
           onPress={openNewMessage}
         />
       </Row>
-      <FlashList
+      <List
         data={matches}
         extraData={now}
         keyExtractor={(chat) => chat.member.id}

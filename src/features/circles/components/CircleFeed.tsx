@@ -1,11 +1,11 @@
 import { createPost } from "@kithline/domain/circles/commands";
 import { ownPostCollection } from "@kithline/domain/circles/post";
 import { buildCard } from "@kithline/domain/profile/card";
-import { FlashList } from "@shopify/flash-list";
 import ImagesIcon from "lucide-react-native/icons/images";
 import type { ReactNode } from "react";
 import { shallowEqual } from "react-redux";
 import { EmptyState } from "shared/components/EmptyState";
+import { List } from "shared/components/List";
 import { loadNextPage, PagedListFooter } from "shared/components/PagedListFooter";
 import { Skeleton, SkeletonList } from "shared/components/Skeleton";
 import { Column } from "shared/components/Stack";
@@ -56,7 +56,7 @@ export function CircleFeed({ circle, header }: SectionProps): ReactNode {
     </PagedListFooter>
   );
   return (
-    <FlashList
+    <List
       data={posts}
       keyExtractor={(post) => post.id}
       getItemType={(post) => post.mediaType}

@@ -1,8 +1,8 @@
 import type { CircleMember } from "@kithline/domain/circles/member";
-import { FlashList } from "@shopify/flash-list";
 import UsersIcon from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { EmptyState } from "shared/components/EmptyState";
+import { List } from "shared/components/List";
 import { loadNextPage, PagedListFooter } from "shared/components/PagedListFooter";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { useMembersQuery } from "../hooks/use-circle-queries";
@@ -49,7 +49,7 @@ export function CircleMembers({ circle, header }: SectionProps): ReactNode {
     </PagedListFooter>
   );
   return (
-    <FlashList
+    <List
       data={rows}
       keyExtractor={(row) => (typeof row === "string" ? row : row.status + row.userId)}
       getItemType={(row) => (typeof row === "string" ? "heading" : row.status)}

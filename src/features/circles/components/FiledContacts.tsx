@@ -1,7 +1,6 @@
 import type { Circle } from "@kithline/domain/circles/circle";
 import { fileContacts, unfileContacts } from "@kithline/domain/circles/commands";
 import type { Contact } from "@kithline/domain/contacts/contact";
-import { FlashList } from "@shopify/flash-list";
 import EyeOffIcon from "lucide-react-native/icons/eye-off";
 import FolderIcon from "lucide-react-native/icons/folder";
 import UserPlusIcon from "lucide-react-native/icons/user-plus";
@@ -14,6 +13,7 @@ import { spacing } from "core/theme/theme";
 import { ContactPickerSheet } from "features/contacts";
 import { DetailLine } from "shared/components/DetailLine";
 import { EmptyState } from "shared/components/EmptyState";
+import { List } from "shared/components/List";
 import { PersonRow } from "shared/components/PersonRow";
 import { Column } from "shared/components/Stack";
 import { showErrorToast, showToast } from "shared/components/Toast";
@@ -84,7 +84,7 @@ export function FiledContacts({ circle, header }: SectionProps): ReactNode {
     />
   );
   return (
-    <FlashList
+    <List
       data={contacts ?? []}
       keyExtractor={(contact) => contact.id}
       maintainVisibleContentPosition={{ disabled: true }}

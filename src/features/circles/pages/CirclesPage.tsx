@@ -1,6 +1,5 @@
 import { type Circle, circleCollection } from "@kithline/domain/circles/circle";
 import { joinNonEmpty } from "@kithline/domain/text";
-import { FlashList } from "@shopify/flash-list";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import CircleDashedIcon from "lucide-react-native/icons/circle-dashed";
 import CompassIcon from "lucide-react-native/icons/compass";
@@ -12,6 +11,7 @@ import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
 import { ExpandablePanel } from "shared/components/ExpandablePanel";
 import { Icon } from "shared/components/Icon";
+import { List } from "shared/components/List";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { SkeletonList } from "shared/components/Skeleton";
 import { Column, Row } from "shared/components/Stack";
@@ -86,7 +86,7 @@ export function CirclesPage(): ReactNode {
     );
   }
   return (
-    <FlashList
+    <List
       data={buildRows(circles)}
       keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
       getItemType={(row) => typeof row}

@@ -3,7 +3,6 @@ import type { CirclePreview } from "@kithline/domain/circles/invitation";
 import { circleRoutes } from "@kithline/domain/circles/routes";
 import { deduplicateBy } from "@kithline/domain/objects";
 import { joinNonEmpty } from "@kithline/domain/text";
-import { FlashList } from "@shopify/flash-list";
 import SearchXIcon from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
@@ -12,6 +11,7 @@ import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Badge } from "shared/components/Badge";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
+import { List } from "shared/components/List";
 import { Page } from "shared/components/Page";
 import { loadNextPage, PagedListFooter } from "shared/components/PagedListFooter";
 import { SearchField } from "shared/components/SearchField";
@@ -101,7 +101,7 @@ export function DiscoverCirclesPage(): ReactNode {
             onChangeText={setSearchText}
           />
         </Column>
-        <FlashList
+        <List
           key={query}
           data={previews}
           keyExtractor={(preview) => preview.id}

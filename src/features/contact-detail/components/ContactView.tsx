@@ -1,5 +1,4 @@
 import type { Contact } from "@kithline/domain/contacts/contact";
-import { FlashList } from "@shopify/flash-list";
 import PlusIcon from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -9,6 +8,7 @@ import { spacing } from "core/theme/theme";
 import { SyncStatusBar } from "features/sync";
 import { TimelineHeader, TimelineListItem, useOpenLogSheet, useTimeline } from "features/timeline";
 import { Button } from "shared/components/Button";
+import { List } from "shared/components/List";
 import { PillTabs } from "shared/components/PillTabs";
 import { Column, Row } from "shared/components/Stack";
 import { TopBar } from "shared/components/TopBar";
@@ -57,7 +57,7 @@ export function ContactView({ contact }: { contact: Contact }): ReactNode {
         ) : (
           <ContactTopBar contact={contact} isOpaque={isScrolled} />
         )}
-        <FlashList
+        <List
           data={tab === "timeline" ? timeline.rows : []}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import CompassIcon from "lucide-react-native/icons/compass";
 import SearchXIcon from "lucide-react-native/icons/search-x";
 import { memo, type ReactNode, useMemo } from "react";
@@ -7,6 +6,7 @@ import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
+import { List } from "shared/components/List";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { SkeletonList } from "shared/components/Skeleton";
 import { useGradualItems } from "shared/hooks/use-gradual-items";
@@ -66,7 +66,7 @@ export const ContactList = memo(function ContactList({
   const sortAction = { label: ORDER_LABELS[order].short, onPress: () => openDrawer(<SortSheet />) };
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={shownItems}
       drawDistance={LIST_DRAW_DISTANCE}

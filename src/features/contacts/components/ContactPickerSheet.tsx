@@ -1,5 +1,4 @@
 import { type Contact, contactCollection } from "@kithline/domain/contacts/contact";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
@@ -7,6 +6,7 @@ import { useDrawer } from "core/drawer/use-drawer";
 import { spacing } from "core/theme/theme";
 import { Badge } from "shared/components/Badge";
 import { Button } from "shared/components/Button";
+import { List } from "shared/components/List";
 import { PersonRow } from "shared/components/PersonRow";
 import { SearchField } from "shared/components/SearchField";
 import { Sheet } from "shared/components/Sheet";
@@ -93,7 +93,7 @@ export function ContactPickerSheet({
         />
       </Column>
       <View style={{ height: height * LIST_HEIGHT_FRACTION, marginVertical: spacing.sm }}>
-        <FlashList
+        <List
           ref={listRef}
           data={results}
           extraData={selectedIds}

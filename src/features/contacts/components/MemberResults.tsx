@@ -1,6 +1,5 @@
 import { deduplicateBy } from "@kithline/domain/objects";
 import { MIN_MEMBER_QUERY_LENGTH, profileRoutes } from "@kithline/domain/profile/routes";
-import { FlashList } from "@shopify/flash-list";
 import CompassIcon from "lucide-react-native/icons/compass";
 import SearchXIcon from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
@@ -9,6 +8,7 @@ import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
 import { ErrorState } from "shared/components/ErrorState";
+import { List } from "shared/components/List";
 import { SkeletonList } from "shared/components/Skeleton";
 import { usePagedRouteQuery } from "store/sync/use-route-query";
 import { MemberRow } from "./MemberRow";
@@ -57,7 +57,7 @@ export function MemberResults({ query }: { query: string }): ReactNode {
   }
 
   return (
-    <FlashList
+    <List
       key={query}
       data={cards}
       keyExtractor={(card) => card.id}

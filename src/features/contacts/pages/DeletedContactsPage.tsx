@@ -1,6 +1,5 @@
 import { contactCollection } from "@kithline/domain/contacts/contact";
 import { LIMITS } from "@kithline/domain/limits";
-import { FlashList } from "@shopify/flash-list";
 import ClockIcon from "lucide-react-native/icons/clock";
 import TrashIcon from "lucide-react-native/icons/trash";
 import type { DateTime } from "luxon";
@@ -8,6 +7,7 @@ import type { ReactNode } from "react";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
 import { IconButton } from "shared/components/IconButton";
+import { List } from "shared/components/List";
 import { Notice } from "shared/components/Notice";
 import { Page } from "shared/components/Page";
 import { PersonRow } from "shared/components/PersonRow";
@@ -52,7 +52,7 @@ export function DeletedContactsPage(): ReactNode {
   return (
     <Page title={TITLE} footer={footer}>
       <Notice isFullWidth tone="neutral" icon={ClockIcon} message={RETENTION_MESSAGE} />
-      <FlashList
+      <List
         data={contacts}
         keyExtractor={(contact) => contact.id}
         renderItem={({ item }) => (

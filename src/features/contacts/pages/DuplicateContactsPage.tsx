@@ -1,8 +1,8 @@
 import { contactCollection } from "@kithline/domain/contacts/contact";
-import { FlashList } from "@shopify/flash-list";
 import CheckIcon from "lucide-react-native/icons/check";
 import { type ReactNode, useCallback } from "react";
 import { EmptyState } from "shared/components/EmptyState";
+import { List } from "shared/components/List";
 import { Page } from "shared/components/Page";
 import { SkeletonList } from "shared/components/Skeleton";
 import { showToast } from "shared/components/Toast";
@@ -48,7 +48,7 @@ export function DuplicateContactsPage(): ReactNode {
   return (
     <Page title="Duplicates">
       {pairs.length > 0 && (
-        <FlashList
+        <List
           data={pairs}
           keyExtractor={(pair) => pair.key}
           renderItem={({ item }) => (

@@ -1,5 +1,5 @@
 import type { Ticket } from "@kithline/domain/events/ticket";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
 import SearchIcon from "lucide-react-native/icons/search";
 import UsersIcon from "lucide-react-native/icons/users";
@@ -7,6 +7,7 @@ import { type ReactNode, useMemo, useRef, useState } from "react";
 import type { PageProps } from "core/navigation/routes";
 import { useEventTickets } from "features/events";
 import { EmptyState } from "shared/components/EmptyState";
+import { List } from "shared/components/List";
 import { Notice } from "shared/components/Notice";
 import { Page } from "shared/components/Page";
 import { PillTabs } from "shared/components/PillTabs";
@@ -90,7 +91,7 @@ export function GuestListPage({ route }: PageProps<"GuestList">): ReactNode {
       {matches.length === 0 ? (
         emptyState
       ) : (
-        <FlashList
+        <List
           key={filter}
           ref={listRef}
           data={matches}

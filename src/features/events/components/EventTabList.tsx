@@ -1,10 +1,10 @@
 import { foldText } from "@kithline/domain/text";
-import { FlashList } from "@shopify/flash-list";
 import SearchIcon from "lucide-react-native/icons/search";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { spacing } from "core/theme/theme";
 import { EmptyState } from "shared/components/EmptyState";
+import { List } from "shared/components/List";
 import { SearchField } from "shared/components/SearchField";
 import { Column } from "shared/components/Stack";
 
@@ -72,7 +72,7 @@ export function EventTabList<Item extends { id: string }>({
   );
 
   return (
-    <FlashList
+    <List
       data={matchingRows}
       keyExtractor={(row) => row.item.id}
       renderItem={({ item: row }) => renderItem(row.item)}

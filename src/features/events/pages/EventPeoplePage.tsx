@@ -1,5 +1,4 @@
 import type { EventRecord } from "@kithline/domain/events/event";
-import { FlashList } from "@shopify/flash-list";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import UsersIcon from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
@@ -10,6 +9,7 @@ import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { DetailLine } from "shared/components/DetailLine";
 import { EmptyState } from "shared/components/EmptyState";
+import { List } from "shared/components/List";
 import { Page } from "shared/components/Page";
 import { PersonRow } from "shared/components/PersonRow";
 import { PillTabs } from "shared/components/PillTabs";
@@ -55,7 +55,7 @@ function PeopleList({ event }: { event: EventRecord }): ReactNode {
         <DetailLine icon={CalendarIcon} text={`${event.title} · ${formatDate(event.startAt)}`} />
         <PillTabs label="People" options={options} value={group} onChange={setChosenGroup} />
       </Column>
-      <FlashList
+      <List
         key={group}
         data={contacts}
         keyExtractor={(contact) => contact.id}

@@ -1,5 +1,4 @@
 import { eventCollection } from "@kithline/domain/events/event";
-import { FlashList } from "@shopify/flash-list";
 import PlusIcon from "lucide-react-native/icons/plus";
 import TicketIcon from "lucide-react-native/icons/ticket";
 import { type ReactNode, useState } from "react";
@@ -9,6 +8,7 @@ import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { spacing } from "core/theme/theme";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
+import { List } from "shared/components/List";
 import { PillTabs } from "shared/components/PillTabs";
 import { SkeletonList } from "shared/components/Skeleton";
 import { Column, Row } from "shared/components/Stack";
@@ -72,7 +72,7 @@ export function EventsPage(): ReactNode {
       );
     }
     return (
-      <FlashList
+      <List
         key={period}
         data={events}
         keyExtractor={(event) => event.id}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import PlusIcon from "lucide-react-native/icons/plus";
 import TargetIcon from "lucide-react-native/icons/target";
 import { type ReactNode, useMemo } from "react";
@@ -6,6 +5,7 @@ import { useDrawer } from "core/drawer/use-drawer";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
 import { IconButton } from "shared/components/IconButton";
+import { List } from "shared/components/List";
 import { Page } from "shared/components/Page";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { SkeletonList } from "shared/components/Skeleton";
@@ -42,7 +42,7 @@ export function GoalsPage(): ReactNode {
       );
     }
     return (
-      <FlashList
+      <List
         data={rows}
         extraData={now}
         keyExtractor={(row) => row.key}

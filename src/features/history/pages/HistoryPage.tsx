@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import ClockIcon from "lucide-react-native/icons/clock";
 import ImportIcon from "lucide-react-native/icons/import";
@@ -11,6 +11,7 @@ import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
 import { SyncStatusBar } from "features/sync";
 import { IconButton } from "shared/components/IconButton";
+import { List } from "shared/components/List";
 import { Notice } from "shared/components/Notice";
 import { Page } from "shared/components/Page";
 import { ScrollPage } from "shared/components/ScrollPage";
@@ -123,7 +124,7 @@ export function HistoryPage(): ReactNode {
         )
       }
     >
-      <FlashList
+      <List
         ref={listRef}
         data={shownRows}
         drawDistance={LIST_DRAW_DISTANCE}

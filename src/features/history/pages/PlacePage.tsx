@@ -1,5 +1,4 @@
 import { joinNonEmpty } from "@kithline/domain/text";
-import { FlashList } from "@shopify/flash-list";
 import MapPinIcon from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
@@ -9,6 +8,7 @@ import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
 import { IconBadge } from "shared/components/IconBadge";
+import { List } from "shared/components/List";
 import { Page } from "shared/components/Page";
 import { ScrollPage } from "shared/components/ScrollPage";
 import { SectionHeading } from "shared/components/SectionHeading";
@@ -82,7 +82,7 @@ export function PlacePage({ route }: PageProps<"Place">): ReactNode {
       title="Place"
       footer={<Button label={`Follow up with ${peopleLabel}`} onPress={openFollowUpMenu} />}
     >
-      <FlashList
+      <List
         data={rows}
         keyExtractor={({ type, item }) => `${type}/${item.id}`}
         getItemType={(row) => row.type}

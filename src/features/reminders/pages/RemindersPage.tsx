@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import BellIcon from "lucide-react-native/icons/bell";
 import PlusIcon from "lucide-react-native/icons/plus";
 import { type ReactNode, useMemo } from "react";
@@ -6,6 +5,7 @@ import { useDrawer } from "core/drawer/use-drawer";
 import type { PageProps } from "core/navigation/routes";
 import { EmptyState } from "shared/components/EmptyState";
 import { IconButton } from "shared/components/IconButton";
+import { List } from "shared/components/List";
 import { Page } from "shared/components/Page";
 import { PillTabs } from "shared/components/PillTabs";
 import { SkeletonList } from "shared/components/Skeleton";
@@ -39,7 +39,7 @@ export function RemindersPage({ route, navigation }: PageProps<"Reminders">): Re
       );
     }
     return (
-      <FlashList
+      <List
         key={list.value}
         data={reminders}
         extraData={now}

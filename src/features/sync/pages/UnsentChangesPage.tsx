@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import CloudCheckIcon from "lucide-react-native/icons/cloud-check";
 import type { ReactNode } from "react";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
+import { List } from "shared/components/List";
 import { Page } from "shared/components/Page";
 import { Text } from "shared/components/Text";
 import { useAsyncAction } from "shared/hooks/use-async-action";
@@ -41,7 +41,7 @@ export function UnsentChangesPage(): ReactNode {
           message="Changes that you make without a signal wait here until they are sent."
         />
       ) : (
-        <FlashList
+        <List
           data={[...refusedEntries, ...waitingEntries]}
           keyExtractor={(entry) => entry.id}
           renderItem={({ item }) => <UnsentChangeRow entry={item} />}

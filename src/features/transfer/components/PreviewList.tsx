@@ -1,10 +1,10 @@
 import type { ImportPlan } from "@kithline/domain/transfer/import-plan";
 import { foldText } from "@kithline/domain/text";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { layout } from "core/theme/theme";
 import { Button } from "shared/components/Button";
+import { List } from "shared/components/List";
 import { SearchField } from "shared/components/SearchField";
 import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
@@ -92,7 +92,7 @@ export function PreviewList({
   );
 
   return (
-    <FlashList<PreviewItem>
+    <List<PreviewItem>
       data={group === "problems" ? plan.problems : people}
       extraData={selection.selectedPeople}
       keyExtractor={(item) => item.location}
