@@ -1,12 +1,8 @@
-import { createValidationError } from "../errors";
+import { createNotFoundError, createValidationError } from "../errors";
 import { deriveId } from "../ids";
 import { defineCommand } from "../sync/command";
 import { blockedMemberCollection } from "./blocked-member";
 import { safetyRoutes } from "./routes";
-
-function getBlockId(ownerId: string, memberId: string): string {
-  return deriveId(ownerId, `block/${memberId}`);
-}
 
 export const blockMember = defineCommand({
   name: "blockMember",
@@ -14,7 +10,7 @@ export const blockMember = defineCommand({
   async apply(records, { memberId, name }) {
     const { ownerId, now } = records;
     if (memberId === ownerId) throw createValidationError("You can't block yourself.");
-    const id = getBlockId(ownerId, memberId);
+    const id = deriveId(ownerId, `block/${memberId}`);
     if (await records.get(blockedMemberCollection, id)) return;
     records.put(blockedMemberCollection, { id, ownerId, memberId, name, blockedAt: now });
   },
@@ -26,8 +22,9 @@ export const unblockMember = defineCommand({
   name: "unblockMember",
   route: safetyRoutes.unblockMember,
   async apply(records, { memberId }) {
-    const id = getBlockId(records.ownerId, memberId);
-    records.remove(blockedMemberCollection, await records.getOrThrow(blockedMemberCollection, id));
+    const blocks = await records.findBy(blockedMemberCollection, "memberId", memberId);
+    if (blocks.length === 0) throw createNotFoundError(blockedMemberCollection.label);
+    for (const block of blocks) records.remove(blockedMemberCollection, block);
   },
   describe: () => ({ title: "Unblocking a member" }),
   getOrderingKeys: ({ memberId }) => [memberId],

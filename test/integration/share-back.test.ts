@@ -2,8 +2,8 @@ import { accountRoutes } from "@kithline/domain/accounts/routes";
 import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { exchangeRoutes } from "@kithline/domain/exchange/routes";
 import { createId } from "@kithline/domain/ids";
+import { safetyRoutes } from "@kithline/domain/safety/routes";
 import { syncRoutes } from "@kithline/domain/sync/routes";
-import { blocksTable } from "@kithline/server/features/profile/tables";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import type { ApiMember } from "../../dev/api-member";
 import {
@@ -48,7 +48,7 @@ function addAnaFromDiscover() {
 }
 
 async function blockAna() {
-  await server.context.db.insert(blocksTable).values({ blockerId: ben.id, blockedId: ana.id });
+  await ben.api.call(safetyRoutes.blockMember, { memberId: ana.id, name: "Ana" });
 }
 
 test("a scan without share-back gives the other member nothing", async () => {

@@ -9,16 +9,17 @@ import { definePreparedQuery } from "../../db/database";
 import { defineStatement, queryBuilder, runStatement, selectFieldsFrom } from "../../db/statements";
 import type { Write } from "../../sync/write";
 import { signMediaUrl } from "../media/media-urls";
-import { blocksTable, cardGrantsTable, type UserRow, usersTable } from "./tables";
+import { blockedMembersTable } from "../safety/tables";
+import { cardGrantsTable, type UserRow, usersTable } from "./tables";
 
 type UserIdExpression = string | AnyPgColumn | Placeholder | SQL;
 
 /** True when neither member has blocked the other. */
 export function buildNotBlockedCondition(first: UserIdExpression, second: UserIdExpression): SQL {
-  const { blockerId, blockedId } = blocksTable;
-  return sql`NOT EXISTS (SELECT 1 FROM ${blocksTable}
-    WHERE (${blockerId} = ${first} AND ${blockedId} = ${second})
-       OR (${blockerId} = ${second} AND ${blockedId} = ${first}))`;
+  const { ownerId, memberId } = blockedMembersTable;
+  return sql`NOT EXISTS (SELECT 1 FROM ${blockedMembersTable}
+    WHERE (${ownerId} = ${first} AND ${memberId} = ${second})
+       OR (${ownerId} = ${second} AND ${memberId} = ${first}))`;
 }
 
 const cardColumns = {

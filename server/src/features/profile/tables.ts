@@ -69,12 +69,3 @@ export const cardGrantsTable = pgTable(
     index().on(table.memberId),
   ],
 );
-
-export const blocksTable = pgTable(
-  "blocks",
-  { blockerId: userReference("blocker_id"), blockedId: userReference("blocked_id") },
-  (table) => [
-    primaryKey({ columns: [table.blockerId, table.blockedId] }),
-    index().on(table.blockedId),
-  ],
-);

@@ -9,7 +9,7 @@ import type { Write } from "../../sync/write";
 import { saveCardBeforeBlock } from "../chat/participants";
 import { circleMembersTable } from "../circles/tables";
 import { suggestionsTable } from "../exchange/tables";
-import { blocksTable, cardGrantsTable, usersTable } from "../profile/tables";
+import { cardGrantsTable, usersTable } from "../profile/tables";
 import { blockedMembersTable } from "./tables";
 
 /** Ends the viewer's access to the member's card. Unblocking does not restore it. */
@@ -59,22 +59,15 @@ export const blockHandler = handleCommand(blockMember, {
     await revokeCardAccess(request, input.memberId, userId);
     await markInvitationsChanged(request, userId, input.memberId);
     await markInvitationsChanged(request, input.memberId, userId);
-    await db
-      .insert(blocksTable)
-      .values({ blockerId: userId, blockedId: input.memberId })
-      .onConflictDoNothing();
   },
 });
 
 export const unblockHandler = handleCommand(unblockMember, {
   async execute(request) {
-    const { db, userId, records, input } = request;
+    const { userId, records, input } = request;
     await unblockMember.apply(records, input);
     await markInvitationsChanged(request, userId, input.memberId);
     await markInvitationsChanged(request, input.memberId, userId);
-    await db
-      .delete(blocksTable)
-      .where(and(eq(blocksTable.blockerId, userId), eq(blocksTable.blockedId, input.memberId)));
   },
 });
 

@@ -3,7 +3,7 @@ import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../../db/columns";
 import { userReference } from "../profile/tables";
 
-/** Each member's block list as they see it. Access rules read `blocksTable`. */
+/** Each member's block list, which the access rules read in both directions. */
 export const blockedMembersTable = pgTable(
   "blocked_members",
   {
@@ -13,7 +13,7 @@ export const blockedMembersTable = pgTable(
     name: text("name").notNull(),
     blockedAt: instant("blocked_at").notNull(),
   },
-  (table) => [index().on(table.ownerId), index().on(table.memberId)],
+  (table) => [index().on(table.ownerId, table.memberId), index().on(table.memberId)],
 );
 
 export const reportsTable = pgTable(
