@@ -9,11 +9,40 @@ export interface Job<Payload = void> {
   run(context: ServerContext, payload: Payload): Promise<void>;
 }
 
-/** Inside `runWrite`, the job is queued only if the write commits. */
-export async function enqueueJob<Payload>(
+interface EnqueueOptions<Payload> {
+  /** A new job takes the place of a waiting one with the same name and key. */
+  getKey?: (payload: Payload) => string;
+  /** With `preserve_run_at`, it also keeps the waiting job's start time. */
+  keyMode?: "replace" | "preserve_run_at";
+  delaySeconds?: number;
+  /** Jobs with a lower number run first. */
+  priority?: number;
+}
+
+/** Queues one job per payload in one statement. Inside `runWrite`, that needs the write to commit. */
+export async function enqueueJobs<Payload>(
   { db }: ServerContext,
+  { name }: Job<Payload>,
+  payloads: readonly Payload[],
+  { getKey, keyMode = "replace", delaySeconds = 0, priority = 0 }: EnqueueOptions<Payload> = {},
+): Promise<void> {
+  if (payloads.length === 0) return;
+  const rows = payloads.map((payload) => ({
+    payload,
+    key: getKey && `${name}:${getKey(payload)}`,
+  }));
+  await db.execute(sql`
+    SELECT count(graphile_worker.add_job(
+      ${name}, payload, job_key := key, job_key_mode := ${keyMode}, priority := ${priority},
+      run_at := now() + make_interval(secs => ${delaySeconds})))
+    FROM json_to_recordset(${JSON.stringify(rows)}) AS job(payload json, key text)`);
+}
+
+export function enqueueJob<Payload>(
+  context: ServerContext,
   job: Job<Payload>,
   payload: Payload,
+  options?: EnqueueOptions<Payload>,
 ): Promise<void> {
-  await db.execute(sql`SELECT graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)})`);
+  return enqueueJobs(context, job, [payload], options);
 }

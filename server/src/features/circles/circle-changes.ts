@@ -2,7 +2,7 @@ import { circleCollection } from "@kithline/domain/circles/circle";
 import { circleInvitationCollection } from "@kithline/domain/circles/invitation";
 import { splitIntoChunks } from "@kithline/domain/objects";
 import { and, eq, sql } from "drizzle-orm";
-import type { Job } from "../../jobs/jobs";
+import { enqueueJob, type Job } from "../../jobs/jobs";
 import { runWrite, type Write } from "../../sync/write";
 import { contactsTable } from "../contacts/tables";
 import { buildActiveMemberCondition, listMemberIds } from "./circle-access";
@@ -41,11 +41,12 @@ async function notifyMembers(write: Write, circle: CircleRow, delaySeconds: numb
   if (memberCount <= MAX_MEMBERS_NOTIFIED_AT_ONCE) return markCircleChanged(write, circleId);
 
   // The job key makes all calls before the job starts share one run.
-  const { name } = notifyCircleMembersJob;
-  await write.db
-    .execute(sql`SELECT graphile_worker.add_job(${name}, ${JSON.stringify({ circleId })},
-    run_at := now() + make_interval(secs => ${delaySeconds}),
-    job_key := ${[name, circleId, delaySeconds].join(":")}, job_key_mode := 'preserve_run_at')`);
+  await enqueueJob(
+    write,
+    notifyCircleMembersJob,
+    { circleId },
+    { getKey: () => `${circleId}:${delaySeconds}`, keyMode: "preserve_run_at", delaySeconds },
+  );
 }
 
 export async function recordFeedChange(write: Write, circle: CircleRow): Promise<void> {

@@ -11,14 +11,14 @@ import type { MessageBuilder } from "./mail-messages";
 import { enqueueMailJobs, sendLimitedMail } from "./mail-queue";
 import { ticketsTable } from "./tables";
 
-const RETRY_DELAY_MINUTES = 15;
+const RETRY_DELAY_SECONDS = 15 * 60;
 
 /** A notice past the rate limit waits, so a guest always gets the event's final state. */
 export const emailGuestNoticeJob: Job<{ ticketId: string; message: MailMessage }> = {
   name: "emailGuestNotice",
   async run(context, payload) {
     if ((await sendLimitedMail(context, payload.message)) === "limited") {
-      await enqueueMailJobs(context, emailGuestNoticeJob, [payload], RETRY_DELAY_MINUTES);
+      await enqueueMailJobs(context, emailGuestNoticeJob, [payload], RETRY_DELAY_SECONDS);
     }
   },
 };

@@ -1,7 +1,6 @@
 import { DomainError } from "@kithline/domain/errors";
-import { sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
-import type { Job } from "../../jobs/jobs";
+import { enqueueJobs, type Job } from "../../jobs/jobs";
 import { isRecipientRejection, type MailMessage } from "../../mail/mailer";
 import { consumeRateLimit, type RateLimit, refundRateLimit } from "../../security/rate-limits";
 
@@ -15,21 +14,18 @@ const RECIPIENT_LIMIT: RateLimit = {
   message: "Too many emails were sent to this address.",
 };
 
-/** Queues one job per payload in one statement. Each replaces a waiting job for the same ticket. */
-export async function enqueueMailJobs<Payload extends { ticketId: string }>(
-  { db }: ServerContext,
-  { name }: Job<Payload>,
+/** Each job replaces a waiting one for the same ticket. */
+export function enqueueMailJobs<Payload extends { ticketId: string }>(
+  context: ServerContext,
+  job: Job<Payload>,
   payloads: readonly Payload[],
-  delayMinutes = 0,
+  delaySeconds = 0,
 ): Promise<void> {
-  if (payloads.length === 0) return;
-  await db.execute(sql`
-    SELECT count(graphile_worker.add_job(
-      ${name}, payload,
-      job_key := ${name} || (payload ->> 'ticketId'),
-      priority := ${MAIL_JOB_PRIORITY},
-      run_at := now() + make_interval(mins => ${delayMinutes})))
-    FROM json_array_elements(${JSON.stringify(payloads)}) AS payload`);
+  return enqueueJobs(context, job, payloads, {
+    getKey: ({ ticketId }) => ticketId,
+    priority: MAIL_JOB_PRIORITY,
+    delaySeconds,
+  });
 }
 
 /** Throws only when a retry can succeed, and then counts nothing against the limits. */
