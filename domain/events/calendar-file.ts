@@ -1,3 +1,4 @@
+import { escapeText } from "../formats/escaped-text";
 import { joinNonEmpty } from "../text";
 import type { EventSummary } from "./event";
 
@@ -6,10 +7,7 @@ export const CALENDAR_MIME_TYPE = "text/calendar";
 const MAX_LINE_BYTES = 75;
 
 function writeTextProperty(name: string, text: string): string | null {
-  const escapedText = text
-    .replace(/[\\;,]/g, "\\$&")
-    .replace(/\r\n|[\r\n\u2028\u2029]/g, "\\n")
-    .replace(/\p{Cc}/gu, " ");
+  const escapedText = escapeText(text).replace(/\p{Cc}/gu, " ");
   return text ? foldLine(`${name}:${escapedText}`) : null;
 }
 

@@ -1,3 +1,11 @@
+// Other programs' parsers also split lines at these Unicode separators.
+const LINE_BREAKS = /\r\n|[\r\n\v\f\u0085\u2028\u2029]/g;
+
+/** Escapes a text value for vCard or iCalendar, which share one syntax. */
+export function escapeText(text: string, specialCharacters = /[\\;,]/g): string {
+  return text.replace(specialCharacters, "\\$&").replace(LINE_BREAKS, "\\n");
+}
+
 /** Splits at each `separator` that no backslash escapes. The parts keep their escapes. */
 export function splitEscapedText(text: string, separator: string): string[] {
   const parts: string[] = [];

@@ -2,29 +2,23 @@ import { listEmails, listPhones } from "../contacts/contact";
 import { detectLinkType, type SocialLink } from "../profile/social-links";
 import { joinNonEmpty } from "../text";
 import type { ContactDraft } from "./contact-draft";
+import { escapeText } from "./escaped-text";
 import { VCARD_EXTENSIONS } from "./vcard-fields";
 
-// Other programs' parsers also split lines at these Unicode separators.
-const LINE_BREAKS = /\r\n|[\r\n\v\f\u0085\u2028\u2029]/g;
-
-function escapeValue(text: string, specialCharacters = /[\\;,]/g): string {
-  return text.replace(specialCharacters, "\\$&").replace(LINE_BREAKS, "\\n");
-}
-
 function writeProperty(name: string, text: string | null | undefined): string | null {
-  return text ? `${name}:${escapeValue(text)}` : null;
+  return text ? `${name}:${escapeText(text)}` : null;
 }
 
 /** Phones file a contact by `N`. A name with a comma ("Lee, PhD") has no certain family name. */
 function writeStructuredName(name: string): string {
   const spaceIndex = name.includes(",") ? -1 : name.lastIndexOf(" ");
-  if (spaceIndex < 0) return `N:;${escapeValue(name)};;;`;
-  return `N:${escapeValue(name.slice(spaceIndex + 1))};${escapeValue(name.slice(0, spaceIndex))};;;`;
+  if (spaceIndex < 0) return `N:;${escapeText(name)};;;`;
+  return `N:${escapeText(name.slice(spaceIndex + 1))};${escapeText(name.slice(0, spaceIndex))};;;`;
 }
 
 function writeLink({ type, url }: SocialLink): string {
   const parameter = type === detectLinkType(url) ? "" : `;${VCARD_EXTENSIONS.linkType}=${type}`;
-  return `URL${parameter}:${escapeValue(url, /\\/g)}`;
+  return `URL${parameter}:${escapeText(url, /\\/g)}`;
 }
 
 /**
