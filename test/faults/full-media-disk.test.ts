@@ -1,12 +1,12 @@
 import { buildCard } from "@kithline/domain/profile/card";
-import { beforeEach, expect, onTestFinished, test, vi } from "vitest";
+import { beforeEach, expect, test, vi } from "vitest";
 import { buildSendCall } from "store/chat/send-call";
 import { selectFailureMessage } from "store/sync/selectors";
 import { submitCommands } from "store/sync/thunks";
 import { createPair, fetchConversations } from "../support/chat-actions";
+import { startScopedDevice } from "../support/scoped-device";
 import { listMediaFiles } from "../support/server-state";
 import { startSharedServer } from "../support/shared-server";
-import { startTestDevice } from "../support/test-device";
 import { createImage, createVideo, uploadFile } from "../support/test-media";
 
 const STORAGE_FULL_MESSAGE = "The server has no room for uploads right now.";
@@ -32,8 +32,7 @@ beforeEach(() => void (disk.isFull = true));
 
 async function queuePhotoMessage() {
   const { ana, ivy } = await createPair(server);
-  const device = await startTestDevice(server.url, ana);
-  onTestFinished(device.close);
+  const device = await startScopedDevice(server, ana);
   const uri = `data:image/jpeg;base64,${(await createImage().toBuffer()).toString("base64")}`;
   const call = buildSendCall(ana.id, buildCard(ivy.user, "public"), {
     media: { uri, mediaType: "image" },

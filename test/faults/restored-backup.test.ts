@@ -6,14 +6,15 @@ import { createId } from "@kithline/domain/ids";
 import { recoveryRoutes } from "@kithline/domain/recovery/routes";
 import { syncRoutes } from "@kithline/domain/sync/routes";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
 import { type ApiMember, createApiMember } from "../../dev/api-member";
 import { seedOnce } from "../../dev/seed";
 import { TEST_ACCOUNTS } from "../../dev/test-accounts";
 import { fetchServerRecords, readDeviceRecords } from "../support/replica-records";
+import { startScopedDevice } from "../support/scoped-device";
 import { waitForJobs } from "../support/server-state";
 import { startSharedServer } from "../support/shared-server";
-import { startTestDevice, type TestDevice } from "../support/test-device";
+import type { TestDevice } from "../support/test-device";
 
 const OWNED_TABLES = [
   "contacts",
@@ -52,12 +53,6 @@ async function createBackup() {
       (table) => `TRUNCATE ${table}; INSERT INTO ${table} TABLE ${schema}.${table}`,
     );
   };
-}
-
-async function startDevice(member: ApiMember) {
-  const device = await startTestDevice(server.url, member);
-  onTestFinished(device.close);
-  return device;
 }
 
 async function reconnectDevice(device: TestDevice) {
@@ -100,7 +95,7 @@ async function setUpLostContact() {
   const keptId = createId();
   await member.api.call(contactRoutes.createContact, { id: keptId, name: "Kept" });
   const restoreBackup = await createBackup();
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
   const lostId = await device.submit(createContact, { id: createId(), name: "Lost" });
   await restoreBackup(device);
   return { member, device, keptId, lostId };
@@ -149,7 +144,7 @@ test("a queued edit that was refused for want of the lost contact is sent again"
 
 test("a write that was acknowledged but never pulled is sent again", async () => {
   const member = await server.createMember();
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
   const restoreBackup = await createBackup();
   const pullBlocker = blockPulls(device);
   await device.submit(createContact, { id: createId(), name: "Lost" });
@@ -181,7 +176,7 @@ test("a lost scan merges with a new scan of the same member", async () => {
   const [member, scannedMember] = [await server.createMember(), await server.createMember()];
   const restoreBackup = await createBackup();
   await scanCard(member, scannedMember);
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
   await restoreBackup(device);
   const contactId = (await scanCard(member, scannedMember)).contact!.id;
 
@@ -193,7 +188,7 @@ test("a lost scan merges with a new scan of the same member", async () => {
 
 test("every contact, timeline entry, reminder and goal of the seed comes back unchanged", async () => {
   const ana = await createApiMember(server, TEST_ACCOUNTS.ana.email, {});
-  const device = await startDevice(ana);
+  const device = await startScopedDevice(server, ana);
   device.setNetworkMode("offline");
   const expectedRecords = await fetchServerRecords(ana);
   await pool.query(`TRUNCATE ${OWNED_TABLES.filter((table) => table !== "contact_aliases")};

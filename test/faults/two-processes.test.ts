@@ -9,8 +9,8 @@ import { afterAll, expect, onTestFinished, test, vi } from "vitest";
 import type { ApiMember } from "../../dev/api-member";
 import { buildMessageInput } from "../../dev/chat-messages";
 import { openChatSocket } from "../support/chat-actions";
+import { startScopedDevice } from "../support/scoped-device";
 import { startServerProcesses } from "../support/server-process";
-import { startTestDevice } from "../support/test-device";
 import { createUniqueEmail } from "../support/test-server";
 import { scale } from "./scale";
 import { cutConnections } from "./server-faults";
@@ -101,8 +101,7 @@ test(`${scale.socketCount} sockets stay open, and each gets every message of its
 
 test("a device gets a change that was made while its server had lost the database", async () => {
   const member = await cluster.createMember();
-  const device = await startTestDevice(cluster.servers[0].url, member);
-  onTestFinished(device.close);
+  const device = await startScopedDevice(cluster.servers[0], member);
   // This handshake started after the device's, so the device's socket is connected by now.
   await openSocket(0, member);
   await device.waitUntilSynced();

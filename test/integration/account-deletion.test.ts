@@ -5,10 +5,11 @@ import { exchangeRoutes } from "@kithline/domain/exchange/routes";
 import { createId } from "@kithline/domain/ids";
 import { allCollections } from "@kithline/domain/registry";
 import { runWrite } from "@kithline/server/sync/write";
-import { beforeAll, expect, onTestFinished, test } from "vitest";
+import { beforeAll, expect, test } from "vitest";
 import { type ApiMember, createApiMember } from "../../dev/api-member";
 import { seedOnce } from "../../dev/seed";
 import { TEST_ACCOUNTS } from "../../dev/test-accounts";
+import { startScopedDevice } from "../support/scoped-device";
 import { findRowsContaining, listMediaFiles, waitForJobs } from "../support/server-state";
 import { startSharedServer } from "../support/shared-server";
 import { startTestDevice, type TestDevice } from "../support/test-device";
@@ -81,8 +82,7 @@ test("another member keeps their contact and notes, unlinked", async () => {
 });
 
 test("another member's device converges with a fresh one", async () => {
-  const freshDevice = await startTestDevice(server.url, tomas);
-  onTestFinished(() => freshDevice.close());
+  const freshDevice = await startScopedDevice(server, tomas);
   expect(listAllRecords(tomasDevice)).toEqual(listAllRecords(freshDevice));
   expect(JSON.stringify(listAllRecords(tomasDevice))).not.toContain(ana.id);
 });

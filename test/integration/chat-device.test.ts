@@ -8,7 +8,7 @@ import { createId } from "@kithline/domain/ids";
 import { buildCard } from "@kithline/domain/profile/card";
 import { safetyRoutes } from "@kithline/domain/safety/routes";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { buildDeliveryReport, sendBroadcast } from "features/broadcast/deliveries";
 import {
   selectChatSummaries,
@@ -26,8 +26,8 @@ import {
   saveBlock,
 } from "../support/chat-actions";
 import { scanMember } from "../support/exchange-actions";
+import { startScopedDevice } from "../support/scoped-device";
 import { startSharedServer } from "../support/shared-server";
-import { startTestDevice } from "../support/test-device";
 import { createImage } from "../support/test-media";
 
 const server = await startSharedServer();
@@ -47,8 +47,7 @@ function buildImageMedia(content: Buffer) {
 async function startAnaDevice() {
   const { ana, ivy, conversationId } = await createPair(server);
   await scanMember(ana, ivy, { at: "2025-01-01T10:00:00.000Z" });
-  const device = await startTestDevice(server.url, ana);
-  onTestFinished(() => device.close());
+  const device = await startScopedDevice(server, ana);
   const sendToIvy = (draft: Parameters<typeof buildSendCall>[2]) =>
     device.store.dispatch(submitCommands([buildSendCall(ana.id, getCard(ivy), draft)]));
   const listChatEntries = () =>

@@ -7,13 +7,13 @@ import { createId } from "@kithline/domain/ids";
 import { safetyRoutes } from "@kithline/domain/safety/routes";
 import { syncRoutes } from "@kithline/domain/sync/routes";
 import { transferRoutes } from "@kithline/domain/transfer/routes";
-import { beforeEach, expect, onTestFinished, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import { discardOutboxEntries } from "store/sync/thunks";
 import type { ApiMember } from "../../dev/api-member";
 import { putCircle, putPost } from "../../dev/circle-actions";
 import { fetchPosts, removeMember, setMemberCount } from "../support/circle-state";
+import { startScopedDevice } from "../support/scoped-device";
 import { startSharedServer } from "../support/shared-server";
-import { startTestDevice } from "../support/test-device";
 import { createImage } from "../support/test-media";
 
 const server = await startSharedServer();
@@ -28,9 +28,7 @@ beforeEach(async () => {
 });
 
 async function startMemberDevice() {
-  const device = await startTestDevice(server.url, member);
-  onTestFinished(() => device.close());
-  return device;
+  return startScopedDevice(server, member);
 }
 
 async function postOffline() {

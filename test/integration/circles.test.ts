@@ -5,13 +5,13 @@ import { circleRoutes } from "@kithline/domain/circles/routes";
 import { buildWebLink } from "@kithline/domain/codes/codes";
 import { goalRoutes } from "@kithline/domain/goals/routes";
 import { createId } from "@kithline/domain/ids";
-import { beforeEach, expect, onTestFinished, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 import type { ApiMember } from "../../dev/api-member";
 import { putCircle } from "../../dev/circle-actions";
 import { fetchCircle, fileNewContact, inviteMember, removeMember } from "../support/circle-state";
 import { fetchContacts, putContact } from "../support/contact-records";
+import { startScopedDevice } from "../support/scoped-device";
 import { startSharedServer } from "../support/shared-server";
-import { startTestDevice } from "../support/test-device";
 
 const server = await startSharedServer();
 let owner: ApiMember;
@@ -20,12 +20,6 @@ let member: ApiMember;
 beforeEach(async () => {
   [owner, member] = await Promise.all([server.createMember(), server.createMember()]);
 });
-
-async function startDevice(deviceOwner: ApiMember) {
-  const device = await startTestDevice(server.url, deviceOwner);
-  onTestFinished(() => device.close());
-  return device;
-}
 
 function putCircleGoal({ api }: ApiMember, targetId: string) {
   return api.call(goalRoutes.createGoal, {
@@ -65,7 +59,7 @@ test.each(["updateCircle", "deleteCircle", "resetInviteCode", "removeMember", "a
 
 test("a circle that is created, renamed and filed into offline survives a restart", async () => {
   const contact = await putContact(owner);
-  const device = await startDevice(owner);
+  const device = await startScopedDevice(server, owner);
   const id = createId();
   device.setNetworkMode("offline");
   await device.submit(createCircle, { id, name: "Draft" });
@@ -83,7 +77,7 @@ test("a circle that is created, renamed and filed into offline survives a restar
 test("two devices that file one contact into different circles both win", async () => {
   const contactIds = [(await putContact(owner)).id];
   const circleIds = [(await putCircle(owner)).id, (await putCircle(owner)).id];
-  const device = await startDevice(owner);
+  const device = await startScopedDevice(server, owner);
   device.setNetworkMode("offline");
   await device.submit(fileContacts, { id: circleIds[1], contactIds });
   await owner.api.call(circleRoutes.fileContacts, { id: circleIds[0], contactIds });
@@ -96,7 +90,7 @@ test("two devices that file one contact into different circles both win", async 
 
 test("a member whom I add as a contact later counts as in the circle on my device", async () => {
   await putCircle(owner, [member]);
-  const device = await startDevice(owner);
+  const device = await startScopedDevice(server, owner);
   const contact = await putContact(owner, { linkedUserId: member.id });
   await device.waitUntilSynced();
   expect(isContactInCircle(contact, device.listRecords(circleCollection)[0])).toBe(true);
@@ -110,7 +104,7 @@ test.each([
 ])("a circle with my filed contacts stays as my private circle when %s", async (_name, lose) => {
   const circle = await putCircle(owner, [member], { visibility: "public" });
   await fileNewContact(member, circle);
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
 
   await lose(circle);
   await device.waitUntilSynced();
@@ -130,7 +124,7 @@ test.each([
 test("contacts that I file offline after losing the circle stay in my private circle", async () => {
   const circle = await putCircle(owner, [member]);
   const contactIds = [(await putContact(member)).id];
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
   device.setNetworkMode("offline");
   await owner.api.call(circleRoutes.deleteCircle, { id: circle.id });
   await device.submit(fileContacts, { id: circle.id, circleName: circle.name, contactIds });

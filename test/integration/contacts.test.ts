@@ -7,19 +7,13 @@ import { profileRoutes } from "@kithline/domain/profile/routes";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
 import { timelineRoutes } from "@kithline/domain/timeline/routes";
 import { purgeDeletedContactsJob } from "@kithline/server/features/contacts/purge-job";
-import { afterAll, describe, expect, onTestFinished, test } from "vitest";
+import { afterAll, describe, expect, test } from "vitest";
 import { fetchContacts, getInstantDaysAgo, putCall, putContact } from "../support/contact-records";
-import { startTestDevice } from "../support/test-device";
+import { startScopedDevice } from "../support/scoped-device";
 import { startTestServer } from "../support/test-server";
 
 const server = await startTestServer();
 afterAll(() => server.close());
-
-async function startDevice(member) {
-  const device = await startTestDevice(server.url, member);
-  onTestFinished(() => device.close());
-  return device;
-}
 
 async function scanMember(owner, { user: { shareToken } }) {
   const scan = { id: createId(), shareToken, at: new Date().toISOString() };
@@ -82,7 +76,7 @@ describe("merging", () => {
     const owner = await server.createMember();
     const primary = await putContact(owner, { notes: "Saved", phone: "555 0100" });
     const duplicate = await putContact(owner);
-    const device = await startDevice(owner);
+    const device = await startScopedDevice(server, owner);
     device.setNetworkMode("offline");
     await device.submit(updateContact, { id: duplicate.id, notes: "Queued", phone: "555 0199" });
     await requestMerge(owner, primary, duplicate);
@@ -98,7 +92,7 @@ describe("merging", () => {
   test("opposite merges on two devices leave one contact and no refusal", async () => {
     const owner = await server.createMember();
     const [first, second] = [await putContact(owner), await putContact(owner)];
-    const device = await startDevice(owner);
+    const device = await startScopedDevice(server, owner);
     device.setNetworkMode("offline");
     await device.submit(mergeContacts, { id: second.id, duplicateId: first.id });
     await requestMerge(owner, first, second);
@@ -140,7 +134,7 @@ describe("deletion", () => {
     const owner = await server.createMember();
     await putDeletedContact(owner, 31);
     const keptId = await putDeletedContact(owner, 29);
-    const device = await startDevice(owner);
+    const device = await startScopedDevice(server, owner);
 
     await purgeDeletedContactsJob.run(server.context);
     await device.waitUntilSynced();

@@ -4,9 +4,9 @@ import { contactCollection } from "@kithline/domain/contacts/contact";
 import { createId } from "@kithline/domain/ids";
 import { profileRoutes } from "@kithline/domain/profile/routes";
 import { signInWithVerifiedEmail } from "@kithline/server/features/accounts/sign-in";
-import { afterAll, expect, onTestFinished, test, vi } from "vitest";
+import { afterAll, expect, test, vi } from "vitest";
 import { signOut, startSession } from "store/session/thunks";
-import { startTestDevice } from "../support/test-device";
+import { startScopedDevice } from "../support/scoped-device";
 import { startTestServer } from "../support/test-server";
 
 const server = await startTestServer();
@@ -15,8 +15,7 @@ afterAll(() => server.close());
 /** Returns an offline device with the contact "Synced" on the server and "Unsent" in its outbox. */
 async function startDeviceWithUnsentWrite() {
   const member = await server.createMember();
-  const device = await startTestDevice(server.url, member);
-  onTestFinished(() => device.close());
+  const device = await startScopedDevice(server, member);
   const syncedId = await device.submit(createContact, { id: createId(), name: "Synced" });
   await device.waitUntilSynced();
   device.setNetworkMode("offline");

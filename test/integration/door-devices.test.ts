@@ -4,19 +4,18 @@ import { conflictCollection } from "@kithline/domain/door/conflict";
 import { doorRoutes } from "@kithline/domain/door/routes";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import { syncRoutes } from "@kithline/domain/sync/routes";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
 import { scanTicket, selectTicketByCode, undoLatestCheckIn } from "features/door/door-thunks";
 import { issueNamedTickets, uploadScans } from "../../dev/door-actions";
 import { setUpDoor } from "../support/door-setup";
+import { startScopedDevice } from "../support/scoped-device";
 import { startSharedServer } from "../support/shared-server";
-import { startTestDevice } from "../support/test-device";
 
 const HOUR_MS = 3_600_000;
 const server = await startSharedServer();
 
 async function startDoor({ organizer, event, ticket }, networkMode = "online", skewMs = 0) {
-  const device = await startTestDevice(server.url, organizer);
-  onTestFinished(() => device.close());
+  const device = await startScopedDevice(server, organizer);
   device.clock.skewMs = skewMs;
   await device.waitUntilSynced();
   device.setNetworkMode(networkMode);

@@ -5,7 +5,7 @@ import { eventCollection } from "@kithline/domain/events/event";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import { createId } from "@kithline/domain/ids";
 import { blockMember } from "@kithline/domain/safety/commands";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import {
   buildPeriod,
   createTestEvent,
@@ -14,9 +14,9 @@ import {
   joinByCode,
   listTickets,
 } from "../support/event-actions";
+import { startScopedDevice } from "../support/scoped-device";
 import { readWholeFeed } from "../support/server-state";
 import { startSharedServer } from "../support/shared-server";
-import { startTestDevice } from "../support/test-device";
 
 const server = await startSharedServer();
 
@@ -28,8 +28,7 @@ async function setUpEvent(fields = {}) {
 }
 
 test("an event created and edited offline reaches the server with its circle", async () => {
-  const device = await startTestDevice(server.url, await server.createMember());
-  onTestFinished(() => device.close());
+  const device = await startScopedDevice(server, await server.createMember());
   const id = createId();
   device.setNetworkMode("offline");
   await device.submit(createEvent, { id, title: "Draft", ...buildPeriod(1) });

@@ -12,15 +12,15 @@ import { goalRoutes } from "@kithline/domain/goals/routes";
 import { createId } from "@kithline/domain/ids";
 import { updateProfile } from "@kithline/domain/profile/commands";
 import { blockMember, unblockMember } from "@kithline/domain/safety/commands";
-import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { iterateSendableEntries } from "store/sync/send-order";
 import { callRouteAndPull } from "store/sync/thunks";
 import { sendText } from "../../dev/chat-messages";
 import { inviteMember, removeMember } from "../support/circle-state";
 import { createTestEvent, issueTicket, joinByCode } from "../support/event-actions";
 import { buildScan, listContacts, scanMember } from "../support/exchange-actions";
+import { startScopedDevice } from "../support/scoped-device";
 import { startSharedServer } from "../support/shared-server";
-import { startTestDevice } from "../support/test-device";
 
 const server = await startSharedServer();
 
@@ -31,17 +31,11 @@ function createPair() {
   ]);
 }
 
-async function startDevice(member) {
-  const device = await startTestDevice(server.url, member);
-  onTestFinished(() => device.close());
-  return device;
-}
-
 describe("a waiting scan of someone who is already a contact", () => {
   async function submitBehindWaitingScan(submit) {
     const [ana, sam] = await createPair();
     await scanMember(ana, sam, { at: "2025-03-14T10:00:00.000Z", place: "Founders Summit" });
-    const device = await startDevice(ana);
+    const device = await startScopedDevice(server, ana);
     device.setNetworkMode("offline");
     await submit(device, (await device.submit(saveScan, buildScan(sam))).contactId);
     device.setNetworkMode("online");
@@ -77,7 +71,7 @@ describe("a waiting scan of someone who is already a contact", () => {
 
 test("a share-back is not sent ahead of an edit that hides a field", async () => {
   const [ana, sam] = await createPair();
-  const device = await startDevice(sam);
+  const device = await startScopedDevice(server, sam);
   device.setNetworkMode("offline");
 
   await device.submit(updateProfile, { sharedFields: [] });
@@ -91,7 +85,7 @@ test("a share-back is not sent ahead of an edit that hides a field", async () =>
 test("joining an event circle waits for a profile edit that is being retried", async () => {
   const [ana, sam] = await createPair();
   const event = await createTestEvent(ana);
-  const device = await startDevice(sam);
+  const device = await startScopedDevice(server, sam);
   const { transport } = device.services;
   const { sendRequest } = transport;
   const sendWrite = vi.fn(sendRequest).mockResolvedValueOnce({ status: 503, data: {} });
@@ -115,7 +109,7 @@ test("joining an event circle waits for a profile edit that is being retried", a
 test("a pending share-back loses a field that its sender switches off", async () => {
   const [ana, sam] = await createPair();
   await scanMember(sam, ana, { shareBack: true });
-  const device = await startDevice(ana);
+  const device = await startScopedDevice(server, ana);
 
   await sam.api.call(updateProfile.route, { sharedFields: [] });
 
@@ -127,7 +121,7 @@ test("a pending share-back loses a field that its sender switches off", async ()
 test("a conversation follows the other member's new name", async () => {
   const [ana, sam] = await createPair();
   await sendText(sam, ana, "Hello");
-  const device = await startDevice(ana);
+  const device = await startScopedDevice(server, ana);
 
   await sam.api.call(updateProfile.route, { name: "Sam Ortega" });
 
@@ -171,7 +165,7 @@ test("unblocking brings a pending invitation back to the device", async () => {
     ana,
   );
   await ana.api.call(blockMember.route, { memberId: sam.id, name: "Sam Hale" });
-  const device = await startDevice(ana);
+  const device = await startScopedDevice(server, ana);
 
   await ana.api.call(unblockMember.route, { memberId: sam.id });
 
@@ -196,7 +190,7 @@ test("a goal set offline on a circle that I have lost gets a private copy of the
     everyDays: 30,
   });
 
-  expect((await startDevice(ana)).listRecords(circleCollection)).toMatchObject([
+  expect((await startScopedDevice(server, ana)).listRecords(circleCollection)).toMatchObject([
     { id: circle.id, ownerId: ana.id },
   ]);
 });

@@ -8,12 +8,12 @@ import { reminderCollection } from "@kithline/domain/reminders/reminder";
 import { reminderRoutes } from "@kithline/domain/reminders/routes";
 import { createEntry } from "@kithline/domain/timeline/commands";
 import { timelineRoutes } from "@kithline/domain/timeline/routes";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { getInstantDaysAgo, putCall, putContact } from "../support/contact-records";
 import { listInteractions } from "../support/exchange-actions";
 import { buildGoalInput, fetchGoals, fetchReminders, putGoal } from "../support/reminder-records";
+import { startScopedDevice } from "../support/scoped-device";
 import { startSharedServer } from "../support/shared-server";
-import { startTestDevice } from "../support/test-device";
 
 const server = await startSharedServer();
 
@@ -24,8 +24,7 @@ async function createOwnerWithGoal(fields = {}) {
 }
 
 async function startOfflineDevice(owner) {
-  const device = await startTestDevice(server.url, owner);
-  onTestFinished(device.close);
+  const device = await startScopedDevice(server, owner);
   device.setNetworkMode("offline");
   return device;
 }

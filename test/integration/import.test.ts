@@ -6,9 +6,9 @@ import { createId } from "@kithline/domain/ids";
 import { allCollections } from "@kithline/domain/registry";
 import { transferRoutes } from "@kithline/domain/transfer/routes";
 import { exportAccountData } from "@kithline/server/features/transfer/account-data";
-import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { afterAll, beforeAll, expect, test } from "vitest";
 import { saveImport, undoImport } from "features/transfer/import-thunks";
-import { startTestDevice } from "../support/test-device";
+import { startScopedDevice } from "../support/scoped-device";
 import { startTestServer, type TestServer } from "../support/test-server";
 
 let server: TestServer;
@@ -19,8 +19,7 @@ afterAll(() => server.close());
 
 async function startMemberDevice() {
   const member = await server.createMember();
-  const device = await startTestDevice(server.url, member);
-  onTestFinished(() => device.close());
+  const device = await startScopedDevice(server, member);
   const listServerContacts = async () =>
     (await member.api.call(transferRoutes.exportAccountData, {})).data.contacts;
   return { device, listServerContacts };

@@ -5,19 +5,13 @@ import { saveScan } from "@kithline/domain/exchange/commands";
 import { createId } from "@kithline/domain/ids";
 import { updateProfile } from "@kithline/domain/profile/commands";
 import { profileRoutes } from "@kithline/domain/profile/routes";
-import { afterAll, expect, onTestFinished, test, vi } from "vitest";
+import { afterAll, expect, test, vi } from "vitest";
 import { getServerNow } from "store/sync/thunks";
-import { startTestDevice } from "../support/test-device";
+import { startScopedDevice } from "../support/scoped-device";
 import { startTestServer } from "../support/test-server";
 
 const server = await startTestServer();
 afterAll(() => server.close());
-
-async function startDevice(member) {
-  const device = await startTestDevice(server.url, member);
-  onTestFinished(() => device.close());
-  return device;
-}
 
 function buildScan(member, fields = {}) {
   return {
@@ -30,7 +24,7 @@ function buildScan(member, fields = {}) {
 
 test("an offline write survives a restart and reaches the server on reconnect", async () => {
   const member = await server.createMember();
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
   device.setNetworkMode("offline");
   const id = await device.submit(createContact, { id: createId(), name: "Ivy Chen" });
 
@@ -46,7 +40,7 @@ test("an offline write survives a restart and reaches the server on reconnect", 
 
 test("the socket nudge makes a device pull another device's write", async () => {
   const member = await server.createMember();
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
 
   await member.api.call(contactRoutes.createContact, { id: createId(), name: "Ivy Chen" });
 
@@ -58,7 +52,7 @@ test("the socket nudge makes a device pull another device's write", async () => 
 test("a write queued under a provisional contact id lands on the existing contact", async () => {
   const [member, scanned] = await Promise.all([server.createMember(), server.createMember()]);
   const { contact } = await member.api.call(saveScan.route, buildScan(scanned));
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
   device.setNetworkMode("offline");
   const { contactId } = await device.submit(saveScan, buildScan(scanned));
   await device.submit(updateContact, { id: contactId, notes: "Wants a pilot" });
@@ -73,7 +67,7 @@ test("a write queued under a provisional contact id lands on the existing contac
 
 test("a refused write holds back only the writes that depend on it", async () => {
   const [member, scanned] = await Promise.all([server.createMember(), server.createMember()]);
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
   device.setNetworkMode("offline");
   const { contactId } = await device.submit(saveScan, buildScan(scanned, { note: "Stand 14" }));
   await device.submit(updateContact, { id: contactId, notes: "Wants a pilot" });
@@ -92,7 +86,7 @@ test("a refused write holds back only the writes that depend on it", async () =>
 
 test.each([429, 500, 503])("a %i is retried, not listed as a refusal", async (status) => {
   const member = await server.createMember();
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
   const { transport } = device.services;
   const { sendRequest } = transport;
   const sendWrite = vi.fn(sendRequest).mockResolvedValueOnce({ status, data: {} });
@@ -107,7 +101,7 @@ test.each([429, 500, 503])("a %i is retried, not listed as a refusal", async (st
 
 test("a stalled upload does not hold up other writes", async () => {
   const member = await server.createMember();
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
   device.services.transport.sendUpload = () => new Promise(() => {});
   const media = { uri: "data:image/png;base64,", mediaType: "image" };
 
@@ -126,7 +120,7 @@ test("a stalled upload does not hold up other writes", async () => {
 test("on the same field, the write that arrives later wins", async () => {
   const member = await server.createMember();
   const { id } = await member.api.call(createContact.route, { id: createId(), name: "Ivy Chen" });
-  const device = await startDevice(member);
+  const device = await startScopedDevice(server, member);
   device.setNetworkMode("offline");
   await device.submit(updateContact, { id, title: "Typed first" });
   await member.api.call(updateContact.route, { id, title: "Typed second" });
@@ -140,7 +134,7 @@ test("on the same field, the write that arrives later wins", async () => {
 });
 
 test("automatic times are corrected by the device's offset from the server's clock", async () => {
-  const device = await startDevice(await server.createMember());
+  const device = await startScopedDevice(server, await server.createMember());
   device.clock.skewMs = -3_600_000;
   await device.waitUntilSynced();
   device.setNetworkMode("offline");

@@ -5,12 +5,12 @@ import { createId } from "@kithline/domain/ids";
 import { createReminder, updateReminder } from "@kithline/domain/reminders/commands";
 import { reminderRoutes } from "@kithline/domain/reminders/routes";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { getInstantDaysAgo, putContact } from "../support/contact-records";
 import { buildScan, scanMember } from "../support/exchange-actions";
 import { buildReminderInput, fetchReminders, putReminder } from "../support/reminder-records";
+import { startScopedDevice } from "../support/scoped-device";
 import { startSharedServer } from "../support/shared-server";
-import { startTestDevice } from "../support/test-device";
 
 const server = await startSharedServer();
 
@@ -20,12 +20,6 @@ async function createOwnerWithReminder() {
   const { id } = await putReminder(owner, { contactId: contact.id });
   const patchReminder = (patch) => owner.api.call(reminderRoutes.updateReminder, { id, ...patch });
   return { owner, contact, id, patchReminder };
-}
-
-async function startDevice(owner) {
-  const device = await startTestDevice(server.url, owner);
-  onTestFinished(device.close);
-  return device;
 }
 
 test.each([
@@ -62,7 +56,7 @@ test.each([
 test("a finished reminder is in the contact's timeline until it is reopened", async () => {
   const { owner, contact, patchReminder } = await createOwnerWithReminder();
   await patchReminder({ status: "done" });
-  const device = await startDevice(owner);
+  const device = await startScopedDevice(server, owner);
   expect(device.listRecords(timelineCollection)).toMatchObject([
     { contactId: contact.id, kind: "reminder_done", summary: "Send the proposal" },
   ]);
@@ -74,7 +68,7 @@ test("a finished reminder is in the contact's timeline until it is reopened", as
 
 test("an offline snooze does not reopen a reminder that another device finished", async () => {
   const { owner, id, patchReminder } = await createOwnerWithReminder();
-  const device = await startDevice(owner);
+  const device = await startScopedDevice(server, owner);
   device.setNetworkMode("offline");
   await device.submit(updateReminder, { id, snoozedUntil: getInstantDaysAgo(-1) });
   await patchReminder({ status: "done" });
@@ -115,7 +109,7 @@ test("a deleted contact's reminder is not listed until the contact is restored",
 test("the follow-up of a waiting scan lands on the contact that already existed", async () => {
   const [owner, scanned] = [await server.createMember(), await server.createMember()];
   const { contact } = await scanMember(owner, scanned);
-  const device = await startDevice(owner);
+  const device = await startScopedDevice(server, owner);
   device.setNetworkMode("offline");
   const contactId = createId();
   await device.submit(saveScan, buildScan(scanned, { contactId }));

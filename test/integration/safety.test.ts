@@ -4,7 +4,7 @@ import { createId } from "@kithline/domain/ids";
 import { profileRoutes } from "@kithline/domain/profile/routes";
 import { blockedMemberCollection } from "@kithline/domain/safety/blocked-member";
 import { safetyRoutes } from "@kithline/domain/safety/routes";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { sendImage, sendText } from "../../dev/chat-messages";
 import { putCircle, putPost } from "../../dev/circle-actions";
 import {
@@ -15,9 +15,9 @@ import {
 } from "../support/chat-actions";
 import { inviteMember } from "../support/circle-state";
 import { listContacts, listSuggestions, scanMember } from "../support/exchange-actions";
+import { startScopedDevice } from "../support/scoped-device";
 import { readWholeFeed, waitForJobs } from "../support/server-state";
 import { startSharedServer } from "../support/shared-server";
-import { startTestDevice } from "../support/test-device";
 import { createImage } from "../support/test-media";
 
 const server = await startSharedServer();
@@ -85,8 +85,7 @@ describe("a block", () => {
   test("takes the member's invitation off my device", async () => {
     const { ana, ivy } = await createPair(server);
     await inviteMember(ivy, await putCircle(ivy), ana);
-    const device = await startTestDevice(server.url, ana);
-    onTestFinished(() => device.close());
+    const device = await startScopedDevice(server, ana);
     expect(device.listRecords(circleInvitationCollection)).toHaveLength(1);
 
     await saveBlock(ana, ivy);
@@ -108,8 +107,7 @@ describe("a block", () => {
   test("leaves my list when the blocked member deletes their account", async () => {
     const { ana, ivy } = await createPair(server);
     await saveBlock(ana, ivy);
-    const device = await startTestDevice(server.url, ana);
-    onTestFinished(() => device.close());
+    const device = await startScopedDevice(server, ana);
     expect(device.listRecords(blockedMemberCollection)).toMatchObject([{ name: "Ivy Chen" }]);
 
     await ivy.api.call(accountRoutes.deleteAccount, {});

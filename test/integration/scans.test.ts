@@ -4,10 +4,10 @@ import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { saveScan, saveScannedDetails } from "@kithline/domain/exchange/commands";
 import { createId } from "@kithline/domain/ids";
 import { profileRoutes } from "@kithline/domain/profile/routes";
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from "vitest";
+import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import type { ApiMember } from "../../dev/api-member";
 import { buildScan, listContacts, listInteractions, scanMember } from "../support/exchange-actions";
-import { startTestDevice } from "../support/test-device";
+import { startScopedDevice } from "../support/scoped-device";
 import { startTestServer, type TestServer } from "../support/test-server";
 
 const SCANNED_AT = "2025-03-14T18:30:00.000Z";
@@ -24,8 +24,7 @@ beforeEach(async () => {
 });
 
 async function scanOffline() {
-  const device = await startTestDevice(server.url, ana);
-  onTestFinished(() => device.close());
+  const device = await startScopedDevice(server, ana);
   device.setNetworkMode("offline");
   const options = { at: SCANNED_AT, name: "Ben?", note: "Pilot", place: "Hall 2" };
   const scan = { ...buildScan(ben, options), contactId: createId() };

@@ -5,8 +5,8 @@ import { profileRoutes } from "@kithline/domain/profile/routes";
 import { createEntry, deleteEntry } from "@kithline/domain/timeline/commands";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
 import { timelineRoutes } from "@kithline/domain/timeline/routes";
-import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
-import { startTestDevice } from "../support/test-device";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { startScopedDevice } from "../support/scoped-device";
 import { startTestServer, type TestServer } from "../support/test-server";
 import { listInteractions, saveContact, saveEntry } from "../support/timeline-records";
 
@@ -45,8 +45,7 @@ test("re-dating the newest entry recomputes last spoke", async () => {
 
 test("a deletion undone offline leaves the entry intact on the server", async () => {
   const { member, call } = await createContactWithCall();
-  const device = await startTestDevice(server.url, member);
-  onTestFinished(device.close);
+  const device = await startScopedDevice(server, member);
 
   device.setNetworkMode("offline");
   await device.submit(deleteEntry, { id: call.id });
@@ -65,8 +64,7 @@ test("a member's new title reaches the timeline of someone who scanned them", as
     shareToken: tomas.user.shareToken,
     at: MARCH,
   });
-  const device = await startTestDevice(server.url, ana);
-  onTestFinished(device.close);
+  const device = await startScopedDevice(server, ana);
 
   await tomas.api.call(profileRoutes.updateProfile, { title: "VP Product" });
 
