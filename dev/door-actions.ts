@@ -1,5 +1,5 @@
 import type { RouteInput } from "@kithline/domain/api/route";
-import { doorRoutes, type ScanOutcome, type TicketScan } from "@kithline/domain/door/routes";
+import { doorRoutes, type CheckInOutcome, type TicketScan } from "@kithline/domain/door/routes";
 import type { EventRecord } from "@kithline/domain/events/event";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import type { Ticket } from "@kithline/domain/events/ticket";
@@ -40,7 +40,7 @@ export async function uploadScans(
   { api }: ApiMember,
   eventId: string,
   partialScans: readonly (Partial<TicketScan> & { code: string })[],
-): Promise<ScanOutcome[]> {
+): Promise<CheckInOutcome[]> {
   const at = new Date().toISOString();
   const scans = partialScans.map((scan) => ({ id: createId(), at, ...scan }));
   return (await api.call(doorRoutes.checkInTickets, { eventId, scans })).items;

@@ -22,7 +22,7 @@ const scanSchema = z.object({
     .describe("Whether the door let the guest in. When omitted, the server's verdict decides."),
 });
 
-const scanOutcomeSchema = z.object({ id: z.string(), ...verdictSchema.shape });
+const checkInOutcomeSchema = z.object({ id: z.string(), ...verdictSchema.shape });
 
 const ticketLookupSchema = z.object({
   ticket: ticketSchema.nullable(),
@@ -30,7 +30,7 @@ const ticketLookupSchema = z.object({
 });
 
 export type TicketScan = z.output<typeof scanSchema>;
-export type ScanOutcome = z.output<typeof scanOutcomeSchema>;
+export type CheckInOutcome = z.output<typeof checkInOutcomeSchema>;
 export type TicketLookup = z.output<typeof ticketLookupSchema>;
 
 export const doorRoutes = {
@@ -47,7 +47,7 @@ export const doorRoutes = {
           `Send at most ${formatLimit(LIMITS.recordsPerBulkWrite)} scans at a time.`,
         ),
     }),
-    response: createPageSchema(scanOutcomeSchema),
+    response: createPageSchema(checkInOutcomeSchema),
   },
   undoCheckIn: {
     method: "POST",

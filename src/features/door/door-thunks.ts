@@ -14,7 +14,7 @@ import type { AppThunk, RootState } from "store/types";
 
 const LOOKUP_TIMEOUT_MS = 2_000;
 
-export interface ScanResult {
+export interface CheckInResult {
   verdict: Verdict;
   ticket: Ticket | undefined;
   /** The code is not in the cache, and the server could not be asked about it. */
@@ -44,7 +44,7 @@ function saveScan(
   eventId: string,
   code: string,
   lookup: TicketLookup | undefined,
-): AppThunk<Promise<ScanResult>> {
+): AppThunk<Promise<CheckInResult>> {
   return async (dispatch, getState) => {
     const event = selectTable(getState(), eventCollection).get(eventId);
     if (!event) throw createNotFoundError(eventCollection.label);
@@ -63,7 +63,7 @@ function saveScan(
 }
 
 /** Resolves once the scan is on disk. Only a code that the cache lacks waits for the server. */
-export function scanTicket(eventId: string, code: string): AppThunk<Promise<ScanResult>> {
+export function scanTicket(eventId: string, code: string): AppThunk<Promise<CheckInResult>> {
   return async (dispatch, getState) => {
     const isCached = selectTicketByCode(getState(), code) !== undefined;
     const lookup = isCached ? undefined : await dispatch(lookUpTicket(eventId, code));

@@ -12,7 +12,7 @@ import type { Tone } from "core/theme/theme";
 import { getErrorMessage } from "shared/api/api-errors";
 import { formatTime } from "shared/utils/dates";
 import { formatList } from "shared/utils/format";
-import type { ScanResult } from "./door-thunks";
+import type { CheckInResult } from "./door-thunks";
 
 export interface VerdictDisplay {
   tone: Tone;
@@ -47,7 +47,11 @@ export const CHECKING_DISPLAY: VerdictDisplay = {
   detail: "Looking for this ticket",
 };
 
-export function describeScanResult({ verdict, ticket, isUnverified }: ScanResult): VerdictDisplay {
+export function describeCheckInResult({
+  verdict,
+  ticket,
+  isUnverified,
+}: CheckInResult): VerdictDisplay {
   const guestName = ticket?.holderName;
   switch (verdict.outcome) {
     case "checked_in":
@@ -89,7 +93,7 @@ export function describeNonTicket(isProfileCode: boolean): VerdictDisplay {
   };
 }
 
-export function describeScanFailure(error: unknown): VerdictDisplay {
+export function describeCheckInFailure(error: unknown): VerdictDisplay {
   return { ...REJECTION_STYLE, headline: "Scan not saved", detail: getErrorMessage(error) };
 }
 

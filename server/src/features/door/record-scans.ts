@@ -1,6 +1,6 @@
 import { applyScan } from "@kithline/domain/door/apply-scan";
 import { conflictCollection } from "@kithline/domain/door/conflict";
-import type { ScanOutcome, TicketScan } from "@kithline/domain/door/routes";
+import type { CheckInOutcome, TicketScan } from "@kithline/domain/door/routes";
 import { deduplicateBy } from "@kithline/domain/objects";
 import { and, eq } from "drizzle-orm";
 import { equalsAny } from "../../db/columns";
@@ -87,7 +87,7 @@ export async function recordScans(
   write: Write,
   event: EventRow,
   scans: readonly TicketScan[],
-): Promise<ScanOutcome[]> {
+): Promise<CheckInOutcome[]> {
   const scanIds = scans.map(({ id }) => id);
   const codes = scans.map(({ code }) => code);
   const rowsById = await loadScansById(write, event.id, scanIds);

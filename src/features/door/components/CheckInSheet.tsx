@@ -11,7 +11,11 @@ import { useAppDispatch } from "store/use-store";
 import { scanTicket } from "../door-thunks";
 import { useAnnounceVerdict } from "../hooks/use-announce-verdict";
 import { useUndoCheckIn } from "../hooks/use-undo-check-in";
-import { describeScanFailure, describeScanResult, type VerdictDisplay } from "../verdict-display";
+import {
+  describeCheckInFailure,
+  describeCheckInResult,
+  type VerdictDisplay,
+} from "../verdict-display";
 import { VerdictBanner } from "./VerdictBanner";
 
 const STATUS_HEADLINES: Record<Ticket["status"], string> = {
@@ -41,7 +45,7 @@ export function CheckInSheet({ ticket, eventTitle, isScanned }: CheckInSheetProp
     reset,
   } = useMutation({
     mutationFn: () =>
-      dispatch(scanTicket(eventId, code)).then(describeScanResult, describeScanFailure),
+      dispatch(scanTicket(eventId, code)).then(describeCheckInResult, describeCheckInFailure),
     onSuccess: announceVerdict,
   });
   useEffect(() => {

@@ -11,7 +11,7 @@ import { useAppDispatch } from "store/use-store";
 import { scanTicket } from "../door-thunks";
 import { useAnnounceVerdict } from "../hooks/use-announce-verdict";
 import { useUndoCheckIn } from "../hooks/use-undo-check-in";
-import { describeScanResult, formatConflict } from "../verdict-display";
+import { describeCheckInResult, formatConflict } from "../verdict-display";
 
 const CODE_SUFFIX_LENGTH = 4;
 
@@ -39,7 +39,7 @@ export function GuestRow({ ticket }: { ticket: Ticket }): ReactNode {
   const name = ticket.holderName;
 
   async function checkIn(): Promise<void> {
-    const display = describeScanResult(await dispatch(scanTicket(ticket.eventId, ticket.code)));
+    const display = describeCheckInResult(await dispatch(scanTicket(ticket.eventId, ticket.code)));
     announceVerdict(display);
     if (display.isAdmission)
       showToast(`${name} checked in.`, { label: "Undo", onPress: undoCheckIn });

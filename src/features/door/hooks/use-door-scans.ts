@@ -6,8 +6,8 @@ import { scanTicket } from "../door-thunks";
 import {
   CHECKING_DISPLAY,
   describeNonTicket,
-  describeScanFailure,
-  describeScanResult,
+  describeCheckInFailure,
+  describeCheckInResult,
   type VerdictDisplay,
 } from "../verdict-display";
 import { useAnnounceVerdict } from "./use-announce-verdict";
@@ -45,8 +45,8 @@ export function useDoorScans(eventId: string): DoorScans {
     if (scanned.type !== "code") return describeNonTicket(scanned.type === "offlineCard");
     if (scanned.kind !== "ticket") return describeNonTicket(scanned.kind === "profile");
     return dispatch(scanTicket(eventId, scanned.code)).then(
-      describeScanResult,
-      describeScanFailure,
+      describeCheckInResult,
+      describeCheckInFailure,
     );
   }
 
