@@ -97,3 +97,11 @@ test("deleting the account revokes the token of an earlier sign-in", async () =>
   await createApiClient(server.url, token).call(accountRoutes.deleteAccount, {});
   await expect.poll(() => apple.revokedTokens).toEqual(["refresh-first"]);
 });
+
+test("the eleventh sign-in of one Apple account is refused, and another account's is not", async () => {
+  const claims = { sub: createId() };
+  for (let count = 0; count < 10; count += 1) await signIn(claims);
+
+  await expect(signIn(claims)).rejects.toMatchObject({ status: 429 });
+  await expect(signIn({ sub: createId() })).resolves.toHaveProperty("token");
+});

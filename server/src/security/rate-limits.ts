@@ -13,6 +13,21 @@ export interface RateLimit {
   message: string;
 }
 
+function formatDelay(delayMs: number): string {
+  const minutes = Math.ceil(delayMs / 60_000);
+  if (minutes > 90) return `${Math.ceil(minutes / 60)} hours`;
+  return minutes > 1 ? `${minutes} minutes` : "a minute";
+}
+
+export class RateLimitError extends DomainError {
+  constructor(
+    limit: RateLimit,
+    readonly retryAfterMs: number,
+  ) {
+    super(429, "rate_limited", `${limit.message} Try again in ${formatDelay(retryAfterMs)}.`);
+  }
+}
+
 function createLimiter({ pool }: ServerContext, limit: RateLimit): RateLimiterPostgres {
   return new RateLimiterPostgres({
     storeClient: pool,
@@ -45,9 +60,7 @@ export async function consumeRateLimit(
     await createLimiter(context, limit).consume(hashKey(context, key), count);
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
-    const minutes = Math.ceil(rejection.msBeforeNext / 60_000);
-    const delay = minutes > 1 ? `${minutes} minutes` : "a minute";
-    throw new DomainError(429, "rate_limited", `${limit.message} Try again in ${delay}.`);
+    throw new RateLimitError(limit, rejection.msBeforeNext);
   }
 }
 

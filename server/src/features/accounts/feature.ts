@@ -33,7 +33,7 @@ export const accountFeature: ServerFeature = {
       return signInWithVerifiedEmail(request, email);
     }),
     handleRoute(accountRoutes.signInWithApple, (request) =>
-      signInWithApple(request, request.input),
+      signInWithApple(request, request.input, request.ipAddress),
     ),
     handleRoute(accountRoutes.requestEmailChange, requestEmailChange),
     handleRoute(accountRoutes.confirmEmailChange, confirmEmailChange),

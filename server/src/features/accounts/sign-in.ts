@@ -6,9 +6,24 @@ import { userCollection } from "@kithline/domain/profile/user";
 import { nameSchema } from "@kithline/domain/validation";
 import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context";
+import { consumeRateLimit, type RateLimit } from "../../security/rate-limits";
 import { runWrite } from "../../sync/write";
 import { usersTable } from "../profile/tables";
 import { createSession } from "./sessions";
+
+const APPLE_SIGN_INS_PER_SUBJECT: RateLimit = {
+  name: "apple-sign-ins",
+  maxCount: 10,
+  windowSeconds: 15 * 60,
+  message: "You've signed in several times.",
+};
+// A whole venue shares one IP address.
+export const APPLE_SIGN_INS_PER_IP_ADDRESS: RateLimit = {
+  name: "apple-sign-ins-by-ip",
+  maxCount: 5_000,
+  windowSeconds: 15 * 60,
+  message: "Too many sign-ins from this network.",
+};
 
 type VerifiedIdentity = Pick<
   typeof usersTable.$inferInsert,
@@ -49,11 +64,14 @@ export function signInWithVerifiedEmail(context: ServerContext, email: string): 
 export async function signInWithApple(
   context: ServerContext,
   input: ParsedInput<typeof accountRoutes.signInWithApple>,
+  ipAddress: string,
 ): Promise<Session> {
+  await consumeRateLimit(context, APPLE_SIGN_INS_PER_IP_ADDRESS, ipAddress);
   const { subject, verifiedEmail } = await context.appleClient.verifyIdentityToken(
     input.identityToken,
     input.nonce,
   );
+  await consumeRateLimit(context, APPLE_SIGN_INS_PER_SUBJECT, subject);
   const identity = {
     appleSubject: subject,
     appleRefreshToken: await fetchRefreshToken(context, input.authorizationCode),

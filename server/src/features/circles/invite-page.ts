@@ -8,6 +8,7 @@ import { sendErrorPage } from "../../pages/error-page";
 import { ICONS } from "../../pages/icons";
 import { sendPage } from "../../pages/layout";
 import { compileTemplate } from "../../pages/template";
+import { limitVisitorCodeMisses } from "../../security/code-lookup-limits";
 import { type CircleRow, circlesTable } from "./tables";
 
 interface InviteView extends CircleRow {
@@ -31,27 +32,25 @@ const renderInvite = compileTemplate<InviteView>(`
 <div><%~ it.appLinksHtml %></div>
 <p class="small centered">Or enter this code in Kithline's scanner<br><strong><%= it.formattedCode %></strong></p>`);
 
+async function loadInviteView({ db }: ServerContext, text: string): Promise<InviteView> {
+  const code = parseCode(text)?.code;
+  if (!code) throw createCodeExpiredError();
+  const [circle] = await db.select().from(circlesTable).where(eq(circlesTable.inviteCode, code));
+  if (!circle) throw createCodeExpiredError();
+  return { ...circle, formattedCode: formatCode(code), appLinksHtml: renderAppLinks(code) };
+}
+
 /** Serves a circle's invitation to anyone who holds its current code. */
-export function registerInvitePage(app: FastifyInstance, { db }: ServerContext): void {
+export function registerInvitePage(app: FastifyInstance, context: ServerContext): void {
   app.setErrorHandler(sendErrorPage);
   app.get<{ Params: { inviteCode: string } }>(
     "/c/:inviteCode",
     { schema: { hide: true } },
-    async (request, reply) => {
-      const code = parseCode(request.params.inviteCode)?.code;
-      if (!code) throw createCodeExpiredError();
-      const [circle] = await db
-        .select()
-        .from(circlesTable)
-        .where(eq(circlesTable.inviteCode, code));
-      if (!circle) throw createCodeExpiredError();
-
-      const view = {
-        ...circle,
-        formattedCode: formatCode(code),
-        appLinksHtml: renderAppLinks(code),
-      };
-      return sendPage(reply, { title: circle.name, bodyHtml: renderInvite(view) });
+    async ({ params, ip }, reply) => {
+      const view = await limitVisitorCodeMisses(context, ip, () =>
+        loadInviteView(context, params.inviteCode),
+      );
+      return sendPage(reply, { title: view.name, bodyHtml: renderInvite(view) });
     },
   );
 }

@@ -8,6 +8,7 @@ import { foldText } from "@kithline/domain/text";
 import { and, desc, eq, like, type SQL } from "drizzle-orm";
 import type { MemberContext } from "../../context";
 import { handleRoute, type RouteHandler } from "../../http/route-handler";
+import { limitCodeMisses } from "../../security/code-lookup-limits";
 import { buildNotBlockedCondition } from "../profile/cards";
 import { lockCircle, type MemberWrite } from "./circle-access";
 import { advanceMembersVersion } from "./circle-changes";
@@ -80,15 +81,19 @@ export const joinHandlers: RouteHandler[] = [
     return buildPage(previews, CIRCLES_PER_PAGE, () => String(offset + CIRCLES_PER_PAGE));
   }),
 
-  handleRoute(circleRoutes.getInvite, (request) =>
-    getInvitePreview(request, request.input.inviteCode),
+  limitCodeMisses(
+    handleRoute(circleRoutes.getInvite, (request) =>
+      getInvitePreview(request, request.input.inviteCode),
+    ),
   ),
 
   handleWrite(circleRoutes.joinCircle, (request) => joinCircle(request, request.input.id)),
 
-  handleWrite(circleRoutes.joinByInvite, async (request) => {
-    const { inviteCode } = request.input;
-    const { id } = await getInvitePreview(request, inviteCode);
-    return joinCircle(request, id, inviteCode);
-  }),
+  limitCodeMisses(
+    handleWrite(circleRoutes.joinByInvite, async (request) => {
+      const { inviteCode } = request.input;
+      const { id } = await getInvitePreview(request, inviteCode);
+      return joinCircle(request, id, inviteCode);
+    }),
+  ),
 ];

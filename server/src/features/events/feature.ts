@@ -1,6 +1,7 @@
 import { eventRoutes } from "@kithline/domain/events/routes";
 import type { ServerFeature } from "../../feature";
 import { handleRoute } from "../../http/route-handler";
+import { limitCodeMisses } from "../../security/code-lookup-limits";
 import { exportAttendees, listAttendees } from "./attendees";
 import { deleteMemberEvents } from "./event-deletion";
 import { eventHandlers } from "./event-handlers";
@@ -22,11 +23,15 @@ export const eventFeature: ServerFeature = {
   handlers: [
     ...eventHandlers,
     ...ticketHandlers,
-    handleRoute(eventRoutes.previewEvent, (request) => previewEvent(request, request.input.code)),
-    handleRoute(eventRoutes.joinEvent, (request) => {
-      const { joinCode, ticketCode = "", joinCircle } = request.input;
-      return joinEvent(request, joinCode ?? ticketCode, joinCircle);
-    }),
+    limitCodeMisses(
+      handleRoute(eventRoutes.previewEvent, (request) => previewEvent(request, request.input.code)),
+    ),
+    limitCodeMisses(
+      handleRoute(eventRoutes.joinEvent, (request) => {
+        const { joinCode, ticketCode = "", joinCircle } = request.input;
+        return joinEvent(request, joinCode ?? ticketCode, joinCircle);
+      }),
+    ),
     handleRoute(eventRoutes.leaveEvent, (request) => leaveEvent(request, request.input.id)),
     handleRoute(eventRoutes.listAttendees, (request) => listAttendees(request, request.input)),
     handleRoute(eventRoutes.exportAttendees, (request) => exportAttendees(request, request.input)),

@@ -1,8 +1,12 @@
-import { DomainError } from "@kithline/domain/errors";
 import type { ServerContext } from "../../context";
 import { enqueueJobs, type Job } from "../../jobs/jobs";
 import { isRecipientRejection, type MailMessage } from "../../mail/mailer";
-import { consumeRateLimit, type RateLimit, refundRateLimit } from "../../security/rate-limits";
+import {
+  consumeRateLimit,
+  type RateLimit,
+  RateLimitError,
+  refundRateLimit,
+} from "../../security/rate-limits";
 
 // Above the default of 0, so that a large event's emails run after every other waiting job.
 const MAIL_JOB_PRIORITY = 10;
@@ -40,7 +44,7 @@ export async function sendLimitedMail(
     await context.mailer.sendMail(message);
     return "sent";
   } catch (error) {
-    if (error instanceof DomainError) return "limited";
+    if (error instanceof RateLimitError) return "limited";
     if (isRecipientRejection(error)) return "rejected";
     for (const [limit, key] of limits) await refundRateLimit(context, limit, key);
     throw error;

@@ -4,6 +4,7 @@ import {
   saveScannedDetails,
 } from "@kithline/domain/exchange/commands";
 import type { ServerFeature } from "../../feature";
+import { limitCodeMisses } from "../../security/code-lookup-limits";
 import { handleCommand } from "../../sync/command-handler";
 import { registerAssociationFiles } from "./association-files";
 import { registerCardPage } from "./card-page-routes";
@@ -13,7 +14,7 @@ import { markSentSuggestionsChanged, suggestionRepository } from "./suggestion-r
 export const exchangeFeature: ServerFeature = {
   repositories: [suggestionRepository],
   handlers: [
-    scanHandler,
+    limitCodeMisses(scanHandler),
     handleCommand(saveScannedDetails, { respond: respondWithContact }),
     handleCommand(acceptSuggestion, { respond: respondWithContact }),
     handleCommand(dismissSuggestion),

@@ -10,6 +10,7 @@ import type { MemberContext } from "../../context";
 import type { ServerFeature } from "../../feature";
 import { handleRoute } from "../../http/route-handler";
 import { enqueueJob } from "../../jobs/jobs";
+import { limitCodeMisses } from "../../security/code-lookup-limits";
 import { type CommandRequest, handleCommand, respondWithRecord } from "../../sync/command-handler";
 import { runWrite } from "../../sync/write";
 import { updateLinkedContactsJob } from "../contacts/linked-contacts";
@@ -61,8 +62,10 @@ export const profileFeature: ServerFeature = {
       respond: respondWithRecord(userCollection),
     }),
     handleRoute(profileRoutes.refreshShareToken, refreshShareToken),
-    handleRoute(profileRoutes.getCard, (request) =>
-      getCardByShareToken(request, request.input.shareToken),
+    limitCodeMisses(
+      handleRoute(profileRoutes.getCard, (request) =>
+        getCardByShareToken(request, request.input.shareToken),
+      ),
     ),
     handleRoute(profileRoutes.searchMembers, (request) =>
       searchMembers(request, request.input.q, Number(request.input.cursor ?? 0)),

@@ -3,11 +3,26 @@ import type { Card } from "@kithline/domain/profile/card";
 import { foldText } from "@kithline/domain/text";
 import { and, desc, like, ne, or, type SQL } from "drizzle-orm";
 import type { MemberContext } from "../../context";
+import { consumeRateLimit, type RateLimit } from "../../security/rate-limits";
 import { buildNotBlockedCondition, loadCards } from "./cards";
 import { usersTable } from "./tables";
 
 const MEMBERS_PER_PAGE = 30;
 const WORD_SEPARATORS = [" ", "-", "'", "(", "/"];
+
+// The hourly limit stops a burst, and the daily one a slow copy of the whole directory.
+export const SEARCHES_PER_HOUR: RateLimit = {
+  name: "member-searches-hourly",
+  maxCount: 300,
+  windowSeconds: 60 * 60,
+  message: "You've searched a lot.",
+};
+export const SEARCHES_PER_DAY: RateLimit = {
+  ...SEARCHES_PER_HOUR,
+  name: "member-searches-daily",
+  maxCount: 1_000,
+  windowSeconds: 24 * 60 * 60,
+};
 
 function escapeLikePattern(text: string): string {
   return text.replace(/[\\%_]/g, "\\$&");
@@ -25,6 +40,8 @@ export async function searchMembers(
   query: string,
   offset: number,
 ): Promise<Page<Card>> {
+  await consumeRateLimit(viewer, SEARCHES_PER_HOUR, viewer.userId);
+  await consumeRateLimit(viewer, SEARCHES_PER_DAY, viewer.userId);
   const foldedQuery = foldText(query);
   const rows = await viewer.db
     .select({ id: usersTable.id })
