@@ -1,4 +1,5 @@
 import { DateTime } from "luxon";
+import { contactAliasCollection } from "../contacts/aliases";
 import { type Contact, contactCollection } from "../contacts/contact";
 import { deriveId } from "../ids";
 import { getOwnerTimeZone } from "../profile/time-zone";
@@ -16,13 +17,18 @@ export function getLocalDate(instant: string, timeZone: string): string {
   return DateTime.fromMillis(Date.parse(instant), { zone: timeZone }).toISODate() ?? "";
 }
 
+/** An entry keeps its id through a merge, so look it up under the contact's aliases too. */
+export function getChatEntryId(contactId: string, date: string): string {
+  return deriveId(contactId, `chat/${date}`);
+}
+
 /** Builds the one entry that stands for a day's messages with `contact`. It holds no message text. */
 export function buildChatEntry(
   contact: Pick<Contact, "id" | "ownerId">,
   { kind, at, date }: ChatDay,
 ): TimelineEntry {
   return {
-    id: deriveId(contact.id, `chat/${date}`),
+    id: getChatEntryId(contact.id, date),
     ownerId: contact.ownerId,
     contactId: contact.id,
     kind,
@@ -30,6 +36,20 @@ export function buildChatEntry(
     summary: "In Kithline chat.",
     place: null,
   };
+}
+
+async function findChatEntries(
+  records: RecordTransaction,
+  contactIds: readonly string[],
+  date: string,
+): Promise<TimelineEntry[]> {
+  const entryIds = contactIds.map((contactId) => getChatEntryId(contactId, date));
+  const entries = await records.getMany(timelineCollection, entryIds);
+  if (entries.length === contactIds.length) return entries;
+
+  const aliases = await records.findBy(contactAliasCollection, "contactId", contactIds);
+  const aliasEntryIds = aliases.map((alias) => getChatEntryId(alias.id, date));
+  return records.getMany(timelineCollection, [...aliasEntryIds, ...entryIds]);
 }
 
 /** Records that the owner wrote to these members, on the timeline of each who is a contact. */
@@ -44,13 +64,13 @@ export async function logSentMessages(
   const timeZone = await getOwnerTimeZone(records);
   const at = records.now;
   const date = getLocalDate(at, timeZone);
-  const entries = contacts.map((contact) => buildChatEntry(contact, { kind: "message", at, date }));
-  const entryIds = entries.map((entry) => entry.id);
-  const savedEntries = await records.getMany(timelineCollection, entryIds);
-  const savedEntriesById = new Map(savedEntries.map((entry) => [entry.id, entry]));
+  const contactIds = contacts.map((contact) => contact.id);
+  const savedEntries = await findChatEntries(records, contactIds, date);
+  const entriesByContactId = new Map(savedEntries.map((entry) => [entry.contactId, entry]));
 
-  for (const newEntry of entries) {
-    const entry = savedEntriesById.get(newEntry.id) ?? newEntry;
+  for (const contact of contacts) {
+    const entry =
+      entriesByContactId.get(contact.id) ?? buildChatEntry(contact, { kind: "message", at, date });
     records.put(timelineCollection, {
       ...entry,
       kind: "message",

@@ -12,6 +12,7 @@ import { goalRoutes } from "@kithline/domain/goals/routes";
 import { createId } from "@kithline/domain/ids";
 import { updateProfile } from "@kithline/domain/profile/commands";
 import { blockMember, unblockMember } from "@kithline/domain/safety/commands";
+import { timelineCollection } from "@kithline/domain/timeline/entry";
 import { describe, expect, test, vi } from "vitest";
 import { iterateSendableEntries } from "store/sync/send-order";
 import { callRouteAndPull } from "store/sync/thunks";
@@ -194,3 +195,28 @@ test("a goal set offline on a circle that I have lost gets a private copy of the
     { id: circle.id, ownerId: ana.id },
   ]);
 });
+
+test.each([
+  ["sent", "sent", "message"],
+  ["sent", "received", "message"],
+  ["received", "sent", "message"],
+  ["received", "received", "message_received"],
+])(
+  "a message %s before a merge and one %s after it share the day's entry",
+  async (first, second, kind) => {
+    const [ana, sam] = await createPair();
+    const exchangeMessage = (direction: string) =>
+      direction === "sent" ? sendText(ana, sam, "Hello") : sendText(sam, ana, "Hello");
+    const { contact: scannedContact } = await scanMember(ana, sam);
+    const { id } = await ana.api.call(contactRoutes.createContact, { id: createId(), name: "Sam" });
+    await exchangeMessage(first);
+
+    await ana.api.call(contactRoutes.mergeContacts, { id, duplicateId: scannedContact.id });
+    await exchangeMessage(second);
+
+    const entries = (await startScopedDevice(server, ana)).listRecords(timelineCollection);
+    expect(entries.filter((entry) => entry.kind !== "scan")).toMatchObject([
+      { contactId: id, kind },
+    ]);
+  },
+);

@@ -1,22 +1,15 @@
 import { conversationCollection } from "@kithline/domain/chat/conversation";
 import { CHAT_EVENTS } from "@kithline/domain/chat/message";
-import {
-  buildChatEntry,
-  getLocalDate,
-  logSentMessages,
-} from "@kithline/domain/chat/timeline-entries";
-import { timelineCollection } from "@kithline/domain/timeline/entry";
-import { and, eq, isNull, max, sql } from "drizzle-orm";
+import { logSentMessages } from "@kithline/domain/chat/timeline-entries";
+import { and, eq, max, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import { equalsAny } from "../../db/columns";
 import { definePreparedQuery } from "../../db/database";
 import { selectJsonRows } from "../../db/json-rows";
 import { getUserRoom } from "../../sockets/rooms";
 import type { Write } from "../../sync/write";
-import { contactsTable } from "../contacts/tables";
-import { usersTable } from "../profile/tables";
-import { timelineEntriesTable } from "../timeline/tables";
 import { presentMessage } from "./messages";
+import { logReceivedMessages } from "./received-entries";
 import { type MessageRow, messagesTable, participantsTable } from "./tables";
 
 export type NewMessage = Omit<MessageRow, "sequence">;
@@ -51,30 +44,6 @@ const getInsertMessagesQuery = definePreparedQuery((db) =>
   db.insert(messagesTable).select(selectJsonRows(messagesTable)).prepare("insert_messages"),
 );
 
-const getSenderContactsQuery = definePreparedQuery((db) =>
-  db
-    .select({ id: contactsTable.id, ownerId: contactsTable.ownerId, timeZone: usersTable.timeZone })
-    .from(contactsTable)
-    .innerJoin(usersTable, eq(usersTable.id, contactsTable.ownerId))
-    .where(
-      and(
-        eq(contactsTable.linkedUserId, sql.placeholder("senderId")),
-        equalsAny(contactsTable.ownerId, sql.placeholder("recipientIds")),
-        isNull(contactsTable.deletedAt),
-      ),
-    )
-    .prepare("select_sender_contacts"),
-);
-
-const getInsertEntriesQuery = definePreparedQuery((db) =>
-  db
-    .insert(timelineEntriesTable)
-    .select(selectJsonRows(timelineEntriesTable))
-    .onConflictDoNothing()
-    .returning({ id: timelineEntriesTable.id, ownerId: timelineEntriesTable.ownerId })
-    .prepare("insert_received_message_entries"),
-);
-
 async function assignSequences(
   { db }: Write,
   senderId: string,
@@ -99,24 +68,6 @@ async function startConversations({ db }: Write, rows: readonly MessageRow[]): P
     ]);
   if (participants.length === 0) return;
   await getInsertParticipantsQuery(db).execute({ rows: JSON.stringify(participants) });
-}
-
-/** A received message is no interaction and sets off no trigger, so one insert serves everyone. */
-async function logReceivedMessages(
-  write: Write,
-  senderId: string,
-  recipientIds: readonly string[],
-): Promise<void> {
-  const { db, now: at } = write;
-  const contacts = await getSenderContactsQuery(db).execute({ senderId, recipientIds });
-  if (contacts.length === 0) return;
-  const entries = contacts.map((contact) => {
-    const date = getLocalDate(at, contact.timeZone);
-    return buildChatEntry(contact, { kind: "message_received", at, date });
-  });
-  const insertedRows = await getInsertEntriesQuery(db).execute({ rows: JSON.stringify(entries) });
-  for (const { id, ownerId } of insertedRows)
-    write.markChanged([ownerId], timelineCollection, [id]);
 }
 
 function emitMessageEvents({ sockets, config }: ServerContext, row: MessageRow): void {
