@@ -64,5 +64,10 @@ export const accountRoutes = {
     response: userSchema,
   },
   signOut: { method: "DELETE", path: "/auth/session", summary: "Revoke the current session" },
+  signOutOtherDevices: {
+    method: "DELETE",
+    path: "/auth/other-sessions",
+    summary: "Revoke all my sessions except the current one",
+  },
   deleteAccount: { method: "DELETE", path: "/me", summary: "Delete my account and all its data" },
 } satisfies Record<string, Route>;

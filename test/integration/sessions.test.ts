@@ -1,9 +1,11 @@
 import { accountRoutes } from "@kithline/domain/accounts/routes";
 import { profileRoutes } from "@kithline/domain/profile/routes";
 import { SYNC_NUDGE_EVENT } from "@kithline/domain/sync/routes";
+import { revokeExpiredSessions } from "@kithline/server/features/accounts/sessions";
 import { io, type Socket } from "socket.io-client";
-import { expect, onTestFinished, test } from "vitest";
-import { createApiMember } from "../../dev/api-member";
+import { describe, expect, onTestFinished, test } from "vitest";
+import { type ApiMember, createApiMember } from "../../dev/api-member";
+import { startScopedDevice } from "../support/scoped-device";
 import { findRowsContaining } from "../support/server-state";
 import { startSharedServer } from "../support/shared-server";
 import { startTestServer } from "../support/test-server";
@@ -26,6 +28,10 @@ async function connectSocket(token: string, url?: string) {
   return socket;
 }
 
+function fetchProfile({ api }: ApiMember) {
+  return api.call(profileRoutes.getProfile, {});
+}
+
 test("a session token is stored only as a hash", async () => {
   expect(await findRowsContaining(server, (await server.createMember()).token)).toEqual([]);
 });
@@ -39,6 +45,79 @@ test("sign-out revokes this session and no other", async () => {
     "id",
     phone.id,
   );
+});
+
+describe("signing out other devices", () => {
+  test("returns a connected device to Sign-in", async () => {
+    const lostPhone = await server.createMember();
+    const device = await startScopedDevice(server, lostPhone);
+    const newPhone = await createApiMember(server, lostPhone.email, {});
+
+    await newPhone.api.call(accountRoutes.signOutOtherDevices, {});
+
+    await expect.poll(() => device.store.getState().session.user).toBeNull();
+  });
+
+  test("keeps the caller's session and those of other members", async () => {
+    const [member, outsider] = [await server.createMember(), await server.createMember()];
+    await member.api.call(accountRoutes.signOutOtherDevices, {});
+    expect(await fetchProfile(member)).toHaveProperty("id", member.id);
+    expect(await fetchProfile(outsider)).toHaveProperty("id", outsider.id);
+  });
+
+  test("closes no socket when there is no other session", async () => {
+    const member = await server.createMember();
+    const socket = await connectSocket(member.token);
+    await member.api.call(accountRoutes.signOutOtherDevices, {});
+    const sentinel = waitForEvent(socket, "sentinel");
+    server.context.sockets.emit("sentinel", "connected");
+    expect(await sentinel).toBe("connected");
+  });
+});
+
+describe("an unused session", () => {
+  async function backdateLastUse({ id }: ApiMember, dayCount: number) {
+    await server.context.pool.query(
+      "UPDATE sessions SET last_used_at = last_used_at - make_interval(days => $2) WHERE user_id = $1",
+      [id, dayCount],
+    );
+  }
+
+  async function listSessionRows({ id }: ApiMember) {
+    return (await server.context.pool.query("SELECT * FROM sessions WHERE user_id = $1", [id]))
+      .rows;
+  }
+
+  test("expires after a year", async () => {
+    const member = await server.createMember();
+    await backdateLastUse(member, 367);
+    await expect(fetchProfile(member)).rejects.toMatchObject({ status: 401 });
+  });
+
+  test("gets another year from one request", async () => {
+    const member = await server.createMember();
+    await backdateLastUse(member, 364);
+    await fetchProfile(member);
+    await backdateLastUse(member, 364);
+    expect(await fetchProfile(member)).toHaveProperty("id", member.id);
+  });
+
+  test("is not written again within a day", async () => {
+    const member = await server.createMember();
+    const expectedRows = await listSessionRows(member);
+    await fetchProfile(member);
+    expect(await listSessionRows(member)).toEqual(expectedRows);
+  });
+
+  test.each([
+    [364, 1],
+    [367, 0],
+  ])("that is %i days old leaves %i rows after the clean-up", async (dayCount, rowCount) => {
+    const member = await server.createMember();
+    await backdateLastUse(member, dayCount);
+    await revokeExpiredSessions(server.context);
+    expect(await listSessionRows(member)).toHaveLength(rowCount);
+  });
 });
 
 test.each([undefined, "unknown", "\0", { length: 1 }])(

@@ -45,6 +45,12 @@ test("sign-in and profile setup", async ({ openApp, server }) => {
 
   await tap(page, "Profile and settings");
   await captureScreen(page, "settings");
+
+  await tap(page, /^Sign out other devices/);
+  await captureScreen(page, "sign-out-other-devices");
+  await tap(page, "Sign them out");
+  await getText(page, "Your other devices are signed out").waitFor();
+  await captureScreen(page, "settings-account");
 });
 
 test("my profile, unsent changes and leaving", async ({ openApp, server }) => {

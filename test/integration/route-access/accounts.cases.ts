@@ -20,6 +20,7 @@ export const cases = [
     nonce: createId(),
   })),
   defineRouteCase(accountRoutes.signOut, 204, saveUnsharedFields),
+  defineRouteCase(accountRoutes.signOutOtherDevices, 204, saveUnsharedFields),
   defineRouteCase(accountRoutes.deleteAccount, 204, saveUnsharedFields),
   defineRouteCase(profileRoutes.getProfile, 200, saveUnsharedFields),
   defineRouteCase(profileRoutes.refreshShareToken, 200, saveUnsharedFields),

@@ -6,7 +6,7 @@ import { deleteExpiredRateLimits } from "../../security/rate-limits";
 import { deleteAccount, revokeAppleTokenJob } from "./account-deletion";
 import { confirmEmailChange, requestEmailChange, sendEmailChangeNoticeJob } from "./email-change";
 import { deleteExpiredEmailCodes, redeemEmailCode, sendEmailCode } from "./email-codes";
-import { revokeSession } from "./sessions";
+import { revokeCurrentSession, revokeExpiredSessions, revokeOtherSessions } from "./sessions";
 import { signInWithApple, signInWithVerifiedEmail } from "./sign-in";
 
 const SIGN_IN_PURPOSE = "sign-in";
@@ -17,6 +17,7 @@ const deleteExpiredRowsJob: Job = {
   async run(context) {
     await deleteExpiredEmailCodes(context);
     await deleteExpiredRateLimits(context);
+    await revokeExpiredSessions(context);
   },
 };
 
@@ -37,7 +38,8 @@ export const accountFeature: ServerFeature = {
     ),
     handleRoute(accountRoutes.requestEmailChange, requestEmailChange),
     handleRoute(accountRoutes.confirmEmailChange, confirmEmailChange),
-    handleRoute(accountRoutes.signOut, (request) => revokeSession(request, request.sessionId)),
+    handleRoute(accountRoutes.signOut, revokeCurrentSession),
+    handleRoute(accountRoutes.signOutOtherDevices, revokeOtherSessions),
     handleRoute(accountRoutes.deleteAccount, deleteAccount),
   ],
 };

@@ -1,7 +1,7 @@
 import { hash, randomBytes } from "node:crypto";
 import type { Session } from "@kithline/domain/accounts/routes";
 import { DomainError } from "@kithline/domain/errors";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, ne, sql, type SQL } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import type { ServerContext } from "../../context";
 import { defineBatchedLookup } from "../../db/batched-lookup";
@@ -15,10 +15,23 @@ export interface SessionIdentity {
   userId: string;
 }
 
-const findSessionByHash = defineBatchedLookup<{ tokenHash: string }, SessionIdentity>(
+const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1_000;
+
+const isExpiredSession = sql`${sessionsTable.lastUsedAt} < now() - interval '1 year'`;
+
+const sessionColumns = {
+  sessionId: sessionsTable.id,
+  userId: sessionsTable.userId,
+  lastUsedAt: sessionsTable.lastUsedAt,
+};
+
+const findSessionByHash = defineBatchedLookup<
+  { tokenHash: string },
+  SessionIdentity & { lastUsedAt: string }
+>(
   "select_sessions",
-  sql`${selectFieldsFrom(sessionsTable, { sessionId: sessionsTable.id, userId: sessionsTable.userId })}
-    WHERE ${sessionsTable.tokenHash} = lookup.key->>'tokenHash'`,
+  sql`${selectFieldsFrom(sessionsTable, sessionColumns)}
+    WHERE ${sessionsTable.tokenHash} = lookup.key->>'tokenHash' AND NOT (${isExpiredSession})`,
 );
 
 function hashToken(token: string): string {
@@ -36,7 +49,17 @@ export async function findSession(
   token: unknown,
 ): Promise<SessionIdentity | undefined> {
   if (typeof token !== "string") return undefined;
-  return findSessionByHash(db, { tokenHash: hashToken(token) });
+  const session = await findSessionByHash(db, { tokenHash: hashToken(token) });
+  if (!session) return undefined;
+
+  const { sessionId, userId, lastUsedAt } = session;
+  if (Date.now() - Date.parse(lastUsedAt) > RENEWAL_INTERVAL_MS) {
+    await db
+      .update(sessionsTable)
+      .set({ lastUsedAt: sql`now()` })
+      .where(eq(sessionsTable.id, sessionId));
+  }
+  return { sessionId, userId };
 }
 
 export async function authenticateRequest(
@@ -49,10 +72,28 @@ export async function authenticateRequest(
   return identity;
 }
 
-export async function revokeSession(
+async function revokeSessions(
   { db, sockets }: ServerContext,
-  sessionId: string,
+  condition: SQL | undefined,
 ): Promise<void> {
-  await db.delete(sessionsTable).where(eq(sessionsTable.id, sessionId));
-  sockets.in(getSessionRoom(sessionId)).disconnectSockets(true);
+  const rows = await db.delete(sessionsTable).where(condition).returning({ id: sessionsTable.id });
+  // An empty room list would disconnect every socket.
+  if (rows.length === 0) return;
+  sockets.in(rows.map(({ id }) => getSessionRoom(id))).disconnectSockets(true);
+}
+
+export function revokeCurrentSession(request: ServerContext & SessionIdentity): Promise<void> {
+  return revokeSessions(request, eq(sessionsTable.id, request.sessionId));
+}
+
+export function revokeOtherSessions(request: ServerContext & SessionIdentity): Promise<void> {
+  const { userId, sessionId } = request;
+  return revokeSessions(
+    request,
+    and(eq(sessionsTable.userId, userId), ne(sessionsTable.id, sessionId)),
+  );
+}
+
+export function revokeExpiredSessions(context: ServerContext): Promise<void> {
+  return revokeSessions(context, isExpiredSession);
 }

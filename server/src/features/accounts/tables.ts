@@ -12,6 +12,10 @@ export const sessionsTable = pgTable(
     createdAt: instant("created_at")
       .notNull()
       .default(sql`now()`),
+    /** Accurate to a day, so that few requests have to write it. */
+    lastUsedAt: instant("last_used_at")
+      .notNull()
+      .default(sql`now()`),
   },
   (table) => [index().on(table.userId)],
 );

@@ -4,7 +4,10 @@ import MoonIcon from "lucide-react-native/icons/moon";
 import SmartphoneIcon from "lucide-react-native/icons/smartphone";
 import SunIcon from "lucide-react-native/icons/sun";
 import type { ReactNode } from "react";
-import { ChipSelect, type SelectOption } from "shared/components/ChipSelect";
+import { Chip } from "shared/components/Chip";
+import type { SelectOption } from "shared/components/ChipSelect";
+import { SectionHeading } from "shared/components/SectionHeading";
+import { Row } from "shared/components/Stack";
 import { showErrorToast } from "shared/components/Toast";
 import { useUser } from "store/session/use-user";
 import { submitCommand } from "store/sync/thunks";
@@ -18,14 +21,26 @@ const THEME_OPTIONS: SelectOption<ThemePreference>[] = [
 
 export function ThemeSelect(): ReactNode {
   const dispatch = useAppDispatch();
+  const user = useUser();
+
+  function saveTheme(themePref: ThemePreference): void {
+    dispatch(submitCommand(updateProfile, { themePref })).catch(showErrorToast);
+  }
+
   return (
-    <ChipSelect
-      label="Theme"
-      options={THEME_OPTIONS}
-      value={useUser().themePref}
-      onChange={(themePref) =>
-        dispatch(submitCommand(updateProfile, { themePref })).catch(showErrorToast)
-      }
-    />
+    <>
+      <SectionHeading title="Theme" />
+      <Row gutter wrap gap="sm" role="radiogroup" aria-label="Theme">
+        {THEME_OPTIONS.map(({ value, label, icon }) => (
+          <Chip
+            key={value}
+            label={label}
+            icon={icon}
+            isSelected={value === user.themePref}
+            onPress={() => saveTheme(value)}
+          />
+        ))}
+      </Row>
+    </>
   );
 }

@@ -19,7 +19,7 @@ export function SettingsPage(): ReactNode {
   const { openPage } = useAppNavigation();
   return (
     <ScrollPage title="Settings">
-      <Column gutter gap="xl">
+      <Column gutter>
         <Panel isPadded={false}>
           <Banner height={48} />
           <ListRow
@@ -31,8 +31,8 @@ export function SettingsPage(): ReactNode {
             onPress={() => openPage("Profile")}
           />
         </Panel>
-        <ThemeSelect />
       </Column>
+      <ThemeSelect />
       <Slot name="settings" />
       <AccountSection />
       <AboutSection />
