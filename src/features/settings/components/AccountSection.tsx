@@ -26,7 +26,7 @@ export function AccountSection(): ReactNode {
     confirm({
       title: "Sign out your other devices?",
       message:
-        "Every other phone and browser loses access now, and removes your contacts when it next connects. You stay signed in here.",
+        "Every other phone and browser loses access now, and clears its copy of your data when it next connects. You stay signed in here.",
       confirmLabel: "Sign them out",
       async onConfirm() {
         await dispatch(callRoute(accountRoutes.signOutOtherDevices, {}));
