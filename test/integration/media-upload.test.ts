@@ -1,6 +1,14 @@
 import { LIMITS } from "@kithline/domain/limits";
 import { getThumbnailUrl } from "@kithline/domain/media/media";
-import { ALL_FORMATS, BufferSource, Input, MovOutputFormat, Mp4OutputFormat } from "mediabunny";
+import {
+  ALL_FORMATS,
+  BufferSource,
+  EncodedPacketSink,
+  Input,
+  MovOutputFormat,
+  Mp4OutputFormat,
+  WebMOutputFormat,
+} from "mediabunny";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { listMediaFiles } from "../support/server-state";
@@ -11,6 +19,7 @@ const server = await startSharedServer();
 const member = await server.createMember();
 const image = await createImage().toBuffer();
 const video = await createVideo(5);
+const LOCATION = "+51.5007-000.1246/";
 const MULTIPART_TYPE = "multipart/form-data; boundary=part";
 const FILE_HEADER =
   '--part\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
@@ -18,6 +27,21 @@ const FILE_PART = FILE_HEADER + image.toString("latin1");
 
 async function readImageMetadata(url: string) {
   return sharp(await (await fetch(url)).arrayBuffer()).metadata();
+}
+
+async function readFrames(content: Buffer) {
+  const input = new Input({ source: new BufferSource(content), formats: ALL_FORMATS });
+  const frames: Uint8Array[] = [];
+  const sink = new EncodedPacketSink((await input.getPrimaryVideoTrack())!);
+  for await (const packet of sink.packets()) frames.push(packet.data);
+  return frames;
+}
+
+async function expectLocationErased(original: Buffer) {
+  const { url } = await uploadFile(member, original);
+  const stored = Buffer.from(await (await fetch(url)).arrayBuffer());
+  expect([original.includes(LOCATION), stored.includes(LOCATION)]).toEqual([true, false]);
+  expect(await readFrames(stored)).toEqual(await readFrames(original));
 }
 
 function postMultipart(contentType: string, body: string) {
@@ -40,17 +64,27 @@ test.each([
 test.each([
   ["MP4", new Mp4OutputFormat({ metadataFormat: "udta" }), "©xyz"],
   ["MOV", new MovOutputFormat({ metadataFormat: "mdta" }), "com.apple.quicktime.location.ISO6709"],
+  ["WebM", new WebMOutputFormat(), "LOCATION"],
+  ["a live WebM", new WebMOutputFormat({ appendOnly: true }), "LOCATION"],
 ])("a video in %s loses its location and keeps its frames", async (_name, format, tagName) => {
-  const location = "+51.5007-000.1246/";
-  const original = await createVideo(5, 64, format, { raw: { [tagName]: location } });
-  expect(original.includes(location)).toBe(true);
+  await expectLocationErased(await createVideo(5, 64, format, { raw: { [tagName]: LOCATION } }));
+});
 
-  const { url } = await uploadFile(member, original);
+test("a video loses the locations in its data track and keeps its frames", async () => {
+  await expectLocationErased(await createVideo(5, 64, new Mp4OutputFormat(), {}, LOCATION));
+});
 
-  const stored = Buffer.from(await (await fetch(url)).arrayBuffer());
-  expect(stored.includes(location)).toBe(false);
-  const input = new Input({ source: new BufferSource(stored), formats: ALL_FORMATS });
-  expect(await input.computeDuration()).toBe(5);
+test("a video loses a camera's own trailing box and keeps its frames", async () => {
+  const trailer = Buffer.from(`\0\0\0\0gps ${LOCATION}`);
+  await expectLocationErased(
+    Buffer.concat([await createVideo(5, 64, new Mp4OutputFormat()), trailer]),
+  );
+});
+
+test("a fragmented video whose data track cannot be erased is refused", async () => {
+  const format = new Mp4OutputFormat({ fastStart: "fragmented" });
+  const content = await createVideo(5, 64, format, {}, LOCATION);
+  await expect(uploadFile(member, content)).rejects.toMatchObject({ status: 415 });
 });
 
 test("a photo loses its location and keeps its orientation", async () => {

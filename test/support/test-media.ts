@@ -6,6 +6,7 @@ import {
   type MetadataTags,
   Output,
   type OutputFormat,
+  TextSubtitleSource,
   WebMOutputFormat,
 } from "mediabunny";
 import sharp from "sharp";
@@ -15,22 +16,31 @@ export function createImage(width = 64, height = 64) {
   return sharp({ create: { width, height, channels: 3, background: "#175CD3" } }).jpeg();
 }
 
-/** A real container with one frame a second. The frames themselves do not decode. */
+/**
+ * A real container with one frame a second. The frames themselves do not decode. `timedText` goes
+ * into a data track beside each frame, as a camera's GPS log does.
+ */
 export async function createVideo(
   durationSeconds: number,
   frameBytes = 64,
   format: OutputFormat = new WebMOutputFormat(),
   tags: MetadataTags = {},
+  timedText?: string,
 ) {
   const output = new Output({ format, target: new BufferTarget() });
   output.setMetadataTags(tags);
   const source = new EncodedVideoPacketSource("vp8");
   output.addVideoTrack(source);
+  const textSource = new TextSubtitleSource("webvtt");
+  if (timedText) output.addSubtitleTrack(textSource);
   await output.start();
+  if (timedText) await textSource.add("WEBVTT\n\n");
   for (let second = 0; second < durationSeconds; second += 1) {
-    await source.add(new EncodedPacket(new Uint8Array(frameBytes), "key", second, 1), {
+    await source.add(new EncodedPacket(new Uint8Array(frameBytes).fill(2), "key", second, 1), {
       decoderConfig: { codec: "vp8", codedWidth: 16, codedHeight: 16 },
     });
+    const cueTimes = [second, second + 1].map((time) => `00:${String(time).padStart(2, "0")}.000`);
+    if (timedText) await textSource.add(`${cueTimes.join(" --> ")}\n${timedText}\n\n`);
   }
   await output.finalize();
   return Buffer.from(output.target.buffer!);

@@ -1,5 +1,5 @@
 import { createWriteStream } from "node:fs";
-import { rename, rm } from "node:fs/promises";
+import { open, rename, rm } from "node:fs/promises";
 import { pipeline } from "node:stream/promises";
 import type { MultipartFile } from "@fastify/multipart";
 import { createValidationError, DomainError } from "@kithline/domain/errors";
@@ -18,8 +18,9 @@ import type { MemberContext } from "../../context";
 import { collectWrittenChunks } from "./chunk-collection";
 import { deleteMediaFiles, getMediaPath } from "./media-files";
 import { signMediaUrl } from "./media-urls";
+import { eraseMp4Metadata } from "./mp4-metadata";
 import { mediaTable } from "./tables";
-import { eraseVideoMetadata } from "./video-metadata";
+import { eraseWebmMetadata } from "./webm-metadata";
 
 const IMAGE_EDGE_PIXELS = { full: LIMITS.imageEdgePixels, thumbnail: 720 } as const;
 
@@ -76,6 +77,19 @@ async function measureVideoSeconds(videoPath: string): Promise<number> {
   }
 }
 
+/** It works in place, because remuxing a large video takes about as much memory as its size. */
+async function eraseVideoMetadata(videoPath: string, mimeType: string): Promise<void> {
+  const file = await open(videoPath, "r+");
+  try {
+    await (mimeType === "video/webm" ? eraseWebmMetadata(file) : eraseMp4Metadata(file));
+    await file.sync();
+  } catch (error) {
+    throw (error as NodeJS.ErrnoException).syscall ? error : createUnsupportedFileError();
+  } finally {
+    await file.close();
+  }
+}
+
 /** Streams `upload` to disk and checks its real content. Its declared name and type are ignored. */
 async function storeUpload(
   context: MemberContext,
@@ -100,12 +114,7 @@ async function storeUpload(
   } else {
     const durationSeconds = await measureVideoSeconds(uploadPath);
     assertMediaWithinLimits({ mediaType, byteCount, durationSeconds });
-    // Phones record MP4 or MOV. WebM comes from browsers, which record no location.
-    if (mime !== "video/webm") {
-      await eraseVideoMetadata(uploadPath).catch((error: NodeJS.ErrnoException) => {
-        throw error.syscall ? error : createUnsupportedFileError();
-      });
-    }
+    await eraseVideoMetadata(uploadPath, mime);
     await rename(uploadPath, getMediaPath(context.config, mediaId, "full"));
   }
   const mimeType = mediaType === "image" ? "image/jpeg" : mime;
