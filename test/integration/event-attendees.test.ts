@@ -72,6 +72,15 @@ test("a ticket alone shares nothing and unlocks no whole card", async () => {
   expect(await listContacts(ivy)).toEqual([]);
 });
 
+test("the organizer gets the cards of those who joined the circle, and not of ticket holders", async () => {
+  const { organizer, ben, event, id } = await setUpCircle();
+  await joinByCode(ben, event, { joinCircle: false });
+
+  await organizer.api.call(eventRoutes.exportAttendees, { id });
+
+  expect(await listContacts(organizer)).toMatchObject([{ name: "Ivy Chen", email: EMAIL }]);
+});
+
 test("exporting again skips existing contacts and picks up late joiners", async () => {
   const { ben, organizer, event, id } = await setUpCircle();
   await joinByCode(ben, event);

@@ -15,7 +15,7 @@ const SECTIONS = [
     heading: "Who sees what",
     paragraphs: [
       "No other member sees your contacts, notes, history, reminders or goals.",
-      "Your card is your name and the fields you switch on. It goes to anyone who has your current code, to people you share back with, and to members of an event circle that you join.",
+      "Your card is your name and the fields you switch on. It goes to anyone who has your current code, to people you share back with, and to the organizer and members of an event circle that you join.",
       "Other members see at most your name, title, company and photo. Turn off “Let members find me” to stay out of search.",
       "Posts are seen in their circle, and messages by the person you send them to. An organizer sees your ticket and when you checked in.",
     ],
@@ -24,7 +24,7 @@ const SECTIONS = [
     heading: "On your phone",
     paragraphs: [
       "The camera reads codes on your device, and its pictures are never uploaded. Your address book is read only when you import it. Kithline never asks for your location.",
-      "We remove the location and other hidden details from photos, and the location tag from videos that a phone recorded.",
+      "We remove the location and other hidden details from photos, and location tags and GPS tracks from videos.",
     ],
   },
   {
