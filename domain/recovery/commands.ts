@@ -11,6 +11,7 @@ import type { Collection, SyncedRecord } from "../sync/collection";
 import { defineCommand } from "../sync/command";
 import type { RecordTransaction } from "../sync/record-transaction";
 import { timelineCollection } from "../timeline/entry";
+import { addContactEdits, addEntryEdits } from "./lost-edits";
 import { type RecoveredRecords, recoveryRoutes } from "./routes";
 
 type CardsByMemberId = ReadonlyMap<string, Card>;
@@ -25,12 +26,25 @@ async function filterMissing<Item extends SyncedRecord>(
   return items.filter((item) => !storedIds.has(item.id));
 }
 
+async function recoverEdits<Item extends SyncedRecord, Copy extends SyncedRecord>(
+  records: RecordTransaction,
+  collection: Collection<Item>,
+  deviceCopies: readonly Copy[],
+  addEdits: (stored: Item, deviceCopy: NoInfer<Copy>) => Item,
+): Promise<void> {
+  for (const deviceCopy of deviceCopies) {
+    const stored = await records.get(collection, deviceCopy.id);
+    if (stored) records.put(collection, addEdits(stored, deviceCopy));
+  }
+}
+
 async function recoverContacts(
   records: RecordTransaction,
   contacts: RecoveredRecords["contacts"],
   cards: CardsByMemberId | undefined,
 ): Promise<void> {
   const missingContacts = await filterMissing(records, contactCollection, contacts);
+  await recoverEdits(records, contactCollection, contacts, addContactEdits);
   for (const { linkedUserId, editedFields, ...fields } of missingContacts) {
     const circles = await records.getMany(circleCollection, fields.circleIds);
     const contact = buildContact(records, { ...fields, circleIds: circles.map(({ id }) => id) });
@@ -50,7 +64,9 @@ async function recoverTimelineEntries(
   entries: RecoveredRecords["timelineEntries"],
 ): Promise<void> {
   const { ownerId } = records;
-  for (const entry of await filterMissing(records, timelineCollection, entries)) {
+  const missingEntries = await filterMissing(records, timelineCollection, entries);
+  await recoverEdits(records, timelineCollection, entries, addEntryEdits);
+  for (const entry of missingEntries) {
     const contact = await findContact(records, entry.contactId);
     if (contact) records.put(timelineCollection, { ...entry, ownerId, contactId: contact.id });
   }
@@ -92,8 +108,9 @@ async function recoverReminders(
 }
 
 /**
- * Inserts the records that are missing and changes no other. `context` holds the cards of the
- * linked members. A contact without a card keeps its saved values, unlinked.
+ * Inserts the records that are missing, and adds lost edits to stored contacts and timeline entries.
+ * `context` holds the cards of the linked members. A contact without a card keeps its saved values,
+ * unlinked.
  */
 export const recoverRecords = defineCommand({
   name: "recoverRecords",

@@ -69,7 +69,7 @@ export const recoveryRoutes = {
   recoverRecords: {
     method: "POST",
     path: "/sync/recovered-records",
-    summary: "Give back my records that a restored backup lacks. Known ids are left as they are",
+    summary: "Give back my records that a restored backup lacks. A known record is only added to",
     isBulk: true,
     body: recoveredRecordsSchema,
   },

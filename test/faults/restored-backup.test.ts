@@ -172,6 +172,20 @@ test("a second device's copy does not bring back a recovered contact that was th
   expect(await fetchContacts(member)).toMatchObject([{ name: "Kept" }]);
 });
 
+test("notes that two devices give back are added once, after an edit made since the restore", async () => {
+  const member = await server.createMember();
+  const fields = { id: createId(), name: "Ben Adler", notes: "Typed after the restore" };
+  const contact = await member.api.call(contactRoutes.createContact, fields);
+  const contacts = [{ ...contact, notes: "Lost note" }];
+
+  await member.api.call(recoveryRoutes.recoverRecords, { contacts });
+  await member.api.call(recoveryRoutes.recoverRecords, { contacts });
+
+  expect(await fetchContacts(member)).toMatchObject([
+    { notes: "Typed after the restore\nLost note" },
+  ]);
+});
+
 test("a lost scan merges with a new scan of the same member", async () => {
   const [member, scannedMember] = [await server.createMember(), await server.createMember()];
   const restoreBackup = await createBackup();

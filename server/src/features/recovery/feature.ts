@@ -1,6 +1,8 @@
+import { contactCollection } from "@kithline/domain/contacts/contact";
 import { deduplicateBy } from "@kithline/domain/objects";
 import { recoverRecords } from "@kithline/domain/recovery/commands";
 import type { SyncedRecord } from "@kithline/domain/sync/collection";
+import { timelineCollection } from "@kithline/domain/timeline/entry";
 import { and, eq } from "drizzle-orm";
 import { equalsAny } from "../../db/columns";
 import type { ServerFeature } from "../../feature";
@@ -18,21 +20,26 @@ async function executeRecoverRecords(
     .select({ id: feedChangesTable.recordId })
     .from(feedChangesTable)
     .where(and(equalsAny(feedChangesTable.recordId, ids), eq(feedChangesTable.userId, userId)));
-  const knownIds = new Set(knownRows.map((row) => row.id));
-  const filterUnknown = <Item extends SyncedRecord>(items: readonly Item[]): Item[] =>
-    deduplicateBy(items, (item) => item.id).filter((item) => !knownIds.has(item.id));
+  const ignoredIds = new Set(knownRows.map((row) => row.id));
+  const editableRecords = [
+    ...(await records.getMany(contactCollection, [...ignoredIds])),
+    ...(await records.getMany(timelineCollection, [...ignoredIds])),
+  ];
+  for (const { id } of editableRecords) ignoredIds.delete(id);
+  const filterAccepted = <Item extends SyncedRecord>(items: readonly Item[]): Item[] =>
+    deduplicateBy(items, (item) => item.id).filter((item) => !ignoredIds.has(item.id));
 
-  const unknownRecords = {
-    contacts: filterUnknown(input.contacts),
-    timelineEntries: filterUnknown(input.timelineEntries),
-    goals: filterUnknown(input.goals),
-    reminders: filterUnknown(input.reminders),
+  const acceptedRecords = {
+    contacts: filterAccepted(input.contacts),
+    timelineEntries: filterAccepted(input.timelineEntries),
+    goals: filterAccepted(input.goals),
+    reminders: filterAccepted(input.reminders),
   };
   // Naming a member grants nothing: a card holds only what this viewer can already see.
-  const memberIds = unknownRecords.contacts.flatMap((contact) => contact.linkedUserId ?? []);
+  const memberIds = acceptedRecords.contacts.flatMap((contact) => contact.linkedUserId ?? []);
   const cards = await loadCards(request, memberIds, "granted");
   cards.delete(userId);
-  await recoverRecords.apply(records, unknownRecords, cards);
+  await recoverRecords.apply(records, acceptedRecords, cards);
 }
 
 export const recoveryFeature: ServerFeature = {

@@ -1,0 +1,29 @@
+import type { Contact } from "../contacts/contact";
+import { combineContactMethods } from "../contacts/contact-methods";
+import { LIMITS } from "../limits";
+import type { TimelineEntry } from "../timeline/entry";
+
+// A device's copy is newer than the backup, but can be older than an edit made since the restore.
+// So these functions only add to the stored record, and replace nothing in it.
+
+function addMissingLines(storedText: string, deviceText: string, maxLength: number): string {
+  if (deviceText.includes(storedText)) return deviceText;
+  const missingLines = deviceText.split("\n").filter((line) => !storedText.includes(line.trim()));
+  const text = [storedText, ...missingLines].join("\n");
+  return text.length <= maxLength ? text : storedText;
+}
+
+export function addContactEdits(stored: Contact, deviceCopy: Partial<Contact>): Contact {
+  const notes = addMissingLines(stored.notes, deviceCopy.notes ?? "", LIMITS.notesLength);
+  const methods = combineContactMethods(stored, deviceCopy);
+  const valueCount = Math.max(methods.otherPhones.length, methods.otherEmails.length);
+  return { ...stored, notes, ...(valueCount <= LIMITS.valuesPerField && methods) };
+}
+
+export function addEntryEdits(
+  stored: TimelineEntry,
+  deviceCopy: Pick<TimelineEntry, "summary">,
+): TimelineEntry {
+  const summary = addMissingLines(stored.summary, deviceCopy.summary, LIMITS.textLength);
+  return { ...stored, summary };
+}
