@@ -37,7 +37,11 @@ async function loadInviteView({ db }: ServerContext, text: string): Promise<Invi
   if (!code) throw createCodeExpiredError();
   const [circle] = await db.select().from(circlesTable).where(eq(circlesTable.inviteCode, code));
   if (!circle) throw createCodeExpiredError();
-  return { ...circle, formattedCode: formatCode(code), appLinksHtml: renderAppLinks(code) };
+  return {
+    ...circle,
+    formattedCode: formatCode(code),
+    appLinksHtml: renderAppLinks(code, { isPrimary: true }),
+  };
 }
 
 /** Serves a circle's invitation to anyone who holds its current code. */

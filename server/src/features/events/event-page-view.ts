@@ -71,7 +71,7 @@ export function renderJoinPage(event: EventWithOrganizer): PageContent {
     ticketHtml: "",
     actionsHtml: renderActions({
       hint: "You're invited. Sign in with your email address to get your ticket.",
-      linksHtml: renderAppLinks(event.joinCode),
+      linksHtml: renderAppLinks(event.joinCode, { isPrimary: true }),
     }),
   });
 }
