@@ -7,9 +7,8 @@ import { Keyboard } from "react-native";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
-import { ErrorState } from "shared/components/ErrorState";
 import { List } from "shared/components/List";
-import { SkeletonList } from "shared/components/Skeleton";
+import { loadNextPage, PagedListFooter } from "shared/components/PagedListFooter";
 import { usePagedRouteQuery } from "store/sync/use-route-query";
 import { MemberRow } from "./MemberRow";
 
@@ -20,11 +19,7 @@ export function MemberResults({ query }: { query: string }): ReactNode {
   // A member who joins between two pages shifts a row from the first page to the second.
   const cards = deduplicateBy(search.data ?? [], (card) => card.id);
 
-  function loadNextPage(): void {
-    if (search.hasNextPage && !search.isFetching && !search.isError) void search.fetchNextPage();
-  }
-
-  function renderStatus(): ReactNode {
+  function renderEmptyState(): ReactNode {
     if (!input) {
       return (
         <EmptyState
@@ -35,12 +30,6 @@ export function MemberResults({ query }: { query: string }): ReactNode {
         />
       );
     }
-    if (search.isLoading || search.isFetchingNextPage) return <SkeletonList rowCount={4} />;
-    if (search.isError) {
-      const retry = search.isFetchNextPageError ? search.fetchNextPage : search.refetch;
-      return <ErrorState error={search.error} onRetry={retry} />;
-    }
-    if (cards.length > 0) return null;
     return (
       <EmptyState
         icon={SearchXIcon}
@@ -63,8 +52,10 @@ export function MemberResults({ query }: { query: string }): ReactNode {
       keyExtractor={(card) => card.id}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
-      onEndReached={loadNextPage}
-      ListFooterComponent={<>{renderStatus()}</>}
+      onEndReached={() => loadNextPage(search)}
+      ListFooterComponent={
+        <PagedListFooter query={search}>{cards.length === 0 && renderEmptyState()}</PagedListFooter>
+      }
       renderItem={({ item }) => <MemberRow card={item} />}
     />
   );

@@ -1,14 +1,12 @@
 import { accountRoutes } from "@kithline/domain/accounts/routes";
 import AtSignIcon from "lucide-react-native/icons/at-sign";
 import type { ReactNode } from "react";
-import { Button } from "shared/components/Button";
+import { EmailCodeRequest } from "shared/components/EmailCodeRequest";
 import { IconBadge } from "shared/components/IconBadge";
 import { ListRow } from "shared/components/ListRow";
-import { Notice } from "shared/components/Notice";
 import { Panel } from "shared/components/Panel";
 import { Column } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
-import { KEYBOARDS, TextField } from "shared/components/TextField";
 import { useForm } from "shared/hooks/use-form";
 import { useUser } from "store/session/use-user";
 import { callRoute } from "store/sync/thunks";
@@ -45,17 +43,7 @@ export function NewEmailForm({ initialEmail, onCodeSent }: NewEmailFormProps): R
         Choose an address that you'll keep when you change jobs. The email on your card stays as it
         is.
       </Text>
-      <TextField
-        label="New email"
-        placeholder="you@example.com"
-        autoComplete="email"
-        enterKeyHint="send"
-        onSubmitEditing={form.submit}
-        {...KEYBOARDS.email}
-        {...form.getTextFieldProps("email")}
-      />
-      <Notice message={form.submitError} />
-      <Button label="Email me a code" isLoading={form.isSubmitting} onPress={form.submit} />
+      <EmailCodeRequest label="New email" form={form} />
     </Column>
   );
 }

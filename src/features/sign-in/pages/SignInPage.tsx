@@ -2,11 +2,10 @@ import { accountRoutes } from "@kithline/domain/accounts/routes";
 import type { ReactNode } from "react";
 import type { OnboardingPageProps } from "core/navigation/routes";
 import { Button } from "shared/components/Button";
-import { Notice } from "shared/components/Notice";
+import { EmailCodeRequest } from "shared/components/EmailCodeRequest";
 import { ScrollPage } from "shared/components/ScrollPage";
 import { Column } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
-import { KEYBOARDS, TextField } from "shared/components/TextField";
 import { useForm } from "shared/hooks/use-form";
 import { useOpenPrivacyPage } from "shared/hooks/use-open-privacy-page";
 import { callRoute } from "store/sync/thunks";
@@ -34,17 +33,7 @@ export function SignInPage({ navigation }: OnboardingPageProps<"SignIn">): React
           message={"Swap cards in a second.\nRemember every conversation."}
         />
         <Column gap="lg">
-          <TextField
-            label="Email"
-            placeholder="you@example.com"
-            autoComplete="email"
-            enterKeyHint="send"
-            onSubmitEditing={form.submit}
-            {...KEYBOARDS.email}
-            {...form.getTextFieldProps("email")}
-          />
-          <Notice message={form.submitError} />
-          <Button label="Email me a code" isLoading={form.isSubmitting} onPress={form.submit} />
+          <EmailCodeRequest label="Email" form={form} />
           <AppleSignInButton />
           <Column>
             <Text variant="caption" color="hint" align="center">
