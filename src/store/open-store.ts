@@ -13,6 +13,7 @@ import { reachabilityChanged } from "./network/slice";
 import { startNotificationListeners } from "./reminders/listeners";
 import { refreshNotifications } from "./reminders/thunks";
 import { PERSISTED_SLICES, rootReducer } from "./root-reducer";
+import { startSavedListListeners } from "./saved-lists/listeners";
 import { startLocaleListener } from "./session/locale-listener";
 import { expireSession, restoreSession } from "./session/thunks";
 import type { AppDispatch, RootState, StoreDependencies } from "./types";
@@ -45,6 +46,7 @@ export async function openStore(services: DataServices): Promise<OpenedStore> {
   });
   startLocaleListener(listeners.startListening);
   startNotificationListeners(listeners.startListening);
+  startSavedListListeners(listeners.startListening);
 
   const persistConfig = {
     key: "kithline",

@@ -3,6 +3,7 @@ import { deviceSlice } from "./device/slice";
 import { networkSlice } from "./network/slice";
 import { preferencesSlice } from "./preferences/slice";
 import { notificationsSlice } from "./reminders/slice";
+import { savedListsReducer } from "./saved-lists/slice";
 import { sessionReducer } from "./session/slice";
 import { syncReducer } from "./sync/slice";
 
@@ -12,10 +13,11 @@ export const rootReducer = combineSlices(
   notificationsSlice,
   preferencesSlice,
   {
+    savedLists: savedListsReducer,
     session: sessionReducer,
     sync: syncReducer,
   },
 );
 
-/** The small slices that redux-persist stores. Records and the outbox store themselves. */
+/** The small slices that redux-persist stores. The large ones store themselves. */
 export const PERSISTED_SLICES = ["device", "preferences", "session"];

@@ -4,10 +4,10 @@ import { chatRoutes } from "@kithline/domain/chat/routes";
 import { contactCollection } from "@kithline/domain/contacts/contact";
 import { DomainError } from "@kithline/domain/errors";
 import { createId } from "@kithline/domain/ids";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createMemoryServer } from "../stand-ins/memory-server";
 import { buildTestContact } from "../support/contact-records";
-import { press, renderApp, typeInto } from "./render-app";
+import { press, renderApp, restartOffline, typeInto } from "./render-app";
 
 const IVY = { id: createId(), name: "Ivy Chen" };
 
@@ -68,6 +68,12 @@ async function sendReply(text: string) {
   await press("Send");
 }
 
+async function scrollToFirstMessage() {
+  await press(/^Ivy Chen/);
+  fireEvent(await screen.findByLabelText("Messages"), "endReached");
+  return screen.findByText("www.example.com/deck");
+}
+
 async function reviewBroadcast(text: string) {
   await press("Broadcast");
   await press("Contacts");
@@ -91,6 +97,23 @@ test("a link in a message opens in another app", async () => {
   await press("www.example.com/deck", "link");
 
   expect(services.externalApps.openUrl).toHaveBeenCalledWith("https://www.example.com/deck");
+});
+
+test("earlier messages that were loaded are shown after an offline restart", async () => {
+  const { server, services, foreground, getConversation, buildReply } = await openChatsTab();
+  const conversation = getConversation();
+  const recentMessages = [buildReply({ clientId: "2", text: "Thanks" })];
+  server.setHandler(chatRoutes.listMessages, () => ({ items: conversation.recentMessages }));
+  server.putRecords(conversation.participantIds[0], conversationCollection, [
+    { ...conversation, recentMessages, unreadCount: 0 },
+  ]);
+  act(() => foreground.emit());
+  await screen.findByText(/Thanks/);
+  await scrollToFirstMessage();
+  await restartOffline(server, services);
+  await press("Chats", "tab");
+
+  expect(await scrollToFirstMessage()).toBeTruthy();
 });
 
 test("a message stays Sending until its ack", async () => {

@@ -8,12 +8,12 @@ import { screen } from "@testing-library/react-native";
 import Video from "react-native-video";
 import { createMemoryServer } from "../stand-ins/memory-server";
 import { buildTestContact } from "../support/contact-records";
-import { press, renderApp, typeInto } from "./render-app";
+import { press, renderApp, restartOffline, typeInto } from "./render-app";
 
 const VIDEO_URL = "https://kithline.example/media/video";
 const INVITE_CODE = "C0123456789ABCDEF";
 
-async function openCircle(overrides = {}) {
+async function openCircle(overrides = {}, circleFields = {}) {
   const server = createMemoryServer();
   const session = server.saveMember({ name: "Ana Reyes" });
   const { id: ownerId, createdAt } = session.user;
@@ -23,6 +23,7 @@ async function openCircle(overrides = {}) {
     name: "Founders",
     inviteCode: INVITE_CODE,
     createdAt,
+    ...circleFields,
   });
   const card = { id: createId(), name: "Ivy Chen" };
   const post = {
@@ -44,7 +45,12 @@ async function openCircle(overrides = {}) {
   const { services } = await renderApp(server, session, overrides);
   await press("Circles", "tab");
   await press(/Founders/);
-  return { circle, services, listSaved: (collection) => server.listRecords(ownerId, collection) };
+  return {
+    circle,
+    server,
+    services,
+    listSaved: (collection) => server.listRecords(ownerId, collection),
+  };
 }
 
 test("a video plays only in the viewer", async () => {
@@ -95,4 +101,26 @@ test("the invite link goes to the share sheet", async () => {
   expect(services.sharing.shareText).toHaveBeenCalledWith(
     `https://kithline.example/c/${INVITE_CODE}`,
   );
+});
+
+test("other members' posts are shown after an offline restart", async () => {
+  const { server, services } = await openCircle();
+  await screen.findByText("Ivy Chen");
+  await restartOffline(server, services);
+  await press("Circles", "tab");
+  await press(/Founders/);
+
+  expect(await screen.findByText("You're offline. This is what you last saw.")).toBeTruthy();
+  expect(screen.getByText("Ivy Chen")).toBeTruthy();
+});
+
+test("blocking a member removes them from the open member list", async () => {
+  await openCircle({}, { ownerId: createId() });
+  await press("Members", "tab");
+  await press(/Ivy Chen/);
+  await press(/^Block/);
+  await press("Block");
+
+  await screen.findByText("Ivy Chen is blocked.");
+  expect(screen.queryByText("Ivy Chen")).toBeNull();
 });

@@ -6,7 +6,7 @@ import { createId } from "@kithline/domain/ids";
 import { screen } from "@testing-library/react-native";
 import { createMemoryServer } from "../stand-ins/memory-server";
 import { buildPeriod } from "../support/event-actions";
-import { press, renderApp, typeInto } from "./render-app";
+import { press, renderApp, restartOffline, typeInto } from "./render-app";
 
 async function openTodaysTicket() {
   const server = createMemoryServer();
@@ -33,7 +33,7 @@ async function openTodaysTicket() {
   }));
   const app = await renderApp(server, session);
   await press(/Your ticket/);
-  return app;
+  return { ...app, server };
 }
 
 test("Create saves an event and opens it", async () => {
@@ -63,4 +63,15 @@ test("attendees cannot be added before joining the circle", async () => {
   await press("Attendees", "tab");
   expect(await screen.findByText("Ivy Chen")).toBeTruthy();
   expect(screen.queryByRole("button", { name: "Add Ivy Chen" })).toBeNull();
+});
+
+test("attendees are shown after an offline restart", async () => {
+  const { server, services } = await openTodaysTicket();
+  await press("Attendees", "tab");
+  await screen.findByText("Ivy Chen");
+  await restartOffline(server, services);
+  await press(/Your ticket/);
+  await press("Attendees", "tab");
+
+  expect(await screen.findByText("Ivy Chen")).toBeTruthy();
 });

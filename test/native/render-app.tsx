@@ -66,6 +66,15 @@ export async function renderApp(
   return { ...device, services, socket };
 }
 
+/** Starts the app again on the same device, with no connection. */
+export async function restartOffline(server: MemoryServer, services: AppServices) {
+  const rejectRequest = () => Promise.reject(new Error("The test network is offline"));
+  screen.unmount();
+  await flushUpdates();
+  const transport = { sendRequest: rejectRequest, sendUpload: rejectRequest };
+  await renderApp(server, undefined, { ...services, transport });
+}
+
 /** Lets the promises and zero-delay timers behind a state change run. */
 export async function flushUpdates() {
   await act(() => new Promise((resolve) => setTimeout(resolve, 10)));

@@ -13,6 +13,16 @@ export function selectTable<Item extends SyncedRecord, Index extends string>(
   return getTable(state.sync.tables, collection);
 }
 
+export function haveTablesChanged(
+  state: RootState,
+  previousState: RootState,
+  collections: readonly Collection[],
+): boolean {
+  return collections.some(
+    (collection) => selectTable(state, collection) !== selectTable(previousState, collection),
+  );
+}
+
 /** True while the collection is being read from disk, or during a new device's first download. */
 export function selectIsLoading(state: RootState, collection: Collection): boolean {
   const { loadedCollectionNames, isAwaitingFirstPull } = state.sync;

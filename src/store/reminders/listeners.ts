@@ -1,6 +1,6 @@
 import { createGoal } from "@kithline/domain/goals/commands";
 import { createReminder } from "@kithline/domain/reminders/commands";
-import { selectTable } from "store/records/selectors";
+import { haveTablesChanged } from "store/records/selectors";
 import { sessionEnded } from "store/session/actions";
 import type { RootState, StartAppListening } from "store/types";
 import { reconcileNotifications } from "./notification-schedule";
@@ -9,12 +9,6 @@ import { deviceChecked } from "./slice";
 import { requestNotificationPermission } from "./thunks";
 
 const NOTIFYING_COMMAND_NAMES = [createReminder.name, createGoal.name];
-
-function haveSourcesChanged(state: RootState, previousState: RootState): boolean {
-  return SOURCE_COLLECTIONS.some(
-    (collection) => selectTable(state, collection) !== selectTable(previousState, collection),
-  );
-}
 
 function hasNewNotifyingWrite({ sync }: RootState, { sync: previousSync }: RootState): boolean {
   if (!previousSync.isLoaded) return false;
@@ -35,7 +29,7 @@ export function startNotificationListeners(startListening: StartAppListening): v
       !selectAreRemindersLoading(state) &&
       (deviceChecked.match(action) ||
         selectAreRemindersLoading(previousState) ||
-        haveSourcesChanged(state, previousState)),
+        haveTablesChanged(state, previousState, SOURCE_COLLECTIONS)),
     async effect(_action, { cancelActiveListeners, delay, getState, extra: { services } }) {
       // Yielding lets the screen draw first, and folds a burst of changes into one run.
       cancelActiveListeners();

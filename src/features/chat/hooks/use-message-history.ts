@@ -1,12 +1,11 @@
 import { conversationCollection } from "@kithline/domain/chat/conversation";
 import type { Message } from "@kithline/domain/chat/message";
-import { chatRoutes } from "@kithline/domain/chat/routes";
 import { useState } from "react";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { useRecord } from "store/records/use-records";
-import { callRoute } from "store/sync/thunks";
 import { useAppDispatch } from "store/use-store";
 import { mergeMessages } from "../message-history";
+import { loadOlderMessages } from "../older-messages";
 import { useNewMessageListener } from "./use-new-message-listener";
 
 export interface MessageHistory {
@@ -38,15 +37,14 @@ export function useMessageHistory(conversationId: string): MessageHistory {
     });
   });
 
-  const oldestSequence = messages[0]?.sequence ?? 1;
-  const hasOlder = oldestSequence > 1;
-  const pageLoad = useAsyncAction(async (cursor: number) => {
-    const page = await dispatch(callRoute(chatRoutes.listMessages, { conversationId, cursor }));
-    setMessages((known) => mergeMessages(known, page.items));
+  const hasOlder = (messages[0]?.sequence ?? 1) > 1;
+  const pageLoad = useAsyncAction(async (newerMessages: readonly Message[]) => {
+    const olderMessages = await dispatch(loadOlderMessages(conversationId, newerMessages));
+    setMessages((known) => mergeMessages(known, olderMessages));
   });
 
   function loadOlderPage(): void {
-    if (hasOlder && !pageLoad.isPending) pageLoad.run(oldestSequence);
+    if (hasOlder && !pageLoad.isPending) pageLoad.run(messages);
   }
 
   return { messages, hasOlder, errorMessage: pageLoad.errorMessage, loadOlderPage };

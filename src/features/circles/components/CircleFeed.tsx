@@ -4,9 +4,10 @@ import { buildCard } from "@kithline/domain/profile/card";
 import ImagesIcon from "lucide-react-native/icons/images";
 import type { ReactNode } from "react";
 import { shallowEqual } from "react-redux";
+import { SavedListFooter, StaleListNotice } from "features/saved-lists";
 import { EmptyState } from "shared/components/EmptyState";
 import { List } from "shared/components/List";
-import { loadNextPage, PagedListFooter } from "shared/components/PagedListFooter";
+import { loadNextPage } from "shared/components/PagedListFooter";
 import { Skeleton, SkeletonList } from "shared/components/Skeleton";
 import { Column } from "shared/components/Stack";
 import { useNow } from "shared/hooks/use-now";
@@ -15,7 +16,7 @@ import { useUser } from "store/session/use-user";
 import { selectCommandEntries } from "store/sync/selectors";
 import { useAppSelector } from "store/use-store";
 import { formatPostAge, mergeFeedPosts } from "../feed-posts";
-import { useFeedQuery } from "../hooks/use-circle-queries";
+import { useFeed } from "../hooks/use-circle-queries";
 import { PostItem } from "./PostItem";
 import type { SectionProps } from "./section-props";
 
@@ -31,21 +32,22 @@ const POST_SKELETON = (
 export function CircleFeed({ circle, header }: SectionProps): ReactNode {
   const user = useUser();
   const now = useNow("minute");
-  const feed = useFeedQuery(circle);
+  const feed = useFeed(circle);
   const ownPosts = useRecordsBy(ownPostCollection, "circleId", circle.id);
   const entries = useAppSelector((state) => selectCommandEntries(state, createPost), shallowEqual);
   const entryIdsByPostId = new Map(entries.map((entry) => [entry.input.id, entry.id]));
 
+  const isLoading = !feed.items && feed.query.isLoading;
   const posts = mergeFeedPosts({
-    loadedPosts: feed.data ?? [],
-    hasOlderPosts: feed.hasNextPage,
+    loadedPosts: feed.items ?? [],
+    hasOlderPosts: feed.hasMore,
     // My sent posts wait for the first page, or they would jump down when it arrives.
-    ownPosts: feed.isLoading ? ownPosts.filter(({ id }) => entryIdsByPostId.has(id)) : ownPosts,
+    ownPosts: isLoading ? ownPosts.filter(({ id }) => entryIdsByPostId.has(id)) : ownPosts,
     ownCard: buildCard(user, "public"),
   });
 
   const footer = (
-    <PagedListFooter query={feed} skeleton={POST_SKELETON}>
+    <SavedListFooter list={feed} skeleton={POST_SKELETON}>
       {posts.length === 0 && (
         <EmptyState
           icon={ImagesIcon}
@@ -53,7 +55,7 @@ export function CircleFeed({ circle, header }: SectionProps): ReactNode {
           message="Post a photo, or a video of up to a minute. Only this circle's members will see it."
         />
       )}
-    </PagedListFooter>
+    </SavedListFooter>
   );
   return (
     <List
@@ -61,9 +63,14 @@ export function CircleFeed({ circle, header }: SectionProps): ReactNode {
       keyExtractor={(post) => post.id}
       getItemType={(post) => post.mediaType}
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => loadNextPage(feed)}
+      onEndReached={() => loadNextPage(feed.query)}
       onEndReachedThreshold={2}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          <StaleListNotice list={feed} />
+        </>
+      }
       ListFooterComponent={footer}
       renderItem={({ item }) => (
         <PostItem

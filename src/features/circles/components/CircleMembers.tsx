@@ -1,9 +1,10 @@
 import type { CircleMember } from "@kithline/domain/circles/member";
 import UsersIcon from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
+import { SavedListFooter, StaleListNotice } from "features/saved-lists";
 import { EmptyState } from "shared/components/EmptyState";
 import { List } from "shared/components/List";
-import { loadNextPage, PagedListFooter } from "shared/components/PagedListFooter";
+import { loadNextPage } from "shared/components/PagedListFooter";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { useMembersQuery } from "../hooks/use-circle-queries";
 import { useMemberSearch } from "../hooks/use-member-search";
@@ -19,7 +20,7 @@ function buildSection(title: string, members: readonly CircleMember[] = []): Mem
 }
 
 export function CircleMembers({ circle, header }: SectionProps): ReactNode {
-  const { query: members, searchField } = useMemberSearch(circle);
+  const { members, searchField } = useMemberSearch(circle);
   // Only the first page of requests is shown. Answering them brings the next ones up.
   const requests = useMembersQuery(circle, "requested");
   const invitations = useMembersQuery(circle, "invited");
@@ -28,13 +29,13 @@ export function CircleMembers({ circle, header }: SectionProps): ReactNode {
   const rows = [
     ...requestRows,
     ...(requestRows.length > 0
-      ? buildSection("In the circle", members.data)
-      : (members.data ?? [])),
-    ...(members.hasNextPage ? [] : buildSection("Invited", invitations.data)),
+      ? buildSection("In the circle", members.items)
+      : (members.items ?? [])),
+    ...(members.hasMore ? [] : buildSection("Invited", invitations.data)),
   ];
 
   const footer = (
-    <PagedListFooter query={members}>
+    <SavedListFooter list={members}>
       {circle.memberCount === 1 && rows.length <= 1 && (
         <EmptyState
           icon={UsersIcon}
@@ -46,7 +47,7 @@ export function CircleMembers({ circle, header }: SectionProps): ReactNode {
           }
         />
       )}
-    </PagedListFooter>
+    </SavedListFooter>
   );
   return (
     <List
@@ -55,10 +56,11 @@ export function CircleMembers({ circle, header }: SectionProps): ReactNode {
       getItemType={(row) => (typeof row === "string" ? "heading" : row.status)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      onEndReached={() => loadNextPage(members.hasNextPage ? members : invitations)}
+      onEndReached={() => loadNextPage(members.hasMore ? members.query : invitations)}
       ListHeaderComponent={
         <>
           {header}
+          <StaleListNotice list={members} />
           {searchField}
         </>
       }

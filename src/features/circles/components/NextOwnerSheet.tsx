@@ -2,7 +2,7 @@ import type { Circle } from "@kithline/domain/circles/circle";
 import type { Card } from "@kithline/domain/profile/card";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
-import { PagedListFooter } from "shared/components/PagedListFooter";
+import { SavedListFooter } from "features/saved-lists";
 import { PersonRow } from "shared/components/PersonRow";
 import { Sheet } from "shared/components/Sheet";
 import { useMemberSearch } from "../hooks/use-member-search";
@@ -15,8 +15,8 @@ interface NextOwnerSheetProps {
 
 export function NextOwnerSheet({ circle, onPick }: NextOwnerSheetProps): ReactNode {
   const { closeDrawer } = useDrawer();
-  const { query, searchField } = useMemberSearch(circle);
-  const candidates = query.data?.filter((member) => member.role !== "owner");
+  const { members, searchField } = useMemberSearch(circle);
+  const candidates = members.items?.filter((member) => member.role !== "owner");
   return (
     <Sheet
       isList
@@ -35,7 +35,7 @@ export function NextOwnerSheet({ circle, onPick }: NextOwnerSheetProps): ReactNo
           }}
         />
       ))}
-      <PagedListFooter query={query} />
+      <SavedListFooter list={members} />
     </Sheet>
   );
 }

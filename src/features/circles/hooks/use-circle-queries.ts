@@ -6,6 +6,7 @@ import { circleRoutes } from "@kithline/domain/circles/routes";
 import { isCircleShared } from "@kithline/domain/circles/rules";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
+import { type SavedListResult, useSavedList } from "features/saved-lists";
 import { useUser } from "store/session/use-user";
 import { usePagedRouteQuery } from "store/sync/use-route-query";
 
@@ -24,11 +25,11 @@ function useRefetchOnChange(
   }, [isEnabled, isFetching, refetch, version]);
 }
 
-export function useFeedQuery(circle: Circle): UseInfiniteQueryResult<FeedPost[]> {
+export function useFeed(circle: Circle): SavedListResult<FeedPost> {
   const input = isCircleShared(circle) ? { id: circle.id } : null;
   const query = usePagedRouteQuery(postRoutes.listPosts, input);
   useRefetchOnChange(query, circle.feedVersion);
-  return query;
+  return useSavedList("posts", circle.id, query);
 }
 
 /** Invitations and requests are fetched only for the circle's owner. */

@@ -1,7 +1,7 @@
 import type { Circle } from "@kithline/domain/circles/circle";
 import type { CircleMember } from "@kithline/domain/circles/member";
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
+import { type SavedListResult, useSavedList } from "features/saved-lists";
 import { SearchField } from "shared/components/SearchField";
 import { Column } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
@@ -11,14 +11,16 @@ import { useMembersQuery } from "./use-circle-queries";
 const MIN_MEMBERS_FOR_SEARCH = 15;
 
 interface MemberSearch {
-  query: UseInfiniteQueryResult<CircleMember[]>;
+  members: SavedListResult<CircleMember>;
   /** Empty for a circle that is small enough to read through. */
   searchField: ReactNode;
 }
 
 export function useMemberSearch(circle: Circle): MemberSearch {
   const [searchText, setSearchText] = useState("");
-  const query = useMembersQuery(circle, "active", useDebouncedValue(searchText.trim()));
+  const queryText = useDebouncedValue(searchText.trim());
+  const query = useMembersQuery(circle, "active", queryText);
+  const members = useSavedList("members", queryText === "" ? circle.id : null, query);
   const isSearchable = circle.memberCount >= MIN_MEMBERS_FOR_SEARCH || searchText !== "";
   const searchField = isSearchable && (
     <Column gutter gap="lg">
@@ -28,12 +30,12 @@ export function useMemberSearch(circle: Circle): MemberSearch {
         value={searchText}
         onChangeText={setSearchText}
       />
-      {query.data?.length === 0 && (
+      {members.items?.length === 0 && (
         <Text variant="small" color="secondary" align="center">
           No members match that search.
         </Text>
       )}
     </Column>
   );
-  return { query, searchField };
+  return { members, searchField };
 }

@@ -3,10 +3,10 @@ import { LIMITS } from "@kithline/domain/limits";
 import type { Card } from "@kithline/domain/profile/card";
 import LockIcon from "lucide-react-native/icons/lock";
 import UsersIcon from "lucide-react-native/icons/users";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect } from "react";
+import { SavedListFooter, StaleListNotice, useSavedList } from "features/saved-lists";
 import { EmptyState } from "shared/components/EmptyState";
-import { ErrorState } from "shared/components/ErrorState";
-import { SkeletonList } from "shared/components/Skeleton";
+import { loadNextPage } from "shared/components/PagedListFooter";
 import { Text } from "shared/components/Text";
 import { formatHeadline } from "shared/utils/format";
 import { usePagedRouteQuery } from "store/sync/use-route-query";
@@ -25,46 +25,48 @@ function getSearchText(card: Card): string {
 }
 
 function AttendeeList({ event, header }: EventTabProps): ReactNode {
-  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = usePagedRouteQuery(
-    eventRoutes.listAttendees,
-    { id: event.id, limit: LIMITS.pageSize },
-  );
+  const input = { id: event.id, limit: LIMITS.pageSize };
+  const query = usePagedRouteQuery(eventRoutes.listAttendees, input);
+  const attendees = useSavedList("attendees", event.id, query);
+  const cards = attendees.items ?? NO_CARDS;
   // Sorting and searching need the whole list.
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !error) void fetchNextPage();
-  }, [error, fetchNextPage, hasNextPage, isFetching]);
+  useEffect(() => loadNextPage(query), [query]);
 
-  function renderEmptyState(): ReactElement {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (!data) return <SkeletonList rowCount={4} />;
-    return (
-      <EmptyState
-        icon={UsersIcon}
-        title="No cards yet"
-        message="Guests appear here when they join the event circle."
-      />
-    );
-  }
-
+  const footer = (
+    <SavedListFooter list={attendees}>
+      {cards.length === 0 && (
+        <EmptyState
+          icon={UsersIcon}
+          title="No cards yet"
+          message="Guests appear here when they join the event circle."
+        />
+      )}
+    </SavedListFooter>
+  );
   const summary = (
     <>
       <CircleAction event={event} />
-      {data && data.length > 0 && (
+      {cards.length > 0 && !attendees.hasMore && (
         <Text variant="small" weight="semibold" role="heading">
-          {describeAttendeeCount(data.length)}
+          {describeAttendeeCount(cards.length)}
         </Text>
       )}
     </>
   );
   return (
     <EventTabList
-      header={header}
+      header={
+        <>
+          {header}
+          <StaleListNotice list={attendees} />
+        </>
+      }
       summary={summary}
-      items={data ?? NO_CARDS}
+      items={cards}
       getSearchText={getSearchText}
       searchLabel="Search attendees"
       renderItem={(card) => <AttendeeRow event={event} card={card} />}
-      emptyState={renderEmptyState()}
+      footer={footer}
     />
   );
 }

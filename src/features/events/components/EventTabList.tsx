@@ -19,7 +19,8 @@ interface EventTabListProps<Item> {
   getSearchText: (item: Item) => string;
   searchLabel: string;
   renderItem: (item: Item) => ReactElement;
-  emptyState: ReactElement;
+  /** Shown under the items, such as an empty state. */
+  footer: ReactNode;
 }
 
 export function EventTabList<Item extends { id: string }>({
@@ -29,7 +30,7 @@ export function EventTabList<Item extends { id: string }>({
   getSearchText,
   searchLabel,
   renderItem,
-  emptyState,
+  footer,
 }: EventTabListProps<Item>): ReactNode {
   const [searchText, setSearchText] = useState("");
   const sortedRows = useMemo(
@@ -77,7 +78,8 @@ export function EventTabList<Item extends { id: string }>({
       keyExtractor={(row) => row.item.id}
       renderItem={({ item: row }) => renderItem(row.item)}
       ListHeaderComponent={listHeader}
-      ListEmptyComponent={isSearching ? noMatches : emptyState}
+      ListEmptyComponent={isSearching ? noMatches : null}
+      ListFooterComponent={<>{footer}</>}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
     />

@@ -51,7 +51,7 @@ export function TicketsTab({ event, header }: EventTabProps): ReactNode {
       items={tickets}
       getSearchText={getSearchText}
       searchLabel="Search tickets"
-      emptyState={isLoading ? <SkeletonList rowCount={4} /> : noTickets}
+      footer={tickets.length === 0 && (isLoading ? <SkeletonList rowCount={4} /> : noTickets)}
       renderItem={(ticket) => (
         <PersonRow
           person={{ name: ticket.holderName }}
