@@ -69,3 +69,12 @@ test.each([
     expectedNames,
   );
 });
+
+test("numbered guests are listed in numeric order", () => {
+  const tickets = ["Guest 10", "Guest 2"].map((id) => ({ id, holderName: id, status: "issued" }));
+
+  expect(searchGuests(listGuests(tickets), "all").map(({ holderName }) => holderName)).toEqual([
+    "Guest 2",
+    "Guest 10",
+  ]);
+});

@@ -67,7 +67,7 @@ export function CheckInStats({ eventId }: { eventId: string }): ReactNode {
           action={absentGuests.length > ABSENT_PREVIEW_COUNT ? seeAll : undefined}
         />
       )}
-      {absentGuests.slice(0, ABSENT_PREVIEW_COUNT).map(({ ticket }) => (
+      {absentGuests.slice(0, ABSENT_PREVIEW_COUNT).map(({ item: ticket }) => (
         <GuestRow key={ticket.id} ticket={ticket} />
       ))}
     </Column>

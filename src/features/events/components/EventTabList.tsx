@@ -1,4 +1,3 @@
-import { foldText } from "@kithline/domain/text";
 import SearchIcon from "lucide-react-native/icons/search";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -7,6 +6,7 @@ import { EmptyState } from "shared/components/EmptyState";
 import { List } from "shared/components/List";
 import { SearchField } from "shared/components/SearchField";
 import { Column } from "shared/components/Stack";
+import { buildSearchRows, searchRows } from "shared/utils/text-search";
 
 const MIN_SEARCHABLE_COUNT = 9;
 
@@ -33,22 +33,8 @@ export function EventTabList<Item extends { id: string }>({
   footer,
 }: EventTabListProps<Item>): ReactNode {
   const [searchText, setSearchText] = useState("");
-  const sortedRows = useMemo(
-    () =>
-      items
-        .map((item) => {
-          const text = foldText(getSearchText(item));
-          // Padding the digits sorts "Guest 2" before "Guest 10".
-          const sortKey = `${text.replace(/\d+/g, (digits) => digits.padStart(5, "0"))} ${item.id}`;
-          return { item, text, sortKey };
-        })
-        .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1)),
-    [getSearchText, items],
-  );
-  const matchingRows = useMemo(() => {
-    const words = foldText(searchText).split(/\s+/);
-    return sortedRows.filter(({ text }) => words.every((word) => text.includes(word)));
-  }, [searchText, sortedRows]);
+  const rows = useMemo(() => buildSearchRows(items, getSearchText), [getSearchText, items]);
+  const matches = useMemo(() => searchRows(rows, searchText), [rows, searchText]);
 
   // A search takes the whole page, so that the keyboard does not cover its results.
   const isSearching = searchText !== "";
@@ -74,9 +60,9 @@ export function EventTabList<Item extends { id: string }>({
 
   return (
     <List
-      data={matchingRows}
-      keyExtractor={(row) => row.item.id}
-      renderItem={({ item: row }) => renderItem(row.item)}
+      data={matches}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={isSearching ? noMatches : null}
       ListFooterComponent={<>{footer}</>}
