@@ -5,6 +5,7 @@ import { contactCollection } from "@kithline/domain/contacts/contact";
 import { DomainError } from "@kithline/domain/errors";
 import { createId } from "@kithline/domain/ids";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 import { createMemoryServer } from "../stand-ins/memory-server";
 import { buildTestContact } from "../support/contact-records";
 import { press, renderApp, restartOffline, typeInto } from "./render-app";
@@ -164,4 +165,14 @@ test("a broadcast does not count a contact with no account as sent", async () =>
   await press("Send to 1 person");
 
   expect(await screen.findByText("1 sent · 0 failed")).toBeTruthy();
+});
+
+test("the system back button returns from a broadcast's review to its text", async () => {
+  const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+  await openChatsTab();
+  const [, handleBackPress] = addEventListener.mock.lastCall!;
+  await reviewBroadcast("Hello");
+  act(() => void handleBackPress());
+
+  expect(await screen.findByDisplayValue("Hello")).toBeTruthy();
 });

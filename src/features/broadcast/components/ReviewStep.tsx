@@ -1,9 +1,7 @@
 import type { Card } from "@kithline/domain/profile/card";
-import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import { TextBubble } from "features/chat";
 import { Button } from "shared/components/Button";
-import { IconButton } from "shared/components/IconButton";
 import { Notice } from "shared/components/Notice";
 import { Page } from "shared/components/Page";
 import { Panel } from "shared/components/Panel";
@@ -28,7 +26,6 @@ interface ReviewStepProps {
   excludedIds: readonly string[];
   text: string;
   onToggleRecipient: (memberId: string) => void;
-  onEdit: () => void;
   onQueued: (deliveries: Delivery[]) => void;
 }
 
@@ -51,7 +48,6 @@ export function ReviewStep({
   excludedIds,
   text,
   onToggleRecipient,
-  onEdit,
   onQueued,
 }: ReviewStepProps): ReactNode {
   const dispatch = useAppDispatch();
@@ -73,7 +69,6 @@ export function ReviewStep({
   return (
     <Page
       title="Review"
-      left={<IconButton icon={ChevronLeftIcon} label="Back" onPress={onEdit} />}
       footer={
         <>
           <Notice message={limitMessage ?? sending.errorMessage} />

@@ -19,7 +19,10 @@ export function BroadcastPage({ route: { params } }: PageProps<"Broadcast">): Re
   const [isReviewing, setIsReviewing] = useState(false);
   const [deliveries, setDeliveries] = useState<Delivery[]>();
   const { audience, circleMembers } = useAudience(selection);
-  usePageDiscardGuard(text.trim() !== "" && !deliveries);
+  usePageDiscardGuard(
+    text.trim() !== "" && !deliveries,
+    isReviewing ? () => setIsReviewing(false) : undefined,
+  );
 
   if (deliveries) {
     return <ResultStep deliveries={deliveries} unreachable={audience.unreachable} text={text} />;
@@ -29,7 +32,6 @@ export function BroadcastPage({ route: { params } }: PageProps<"Broadcast">): Re
       <ReviewStep
         {...{ audience, circleMembers, excludedIds, text }}
         onToggleRecipient={(memberId) => setExcludedIds(toggleId(excludedIds, memberId))}
-        onEdit={() => setIsReviewing(false)}
         onQueued={setDeliveries}
       />
     );
