@@ -124,3 +124,17 @@ test("blocking a member removes them from the open member list", async () => {
   await screen.findByText("Ivy Chen is blocked.");
   expect(screen.queryByText("Ivy Chen")).toBeNull();
 });
+
+test("a member who is not a contact can be messaged after an offline restart", async () => {
+  const { server, services } = await openCircle();
+  await press("Members", "tab");
+  await screen.findByText("Ivy Chen");
+  await restartOffline(server, services);
+  await press("Circles", "tab");
+  await press(/Founders/);
+  await press("Members", "tab");
+  await press(/Ivy Chen/);
+  await press("Message");
+
+  expect(await screen.findByText("Say hello to Ivy")).toBeTruthy();
+});

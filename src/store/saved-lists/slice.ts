@@ -1,3 +1,4 @@
+import type { Card } from "@kithline/domain/profile/card";
 import { createAction, type Reducer } from "@reduxjs/toolkit";
 import { sessionEnded } from "store/session/actions";
 import {
@@ -26,4 +27,14 @@ export function selectSavedList<Kind extends ListKind>(
   source: ListSource<Kind>,
 ): SavedList<Kind> | undefined {
   return state.savedLists[getListKey(source)] as SavedList<Kind> | undefined;
+}
+
+/** Finds a member's card in the saved member list of any circle. */
+export function selectSavedMemberCard(
+  state: { savedLists: SavedListsByKey },
+  memberId: string,
+): Card | undefined {
+  return Object.values(state.savedLists)
+    .flatMap((list) => (list.kind === "members" ? (list as SavedList<"members">).items : []))
+    .find((member) => member.userId === memberId)?.card;
 }

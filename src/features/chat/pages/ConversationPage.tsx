@@ -9,7 +9,9 @@ import { ErrorState } from "shared/components/ErrorState";
 import { Page } from "shared/components/Page";
 import { SkeletonList } from "shared/components/Skeleton";
 import { useIsLoading } from "store/records/use-records";
+import { selectSavedMemberCard } from "store/saved-lists/slice";
 import { useRouteQuery } from "store/sync/use-route-query";
+import { useAppSelector } from "store/use-store";
 import { ConversationView } from "../components/ConversationView";
 import { useKnownMember } from "../hooks/use-known-member";
 
@@ -39,7 +41,12 @@ export function ConversationPage({ route }: PageProps<"Conversation">): ReactNod
     chatRoutes.getMember,
     isLoading || knownMember ? null : { memberId },
   );
-  const member = knownMember ?? lookup.data;
+  const member = useAppSelector(
+    (state) =>
+      knownMember ??
+      lookup.data ??
+      (isRefusal(lookup.error) ? undefined : selectSavedMemberCard(state, memberId)),
+  );
 
   if (member && !isLoading) return <ConversationView key={memberId} member={member} />;
   return (
