@@ -112,7 +112,7 @@ test("a chat with a member who is not on the device", async ({ openApp, server }
   await tap(page, "More");
   await captureScreen(page, "conversation-menu");
   await tap(page, "Add to contacts");
-  await getText(page, "Tomas Lindqvist is in your contacts").waitFor();
+  await getText(page, "Tomas Lindqvist is in your contacts.").waitFor();
 });
 
 test("broadcast", async ({ openApp, server }) => {

@@ -1,3 +1,5 @@
+export { ContactChoiceLine } from "./components/ContactChoiceLine";
 export { ContactMenuItems } from "./components/ContactMenuItems";
 export { ContactPickerSheet } from "./components/ContactPickerSheet";
+export { MemberContactMenuItem } from "./components/MemberContactMenuItem";
 export { useDuplicateMatches } from "./hooks/use-duplicate-matches";

@@ -1,3 +1,4 @@
 export { SocialLinksEditor } from "./components/SocialLinksEditor";
+export { UnreachableCardNotice } from "./components/UnreachableCardNotice";
 export { ProfileSetupPage } from "./pages/ProfileSetupPage";
-export { describeSharedFields } from "./shared-fields";
+export { describeSharedFields, toggleSharedField } from "./shared-fields";

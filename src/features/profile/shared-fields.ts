@@ -1,4 +1,4 @@
-import type { Card } from "@kithline/domain/profile/card";
+import { type Card, SHAREABLE_FIELDS, type ShareableField } from "@kithline/domain/profile/card";
 import { formatCount, formatList } from "shared/utils/format";
 
 /** Lists what is on a card, as "name, role, email and 2 links". */
@@ -14,4 +14,15 @@ export function describeSharedFields(card: Card): string {
     linkCount > 0 && formatCount(linkCount, "link"),
   ];
   return formatList(labels.flatMap((label) => label || []));
+}
+
+/** The result is in a fixed order, so that switching a field twice changes nothing. */
+export function toggleSharedField(
+  sharedFields: readonly ShareableField[],
+  field: ShareableField,
+  isShared: boolean,
+): ShareableField[] {
+  return SHAREABLE_FIELDS.filter((other) =>
+    other === field ? isShared : sharedFields.includes(other),
+  );
 }

@@ -6,6 +6,7 @@ export { TimelineListItem } from "./components/TimelineListItem";
 export { TimelineInset, TimelineRow } from "./components/TimelineRow";
 export { DISPLAYED_KINDS, KIND_DISPLAYS } from "./entry-kinds";
 export { useChatLabel } from "./hooks/use-chat-label";
+export { useLogEntries } from "./hooks/use-log-entries";
 export { useOpenChannel } from "./hooks/use-open-channel";
 export { useOpenLogSheet } from "./hooks/use-open-log-sheet";
 export { useTimeline } from "./hooks/use-timeline";

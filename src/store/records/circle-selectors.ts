@@ -13,3 +13,9 @@ export const selectCircles = createSelector(
         first.name.localeCompare(second.name),
     ),
 );
+
+/** Returns `undefined` unless I am a member. A detached copy does not count. */
+export function selectJoinedCircle(state: RootState, circleId: string): Circle | undefined {
+  const circle = selectTable(state, circleCollection).get(circleId);
+  return circle?.isDetached ? undefined : circle;
+}

@@ -7,6 +7,7 @@ import {
   blockedMemberCollection,
 } from "@kithline/domain/safety/blocked-member";
 import type { Collection } from "@kithline/domain/sync/collection";
+import { selectJoinedCircle } from "store/records/circle-selectors";
 import type { RecordTable } from "store/records/record-table";
 import { selectTable } from "store/records/selectors";
 import { selectUser } from "store/session/slice";
@@ -29,8 +30,8 @@ interface AccessRules<Item> {
 }
 
 function selectCircleAccess(state: RootState, circleId: string): ListAccess | null {
-  const circle = selectTable(state, circleCollection).get(circleId);
-  if (!circle || circle.isDetached) return null;
+  const circle = selectJoinedCircle(state, circleId);
+  if (!circle) return null;
   return circle.ownerId === selectUser(state)?.id ? "owner" : "member";
 }
 

@@ -1,10 +1,7 @@
-import UsersRoundIcon from "lucide-react-native/icons/users-round";
 import { type ReactNode, useState } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
-import { useCircles } from "features/circles";
+import { CircleRow, useCircles } from "features/circles";
 import { Button } from "shared/components/Button";
-import { IconBadge } from "shared/components/IconBadge";
-import { ListRow } from "shared/components/ListRow";
 import { buildCheckboxRowProps } from "shared/components/PersonRow";
 import { Sheet } from "shared/components/Sheet";
 import { Column } from "shared/components/Stack";
@@ -32,14 +29,13 @@ export function CirclePickerSheet({ initialIds, onPick }: CirclePickerSheetProps
   return (
     <Column gap="md">
       <Sheet isList title="Choose circles" description={description}>
-        {circles.map(({ id, name }) => (
-          <ListRow
-            key={id}
-            leading={<IconBadge icon={UsersRoundIcon} tone="accent" size={36} />}
-            title={name}
+        {circles.map((circle) => (
+          <CircleRow
+            key={circle.id}
+            circle={circle}
             hasDivider={false}
-            {...buildCheckboxRowProps(selectedIds.includes(id))}
-            onPress={() => setSelectedIds(toggleId(selectedIds, id))}
+            {...buildCheckboxRowProps(selectedIds.includes(circle.id))}
+            onPress={() => setSelectedIds(toggleId(selectedIds, circle.id))}
           />
         ))}
       </Sheet>

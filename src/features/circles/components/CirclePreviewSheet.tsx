@@ -1,4 +1,3 @@
-import { circleCollection } from "@kithline/domain/circles/circle";
 import { declineInvitation } from "@kithline/domain/circles/commands";
 import {
   type CircleInvitation,
@@ -22,6 +21,7 @@ import { useRecord } from "store/records/use-records";
 import { callRouteAndPull, submitCommand } from "store/sync/thunks";
 import { useAppDispatch } from "store/use-store";
 import { formatCircleSummary } from "../circle-display";
+import { useJoinedCircle } from "../hooks/use-joined-circle";
 import { CircleBadge } from "./CircleRow";
 
 interface CirclePreviewSheetProps {
@@ -35,7 +35,7 @@ function JoinActions({ preview, inviteCode }: CirclePreviewSheetProps): ReactNod
   const dispatch = useAppDispatch();
   const { closeDrawer } = useDrawer();
   const { openPage } = useAppNavigation();
-  const ownCircle = useRecord(circleCollection, id);
+  const joinedCircle = useJoinedCircle(id);
   const invitation = useRecord(circleInvitationCollection, id);
 
   function openCircle(): void {
@@ -56,8 +56,7 @@ function JoinActions({ preview, inviteCode }: CirclePreviewSheetProps): ReactNod
     closeDrawer();
   });
 
-  if (ownCircle && !ownCircle.isDetached)
-    return <Button label="Open circle" onPress={openCircle} />;
+  if (joinedCircle) return <Button label="Open circle" onPress={openCircle} />;
   if (preview.status === "removed" && !invitation) {
     return (
       <Notice

@@ -1,4 +1,3 @@
-import { circleCollection } from "@kithline/domain/circles/circle";
 import type { CirclePreview } from "@kithline/domain/circles/invitation";
 import { circleRoutes } from "@kithline/domain/circles/routes";
 import { deduplicateBy } from "@kithline/domain/objects";
@@ -20,12 +19,12 @@ import { showErrorToast } from "shared/components/Toast";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { useDebouncedValue } from "shared/hooks/use-debounced-value";
 import { formatCount } from "shared/utils/format";
-import { useRecord } from "store/records/use-records";
 import { callRouteAndPull } from "store/sync/thunks";
 import { usePagedRouteQuery } from "store/sync/use-route-query";
 import { useAppDispatch } from "store/use-store";
 import { CirclePreviewSheet } from "../components/CirclePreviewSheet";
 import { CircleRow } from "../components/CircleRow";
+import { useJoinedCircle } from "../hooks/use-joined-circle";
 import { useNewCircleSheet } from "../hooks/use-new-circle-sheet";
 
 function PublicCircleRow({ preview }: { preview: CirclePreview }): ReactNode {
@@ -33,8 +32,7 @@ function PublicCircleRow({ preview }: { preview: CirclePreview }): ReactNode {
   const dispatch = useAppDispatch();
   const { openDrawer } = useDrawer();
   const { openPage } = useAppNavigation();
-  const ownCircle = useRecord(circleCollection, id);
-  const joinedCircle = ownCircle?.isDetached ? undefined : ownCircle;
+  const joinedCircle = useJoinedCircle(id);
   const join = useAsyncAction(
     () => dispatch(callRouteAndPull(circleRoutes.joinCircle, { id })),
     showErrorToast,

@@ -1,4 +1,4 @@
-import { type Circle, circleCollection, isContactMember } from "@kithline/domain/circles/circle";
+import { type Circle, isContactMember } from "@kithline/domain/circles/circle";
 import { inviteContacts } from "@kithline/domain/circles/commands";
 import type { Contact } from "@kithline/domain/contacts/contact";
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
@@ -13,11 +13,11 @@ import { ScrollPage } from "shared/components/ScrollPage";
 import { showErrorToast, showToast } from "shared/components/Toast";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { formatCount } from "shared/utils/format";
-import { useRecord } from "store/records/use-records";
 import { submitCommand } from "store/sync/thunks";
 import { useAppDispatch } from "store/use-store";
 import { InviteLink } from "../components/InviteLink";
 import { MissingCircle } from "../components/MissingCircle";
+import { useJoinedCircle } from "../hooks/use-joined-circle";
 
 function InviteContactsButton({ circle }: { circle: Circle }): ReactNode {
   const dispatch = useAppDispatch();
@@ -43,8 +43,8 @@ function InviteContactsButton({ circle }: { circle: Circle }): ReactNode {
 }
 
 export function InviteToCirclePage({ route }: PageProps<"InviteToCircle">): ReactNode {
-  const circle = useRecord(circleCollection, route.params.circleId);
-  if (!circle || circle.isDetached) return <MissingCircle />;
+  const circle = useJoinedCircle(route.params.circleId);
+  if (!circle) return <MissingCircle />;
   return (
     <ScrollPage title="Invite" footer={<InviteContactsButton circle={circle} />}>
       {circle.inviteCode ? (

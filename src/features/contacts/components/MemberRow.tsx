@@ -1,5 +1,3 @@
-import { createContact } from "@kithline/domain/contacts/commands";
-import { createId } from "@kithline/domain/ids";
 import type { Card } from "@kithline/domain/profile/card";
 import type { ReactNode } from "react";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
@@ -9,22 +7,14 @@ import { PersonRow } from "shared/components/PersonRow";
 import { showErrorToast } from "shared/components/Toast";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { selectContactForMember } from "store/records/selectors";
-import { submitCommand } from "store/sync/thunks";
 import { useAppDispatch, useAppSelector } from "store/use-store";
+import { addMemberContact } from "../add-member-contact";
 
 export function MemberRow({ card }: { card: Card }): ReactNode {
   const dispatch = useAppDispatch();
   const { openPage } = useAppNavigation();
   const contact = useAppSelector((state) => selectContactForMember(state, card.id));
-  const addition = useAsyncAction(() => {
-    const input = {
-      id: createId(),
-      name: card.name,
-      linkedUserId: card.id,
-      source: "discover",
-    } as const;
-    return dispatch(submitCommand(createContact, input, { context: card }));
-  }, showErrorToast);
+  const addition = useAsyncAction(() => dispatch(addMemberContact(card)), showErrorToast);
 
   if (contact) {
     return (

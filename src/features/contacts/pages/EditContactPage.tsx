@@ -2,14 +2,12 @@ import { updateContact } from "@kithline/domain/contacts/commands";
 import { type Contact, contactCollection } from "@kithline/domain/contacts/contact";
 import { pickChangedFields } from "@kithline/domain/objects";
 import RefreshIcon from "lucide-react-native/icons/refresh-cw";
-import UserIcon from "lucide-react-native/icons/user";
+import UserXIcon from "lucide-react-native/icons/user-x";
 import { type ReactNode, useState } from "react";
 import type { PageProps } from "core/navigation/routes";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
-import { EmptyState } from "shared/components/EmptyState";
+import { MissingRecordPage } from "shared/components/MissingRecordPage";
 import { Notice } from "shared/components/Notice";
-import { Page } from "shared/components/Page";
-import { SkeletonList } from "shared/components/Skeleton";
 import { useForm } from "shared/hooks/use-form";
 import { getFirstName } from "shared/utils/format";
 import { useContact, useIsLoading } from "store/records/use-records";
@@ -53,16 +51,13 @@ export function EditContactPage({ route }: PageProps<"EditContact">): ReactNode 
   const isLoading = useIsLoading(contactCollection);
   if (contact) return <EditContactForm contact={contact} />;
   return (
-    <Page title={TITLE}>
-      {isLoading ? (
-        <SkeletonList />
-      ) : (
-        <EmptyState
-          icon={UserIcon}
-          title="Contact not found"
-          message="They may have been deleted."
-        />
-      )}
-    </Page>
+    <MissingRecordPage
+      pageTitle={TITLE}
+      isLoading={isLoading}
+      icon={UserXIcon}
+      title="Contact not found"
+      message="They may have been deleted."
+      tabName="Contacts"
+    />
   );
 }

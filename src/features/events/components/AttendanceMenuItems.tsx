@@ -1,4 +1,3 @@
-import { circleCollection } from "@kithline/domain/circles/circle";
 import { CALENDAR_MIME_TYPE, writeCalendarFile } from "@kithline/domain/events/calendar-file";
 import type { EventRecord } from "@kithline/domain/events/event";
 import CalendarPlusIcon from "lucide-react-native/icons/calendar-plus";
@@ -7,9 +6,9 @@ import type { ReactNode } from "react";
 import { Slot } from "core/features/Slot";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { useServices } from "core/services/use-services";
+import { useJoinedCircle } from "features/circles";
 import { MenuItem } from "shared/components/MenuItem";
 import { showErrorToast } from "shared/components/Toast";
-import { useRecord } from "store/records/use-records";
 import { getServerNow } from "store/sync/thunks";
 import { useAppDispatch, useAppSelector } from "store/use-store";
 import { selectIsAttending } from "../event-selectors";
@@ -19,7 +18,7 @@ export function AttendanceMenuItems({ event }: { event: EventRecord }): ReactNod
   const dispatch = useAppDispatch();
   const { sharing } = useServices();
   const { openPage } = useAppNavigation();
-  const circle = useRecord(circleCollection, event.circleId);
+  const circle = useJoinedCircle(event.circleId);
   const isAttending = useAppSelector((state) => selectIsAttending(state, event));
 
   function shareCalendarFile(): void {
@@ -39,7 +38,7 @@ export function AttendanceMenuItems({ event }: { event: EventRecord }): ReactNod
         />
       )}
       <Slot name="eventMenu" event={event} />
-      {circle && !circle.isDetached && (
+      {circle && (
         <MenuItem
           icon={UsersIcon}
           tone="accent"

@@ -1,4 +1,3 @@
-import { circleCollection } from "@kithline/domain/circles/circle";
 import type { EventRecord } from "@kithline/domain/events/event";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import type { Card } from "@kithline/domain/profile/card";
@@ -10,6 +9,7 @@ import UserPlusIcon from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { useJoinedCircle } from "features/circles";
 import { Badge } from "shared/components/Badge";
 import { Button } from "shared/components/Button";
 import { DetailLine } from "shared/components/DetailLine";
@@ -22,7 +22,6 @@ import { showErrorToast } from "shared/components/Toast";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { formatHeadline } from "shared/utils/format";
 import { selectContactForMember } from "store/records/selectors";
-import { useRecord } from "store/records/use-records";
 import { useUser } from "store/session/use-user";
 import { callRouteAndPull } from "store/sync/thunks";
 import { useAppDispatch, useAppSelector } from "store/use-store";
@@ -65,7 +64,7 @@ export function AttendeeRow({ event, card }: AttendeeProps): ReactNode {
   const { openPage } = useAppNavigation();
   const { id: userId } = useUser();
   const contact = useAppSelector((state) => selectContactForMember(state, card.id));
-  const circle = useRecord(circleCollection, event.circleId);
+  const circle = useJoinedCircle(event.circleId);
   const addition = useAsyncAction(useAddAttendee({ event, card }), showErrorToast);
 
   if (card.id === userId) return <PersonRow person={card} trailing={<Badge label="You" />} />;
@@ -79,7 +78,7 @@ export function AttendeeRow({ event, card }: AttendeeProps): ReactNode {
       />
     );
   }
-  if (!circle || circle.isDetached) return <PersonRow person={card} />;
+  if (!circle) return <PersonRow person={card} />;
   return (
     <PersonRow
       person={card}

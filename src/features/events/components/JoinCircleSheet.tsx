@@ -2,9 +2,9 @@ import { buildCard, SHAREABLE_FIELDS, type ShareableField } from "@kithline/doma
 import { updateProfile } from "@kithline/domain/profile/commands";
 import { shortenUrl } from "@kithline/domain/profile/social-links";
 import type { User } from "@kithline/domain/profile/user";
-import MailIcon from "lucide-react-native/icons/mail";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
+import { toggleSharedField, UnreachableCardNotice } from "features/profile";
 import { Avatar } from "shared/components/Avatar";
 import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
@@ -52,13 +52,9 @@ export function JoinCircleSheet({ code, onJoined }: JoinCircleSheetProps): React
   const join = useAsyncAction(() => joinEvent({ joinCircle: true }).then(onJoined ?? closeDrawer));
 
   function setFieldShared(field: ShareableField, isShared: boolean, email?: string): void {
-    const otherFields = user.sharedFields.filter((other) => other !== field);
-    const sharedFields = isShared ? [...otherFields, field] : otherFields;
+    const sharedFields = toggleSharedField(user.sharedFields, field, isShared);
     dispatch(submitCommand(updateProfile, { sharedFields, email })).catch(showErrorToast);
   }
-
-  // An address that is only switched off has its own switch, and must not be overwritten.
-  const offeredEmail = card.phone || user.email ? null : user.signInEmail;
 
   return (
     <Sheet
@@ -83,14 +79,10 @@ export function JoinCircleSheet({ code, onJoined }: JoinCircleSheetProps): React
           ) : null;
         })}
       </Panel>
-      {offeredEmail !== null && (
-        <Notice
-          tone="blue"
-          icon={MailIcon}
-          message={`Your card has no way to reach you. Your sign-in address is ${offeredEmail}.`}
-          action={{ label: "Use it", onPress: () => setFieldShared("email", true, offeredEmail) }}
-        />
-      )}
+      <UnreachableCardNotice
+        profile={user}
+        onUseEmail={(email) => setFieldShared("email", true, email)}
+      />
       <Notice message={join.errorMessage} />
       <Button label="Share and join" isLoading={join.isPending} onPress={() => join.run()} />
     </Sheet>

@@ -1,7 +1,6 @@
 import { getPhoneWarning } from "@kithline/domain/contacts/phones";
-import { SHAREABLE_FIELDS, type ShareableField } from "@kithline/domain/profile/card";
+import type { ShareableField } from "@kithline/domain/profile/card";
 import EyeIcon from "lucide-react-native/icons/eye";
-import MailIcon from "lucide-react-native/icons/mail";
 import type { ReactNode } from "react";
 import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
@@ -14,23 +13,22 @@ import type { TopBarProps } from "shared/components/TopBar";
 import { usePageDiscardGuard } from "shared/hooks/use-discard-guard";
 import { useUser } from "store/session/use-user";
 import { useProfileForm } from "../hooks/use-profile-form";
+import { toggleSharedField } from "../shared-fields";
 import { PhotoField } from "./PhotoField";
 import { SocialLinksEditor } from "./SocialLinksEditor";
+import { UnreachableCardNotice } from "./UnreachableCardNotice";
 
 export function ProfileForm({
   onSaved,
   ...topBarProps
 }: TopBarProps & { onSaved?: () => void }): ReactNode {
-  const { signInEmail, region } = useUser();
+  const { region } = useUser();
   const form = useProfileForm(onSaved);
   const { values } = form;
   usePageDiscardGuard(form.hasUnsavedChanges);
 
   function setFieldShared(field: ShareableField, isShared: boolean): void {
-    const sharedFields = SHAREABLE_FIELDS.filter((other) =>
-      other === field ? isShared : values.sharedFields.includes(other),
-    );
-    form.setValue("sharedFields", sharedFields);
+    form.setValue("sharedFields", toggleSharedField(values.sharedFields, field, isShared));
   }
 
   function renderShareToggle(field: ShareableField, label: string): ReactNode {
@@ -48,12 +46,11 @@ export function ProfileForm({
     return { ...form.getTextFieldProps(field), accessory: renderShareToggle(field, field) };
   }
 
-  function putSignInEmailOnCard(): void {
-    form.setValue("email", signInEmail ?? "");
+  function putEmailOnCard(email: string): void {
+    form.setValue("email", email);
     setFieldShared("email", true);
   }
 
-  const hasSharedPhone = values.phone !== "" && values.sharedFields.includes("phone");
   const footer = (
     <>
       <Notice message={form.submitError ?? form.fieldErrorSummary} />
@@ -103,14 +100,7 @@ export function ProfileForm({
           {...KEYBOARDS.email}
           {...getSharedFieldProps("email")}
         />
-        {signInEmail !== null && !values.email && !hasSharedPhone && (
-          <Notice
-            tone="blue"
-            icon={MailIcon}
-            message={`Your card has no way to reach you. Your sign-in address is ${signInEmail}.`}
-            action={{ label: "Use it", onPress: putSignInEmailOnCard }}
-          />
-        )}
+        <UnreachableCardNotice profile={values} onUseEmail={putEmailOnCard} />
         <TextField label="Bio" multiline {...getSharedFieldProps("bio")} />
         <SocialLinksEditor
           links={values.socialLinks}

@@ -28,7 +28,7 @@ export function ReminderOutcomeSheet({ reminder }: { reminder: Reminder }): Reac
       title="Marked as done"
       description={contact && `Log what happened with ${contact.name}?`}
     >
-      <OutcomeChoices contactId={contact?.id} />
+      <OutcomeChoices contact={contact} />
       <Notice message={undo.errorMessage} />
       <Row gap="sm">
         <Button fill variant="secondary" label="Undo" onPress={() => undo.run()} />
@@ -65,7 +65,7 @@ export function GoalOutcomeSheet({ reminder }: { reminder: Reminder }): ReactNod
         text={contact?.name ?? "No contacts in this circle yet"}
         action={circle && contact && { label: "Someone else", onPress: () => pickContact(circle) }}
       />
-      <OutcomeChoices contactId={contact?.id} />
+      <OutcomeChoices contact={contact} />
       <Notice message={skip.errorMessage} />
       <Button
         variant="secondary"

@@ -1,14 +1,12 @@
 import { reminderFieldsSchema } from "@kithline/domain/reminders/routes";
-import UserIcon from "lucide-react-native/icons/user";
 import { DateTime } from "luxon";
 import type { ReactNode } from "react";
 import type * as z from "zod";
 import { useDrawer } from "core/drawer/use-drawer";
-import { ContactPickerSheet } from "features/contacts";
+import { ContactChoiceLine } from "features/contacts";
 import { Button } from "shared/components/Button";
 import { ChipSelect, type SelectOption } from "shared/components/ChipSelect";
 import { DateTimeField } from "shared/components/DateTimeField";
-import { DetailLine } from "shared/components/DetailLine";
 import { FOLLOW_UP_DAY_OPTIONS } from "shared/components/FollowUpChips";
 import { Notice } from "shared/components/Notice";
 import { TextField } from "shared/components/TextField";
@@ -16,7 +14,6 @@ import { useSheetDiscardGuard } from "shared/hooks/use-discard-guard";
 import { useForm } from "shared/hooks/use-form";
 import { useNow } from "shared/hooks/use-now";
 import { formatInstant } from "shared/utils/dates";
-import { useContact } from "store/records/use-records";
 import { getMorningInstant } from "store/reminders/due-times";
 
 const formSchema = reminderFieldsSchema.pick({ title: true, dueAt: true, contactId: true });
@@ -46,7 +43,7 @@ export function ReminderForm({
   canChooseContact,
   onSave,
 }: ReminderFormProps): ReactNode {
-  const { openDrawer, closeDrawer } = useDrawer();
+  const { closeDrawer } = useDrawer();
   const now = useNow();
   const form = useForm({
     initialValues,
@@ -54,18 +51,8 @@ export function ReminderForm({
     onSubmit: (values) => onSave(values).then(closeDrawer),
   });
   const { dueAt, contactId } = form.values;
-  const contact = useContact(contactId);
   const setDueAt = (instant: string): void => form.setValue("dueAt", instant);
   useSheetDiscardGuard(form.hasUnsavedChanges);
-
-  function pickContact(): void {
-    openDrawer(
-      <ContactPickerSheet
-        title="Who is it about?"
-        onPick={([pickedContact]) => form.setValue("contactId", pickedContact?.id ?? null)}
-      />,
-    );
-  }
 
   return (
     <>
@@ -86,14 +73,10 @@ export function ReminderForm({
         onChange={setDueAt}
       />
       {canChooseContact && (
-        <DetailLine
-          icon={UserIcon}
-          text={contact?.name ?? "Is it about someone?"}
-          action={
-            contact
-              ? { label: "Remove", onPress: () => form.setValue("contactId", null) }
-              : { label: "Choose", onPress: pickContact }
-          }
+        <ContactChoiceLine
+          question="Who is it about?"
+          contactId={contactId}
+          onChange={(id) => form.setValue("contactId", id)}
         />
       )}
       <Notice message={form.submitError} />

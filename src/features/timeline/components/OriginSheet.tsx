@@ -1,38 +1,24 @@
 import type { Contact } from "@kithline/domain/contacts/contact";
-import UsersIcon from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
-import { ContactPickerSheet } from "features/contacts";
+import { ContactChoiceLine } from "features/contacts";
 import { PlaceField } from "features/places";
 import { Button } from "shared/components/Button";
 import { ChipSelect } from "shared/components/ChipSelect";
 import { DateTimeField } from "shared/components/DateTimeField";
-import { DetailLine } from "shared/components/DetailLine";
 import { Notice } from "shared/components/Notice";
 import { Sheet } from "shared/components/Sheet";
 import { useSheetDiscardGuard } from "shared/hooks/use-discard-guard";
-import { useContact } from "store/records/use-records";
 import { useMountInstant } from "../hooks/use-mount-instant";
 import { useOriginForm } from "../hooks/use-origin-form";
 import { SOURCE_OPTIONS } from "../item-display";
 import { SummaryField } from "./SummaryField";
 
 export function OriginSheet({ contact }: { contact: Contact }): ReactNode {
-  const { openDrawer, closeDrawer } = useDrawer();
+  const { closeDrawer } = useDrawer();
   const now = useMountInstant();
   const form = useOriginForm(contact, closeDrawer);
-  const introducer = useContact(form.values.introducedById);
   useSheetDiscardGuard(form.hasUnsavedChanges);
-
-  function pickIntroducer(): void {
-    openDrawer(
-      <ContactPickerSheet
-        title="Who introduced you?"
-        filter={(candidate) => candidate.id !== contact.id}
-        onPick={([pickedContact]) => form.setValue("introducedById", pickedContact?.id ?? null)}
-      />,
-    );
-  }
 
   return (
     <Sheet title="How you connected">
@@ -51,14 +37,12 @@ export function OriginSheet({ contact }: { contact: Contact }): ReactNode {
         value={form.values.source}
         onChange={(value) => form.setValue("source", value)}
       />
-      <DetailLine
-        icon={UsersIcon}
-        text={introducer ? `Introduced by ${introducer.name}` : "Who introduced you?"}
-        action={
-          introducer
-            ? { label: "Remove", onPress: () => form.setValue("introducedById", null) }
-            : { label: "Choose", onPress: pickIntroducer }
-        }
+      <ContactChoiceLine
+        question="Who introduced you?"
+        namePrefix="Introduced by "
+        contactId={form.values.introducedById}
+        filter={(candidate) => candidate.id !== contact.id}
+        onChange={(id) => form.setValue("introducedById", id)}
       />
       {form.values.summary !== undefined && <SummaryField {...form.getTextFieldProps("summary")} />}
       <Notice message={form.submitError} />
