@@ -60,7 +60,7 @@ try {
   const [filePath] = positionals;
   if (!filePath) throw createValidationError(USAGE);
   const dateOrder = DATE_ORDERS.find((order) => values[order]);
-  const entries = await (filePath.endsWith(".txt")
+  const entries = await (filePath.toLowerCase().endsWith(".txt")
     ? readCodeFile(filePath)
     : readImportFile(filePath, dateOrder));
   const contacts = entries.flatMap((entry) => ("draft" in entry ? formatDraft(entry.draft) : []));

@@ -161,6 +161,10 @@ describe("a vCard file", () => {
       "quoted-printable with a soft break",
       buildVCard("FN;ENCODING=QUOTED-PRINTABLE:In=C3=", "=AAs Brito"),
     ],
+    [
+      "spaces after a soft break",
+      buildVCard("FN;ENCODING=QUOTED-PRINTABLE:In=C3=  ", "=AAs Brito"),
+    ],
     ["a declared charset", Buffer.from(buildVCard("FN;CHARSET=ISO-8859-1:Inês Brito"), "latin1")],
     ["a fold inside a character", Buffer.from(buildVCard("FN:In\xc3", " \xaas Brito"), "latin1")],
     ["lower case and a group", "begin:vcard\nitem1.fn:Inês Brito\nend:vcard"],

@@ -44,8 +44,9 @@ function* unfoldLines(text: string): Generator<string> {
         isQuotedPrintable = QUOTED_PRINTABLE_HEADER.test(line);
       }
     }
-    followsSoftBreak = isQuotedPrintable && segment.endsWith("=");
-    logicalLine += followsSoftBreak ? segment.slice(0, -1) : segment;
+    // RFC 2045 allows white space between a soft line break's "=" and the line's end.
+    followsSoftBreak = isQuotedPrintable && segment.trimEnd().endsWith("=");
+    logicalLine += followsSoftBreak ? segment.trimEnd().slice(0, -1) : segment;
   }
   yield logicalLine;
 }
