@@ -13,6 +13,7 @@ import { createId } from "@kithline/domain/ids";
 import { updateProfile } from "@kithline/domain/profile/commands";
 import { blockMember, unblockMember } from "@kithline/domain/safety/commands";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
+import { timelineRoutes } from "@kithline/domain/timeline/routes";
 import { describe, expect, test, vi } from "vitest";
 import { iterateSendableEntries } from "store/sync/send-order";
 import { callRouteAndPull } from "store/sync/thunks";
@@ -220,3 +221,16 @@ test.each([
     ]);
   },
 );
+
+test("a contact's interactions are listed under the id that a merge retired", async () => {
+  const [ana, sam] = await createPair();
+  const { contact: scannedContact } = await scanMember(ana, sam);
+  const { id } = await ana.api.call(contactRoutes.createContact, { id: createId(), name: "Sam" });
+  await ana.api.call(contactRoutes.mergeContacts, { id, duplicateId: scannedContact.id });
+
+  const page = await ana.api.call(timelineRoutes.listInteractions, {
+    contactId: scannedContact.id,
+  });
+
+  expect(page.items).toMatchObject([{ contactId: id, kind: "scan" }]);
+});

@@ -1,3 +1,4 @@
+import { findContact } from "@kithline/domain/contacts/aliases";
 import { createEntry, deleteEntry, updateEntry } from "@kithline/domain/timeline/commands";
 import { INTERACTION_KINDS, timelineCollection } from "@kithline/domain/timeline/entry";
 import { timelineRoutes } from "@kithline/domain/timeline/routes";
@@ -15,11 +16,12 @@ const respond = respondWithRecord(timelineCollection);
 export const timelineFeature: ServerFeature = {
   repositories: [timelineRepository],
   handlers: [
-    handleRoute(timelineRoutes.listInteractions, (request) => {
+    handleRoute(timelineRoutes.listInteractions, async (request) => {
       const { contactId } = request.input;
+      const contact = contactId ? await findContact(openRecords(request), contactId) : undefined;
       const filter = and(
         inArray(timelineEntriesTable.kind, INTERACTION_KINDS),
-        contactId ? eq(timelineEntriesTable.contactId, contactId) : undefined,
+        contactId ? eq(timelineEntriesTable.contactId, contact?.id ?? contactId) : undefined,
       );
       return timelineRepository.listPage(request, request.input, filter);
     }),
