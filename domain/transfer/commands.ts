@@ -11,11 +11,11 @@ export const importContacts = defineCommand({
   route: transferRoutes.importContacts,
   async apply(records, { contacts }) {
     const ids = contacts.map((contact) => contact.id);
-    const existingRecords = [
-      ...(await records.getMany(contactCollection, ids)),
-      ...(await records.getMany(contactAliasCollection, ids)),
-    ];
-    const existingIds = new Set(existingRecords.map((record) => record.id));
+    const existingRecords = await Promise.all([
+      records.getMany(contactCollection, ids),
+      records.getMany(contactAliasCollection, ids),
+    ]);
+    const existingIds = new Set(existingRecords.flat().map((record) => record.id));
     for (const fields of contacts) {
       if (existingIds.has(fields.id)) continue;
       const connectedAt = getEarlierInstant(fields.connectedAt ?? records.now, records.now);

@@ -61,7 +61,7 @@ test("a transaction that commits late is not skipped", async () => {
   const slowChanges = new PendingFeedChanges();
   slowChanges.add([member.id], contactCollection, [slowId]);
   await slowClient.query("BEGIN");
-  await slowChanges.save(slowClient);
+  await slowClient.query(slowChanges.buildAppendQuery()!);
 
   const laterWrite = createContact();
   const lockWaiters =

@@ -36,6 +36,8 @@ export async function connectPool(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // A host that vanishes mid-write would otherwise hold that member's lock until TCP gives up.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Queries that are started together on one connection share a round trip.
+    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     // The job runner and the socket adapter each hold one connection for LISTEN.

@@ -1,5 +1,5 @@
 import type { Collection } from "@kithline/domain/sync/collection";
-import type { PoolClient } from "pg";
+import type { QueryConfig } from "pg";
 
 // Restoring a dump moves the table to a new file, and restoring files or promoting a standby means
 // another start time. The hash is cut to 48 bits, so that JavaScript reads it exactly.
@@ -56,10 +56,11 @@ export class PendingFeedChanges {
     return [...new Set(Array.from(this.changesByKey.values(), (change) => change.userId))];
   }
 
-  async save(client: PoolClient): Promise<void> {
+  /** Returns `undefined` when nothing changed. */
+  buildAppendQuery(): QueryConfig | undefined {
     const changes = [...this.changesByKey.values()];
-    if (changes.length === 0) return;
-    await client.query({
+    if (changes.length === 0) return undefined;
+    return {
       name: "append_feed_changes",
       text: APPEND_CHANGES_SQL,
       values: [
@@ -67,6 +68,6 @@ export class PendingFeedChanges {
         changes.map((change) => change.collectionName),
         changes.map((change) => change.recordId),
       ],
-    });
+    };
   }
 }

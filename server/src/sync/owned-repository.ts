@@ -38,17 +38,22 @@ export function createOwnedRepository<Item extends SyncedRecord, Table extends O
   type Row = Table["$inferSelect"];
   const table: OwnedTable = typedTable;
   const isOwned = eq(table.ownerId, sql.placeholder("userId"));
-  const selectWhere = (condition: SQL | undefined): SQL =>
-    sql`${selectFieldsFrom(table)} WHERE ${and(isOwned, condition)}`;
+  const selectWhere = (condition: SQL | undefined, ownerCondition = isOwned): SQL =>
+    sql`${selectFieldsFrom(table)} WHERE ${and(ownerCondition, condition)}`;
   const upsertRows = defineStatement(`upsert_${collection.name}`, buildUpsert(table));
-  // PostgreSQL plans an array comparison again at each run, so one value has its own statement.
+  // No index serves this comparison. With `isOwned`, the planner assumes an account of average
+  // size, and reads all of a large one's rows for each list of ids.
+  const isOwnedUnindexed = sql`${table.ownerId} IS NOT DISTINCT FROM ${sql.placeholder("userId")}`;
   const selectStatements = new Map(
     Object.entries(getTableColumns(table)).map(([field, column]) => {
       const name = `select_${collection.name}_by_${field}`;
       const byValue = defineStatement(name, selectWhere(eq(column, sql.placeholder("value"))));
-      const byValues = defineStatement(
-        `${name}_list`,
-        selectWhere(equalsAny(column, sql.placeholder("values"))),
+      // Unnamed, because a cached plan suits only one length of list and one size of table.
+      const byValues = buildStatement(
+        selectWhere(
+          equalsAny(column, sql.placeholder("values")),
+          column === table.id ? isOwnedUnindexed : isOwned,
+        ),
       );
       return [field, { byValue, byValues }];
     }),

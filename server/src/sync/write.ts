@@ -103,8 +103,9 @@ async function runTransaction<Result>(
   const result = await work(write);
   for (const userId of recordsByUserId.keys()) await write.flushRecords(userId);
   await write.batch.execute(client);
-  await feedChanges.save(client);
-  await client.query("COMMIT");
+  // Both are sent at once. If the first fails, PostgreSQL turns the commit into a rollback.
+  const appendQuery = feedChanges.buildAppendQuery();
+  await Promise.all([appendQuery && client.query(appendQuery), client.query("COMMIT")]);
 
   nudgeDevices(context.sockets, feedChanges.listUserIds());
   return result;
