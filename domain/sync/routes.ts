@@ -16,6 +16,8 @@ const syncPageSchema = z.object({
   changes: z.array(collectionChangesSchema),
   cursor: z.string(),
   hasMore: z.boolean(),
+  /** The expected `cursor` of the next page, so that the page after it can be requested early. */
+  prefetchCursor: z.string().optional(),
   /** The request's cursor is ahead of a restored database, so this page restarts the feed. */
   isReset: z.boolean(),
 });

@@ -40,12 +40,23 @@ async function createDeletedEntry() {
   return entry;
 }
 
-test("a long feed is paged, with each record once", async () => {
-  const ids = Array.from({ length: 2_500 }, createId);
+async function createManyContacts(count: number) {
+  const ids = Array.from({ length: count }, createId);
   await runWrite(server.context, [member.id], async (write) => {
     const records = await write.lockRecords(member.id);
     for (const id of ids) records.put(contactCollection, buildContact(records, { id, name: id }));
   });
+  return ids;
+}
+
+test("the prefetch cursor is the cursor of the next page", async () => {
+  await createManyContacts(4_100);
+  const firstPage = await pullChanges();
+  expect(firstPage.prefetchCursor).toBe((await pullChanges(firstPage.cursor)).cursor);
+});
+
+test("a long feed is paged, with each record once", async () => {
+  const ids = await createManyContacts(2_500);
   const firstPage = await pullChanges();
   const secondPage = await pullChanges(firstPage.cursor);
   expect([firstPage.hasMore, secondPage.hasMore]).toEqual([true, false]);

@@ -1,8 +1,8 @@
-import { groupBy } from "@kithline/domain/objects";
 import type { CollectionChanges, SyncPage } from "@kithline/domain/sync/routes";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { MemberContext } from "../context";
 import { definePreparedQuery } from "../db/database";
+import { defineStatement, runStatement } from "../db/statements";
 import { getRepository } from "./repository";
 import { feedChangesTable, feedVersionsTable } from "./tables";
 
@@ -20,16 +20,33 @@ const getFeedHeadQuery = definePreparedQuery((db) =>
     .prepare("select_feed_head"),
 );
 
-const getFeedChangesQuery = definePreparedQuery((db) => {
-  const { userId, collection, recordId, version } = feedChangesTable;
-  return db
-    .select({ collection, recordId, version })
-    .from(feedChangesTable)
-    .where(and(eq(userId, sql.placeholder("userId")), gt(version, sql.placeholder("afterVersion"))))
-    .orderBy(version)
-    .limit(SYNC_PAGE_SIZE)
-    .prepare("select_feed_changes");
-});
+interface FeedPageRow {
+  idsByCollection: Record<string, string[]> | null;
+  lastVersion: string | null;
+  changeCount: number;
+  /** The last version of the next page, if that page is full. */
+  prefetchVersion: string | null;
+}
+
+const laterChanges = sql`FROM ${feedChangesTable}
+  WHERE user_id = ${sql.placeholder("userId")} AND version > ${sql.placeholder("afterVersion")}
+  ORDER BY version`;
+
+// One aggregated row is several times cheaper to parse than a row for each change.
+const selectFeedPage = defineStatement(
+  "select_feed_page",
+  sql`SELECT json_object_agg(collection, ids) AS "idsByCollection",
+      max(last_version) AS "lastVersion",
+      coalesce(sum(change_count), 0)::int AS "changeCount",
+      (SELECT version ${laterChanges} OFFSET ${sql.raw(`${2 * SYNC_PAGE_SIZE - 1}`)} LIMIT 1)
+        AS "prefetchVersion"
+    FROM (
+      SELECT collection, json_agg(record_id) AS ids, max(version) AS last_version,
+        count(*) AS change_count
+      FROM (SELECT * ${laterChanges} LIMIT ${sql.raw(`${SYNC_PAGE_SIZE}`)}) AS page
+      GROUP BY collection
+    ) AS collections`,
+);
 
 /** A cursor is `<epoch>.<version>`. */
 export async function readSyncPage(context: MemberContext, cursor?: string): Promise<SyncPage> {
@@ -40,19 +57,19 @@ export async function readSyncPage(context: MemberContext, cursor?: string): Pro
   const isReset = version > lastVersion;
   const afterVersion = isReset ? 0 : version;
 
-  const rows =
+  const [page] =
     afterVersion < head.version
-      ? await getFeedChangesQuery(db).execute({ userId, afterVersion })
+      ? await runStatement<FeedPageRow>(db, selectFeedPage, { userId, afterVersion })
       : [];
   const changes: CollectionChanges[] = [];
-  for (const [collectionName, collectionRows] of groupBy(rows, (row) => row.collection)) {
-    const ids = collectionRows.map((row) => row.recordId);
+  for (const [collectionName, ids] of Object.entries(page?.idsByCollection ?? {})) {
     changes.push(await loadChanges(context, collectionName, ids));
   }
   return {
     changes,
-    cursor: `${head.epoch}.${rows.at(-1)?.version ?? afterVersion}`,
-    hasMore: rows.length === SYNC_PAGE_SIZE,
+    cursor: `${head.epoch}.${page?.lastVersion ?? afterVersion}`,
+    hasMore: page?.changeCount === SYNC_PAGE_SIZE,
+    prefetchCursor: page?.prefetchVersion ? `${head.epoch}.${page.prefetchVersion}` : undefined,
     isReset,
   };
 }

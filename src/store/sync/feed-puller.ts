@@ -4,6 +4,7 @@ import type { ApiClient } from "shared/api/api-client";
 import { updateTable } from "store/records/record-tables";
 import { getRetryDelayMs } from "./backoff";
 import type { CommandCall } from "./command-call";
+import { readFeedPages } from "./feed-pages";
 import type { LocalStore } from "./local-store";
 import type { OutboxSender } from "./outbox-sender";
 import { buildRecoveryCalls } from "./recovery-calls";
@@ -98,17 +99,15 @@ export class FeedPuller {
     let download = this.partialDownload ?? { replica: previous };
     // The server committed these before this pull began, so the pull includes their effects.
     const confirmedEntryIds = this.localStore.listAcknowledgedIds();
-    let page: SyncPage;
-    do {
-      const options = { timeoutMs: PULL_TIMEOUT_MS, signal };
-      page = await this.api.call(
-        syncRoutes.pullChanges,
-        { cursor: download.replica.cursor },
-        options,
-      );
-      download = applySyncPage(download, page);
-      this.partialDownload = download;
-    } while (page.hasMore);
+    const options = { timeoutMs: PULL_TIMEOUT_MS, signal };
+    await readFeedPages(
+      (cursor) => this.api.call(syncRoutes.pullChanges, { cursor }, options),
+      download.replica.cursor,
+      (page) => {
+        download = applySyncPage(download, page);
+        this.partialDownload = download;
+      },
+    );
 
     this.partialDownload = undefined;
     await this.saveDownload(previous, download, confirmedEntryIds);
