@@ -49,7 +49,11 @@ export class OutboxSender {
     for (const { channel } of this.attemptsByEntryId.values()) {
       if (channel) capacities[channel] -= 1;
     }
-    for (const entry of iterateSendableEntries(this.options.listEntries())) {
+    const entries = this.options.listEntries();
+    const neededChannels = [...new Set(entries.map(getChannel))];
+    for (const entry of iterateSendableEntries(entries)) {
+      // Checking the dependencies of a whole long outbox at every write would be quadratic.
+      if (neededChannels.every((neededChannel) => capacities[neededChannel] === 0)) return;
       const channel = getChannel(entry);
       if (this.attemptsByEntryId.has(entry.id) || capacities[channel] === 0) continue;
       capacities[channel] -= 1;
