@@ -47,13 +47,13 @@ export const idListSchema = z
     `Choose at most ${formatLimit(LIMITS.recordsPerBulkWrite)} at a time.`,
   );
 
-const INVALID_DATE_MESSAGE = "That date is not valid.";
+const INVALID_DATE_OPTIONS = { error: "That date is not valid.", abort: true };
 const CANONICAL_INSTANT_END = /\.\d{3}Z$/;
 
 export const instantSchema = z.iso
-  .datetime({ offset: true, error: INVALID_DATE_MESSAGE })
-  .refine((text) => text >= "1900" && text < "2200", INVALID_DATE_MESSAGE)
-  .transform((text) => (CANONICAL_INSTANT_END.test(text) ? text : new Date(text).toISOString()));
+  .datetime({ offset: true, ...INVALID_DATE_OPTIONS })
+  .refine((text) => text >= "1900" && text < "2200", INVALID_DATE_OPTIONS)
+  .overwrite((text) => (CANONICAL_INSTANT_END.test(text) ? text : new Date(text).toISOString()));
 
 export const nameSchema = createTextSchema("Name", LIMITS.nameLength).min(1, "Enter a name.");
 

@@ -63,7 +63,7 @@ export const socialLinkInputSchema = z
   .object({
     type: z.enum(SOCIAL_LINK_TYPES).optional(),
     url: createTextSchema("A link", LIMITS.urlLength)
-      .transform(completeUrl)
+      .overwrite(completeUrl)
       .refine((url) => url.startsWith("https:"), { error: "Links must use https.", abort: true })
       .refine((url) => HTTPS_URL_PATTERN.test(url), "Enter a link like linkedin.com/in/you."),
   })

@@ -10,7 +10,11 @@ import { createSelector } from "@reduxjs/toolkit";
 import { createTimeSlicer } from "shared/utils/event-loop";
 import { type Preference, preferenceChanged } from "store/preferences/slice";
 import { selectActiveContacts } from "store/records/selectors";
-import { buildCommandCall, type CommandCall } from "store/sync/command-call";
+import {
+  buildCommandCall,
+  buildParsedCommandCall,
+  type CommandCall,
+} from "store/sync/command-call";
 import { getServerNow, submitCommands } from "store/sync/thunks";
 import type { AppThunk, RootState } from "store/types";
 
@@ -42,7 +46,7 @@ export function saveImport(
     const yieldIfDue = createTimeSlicer();
     const calls: CommandCall[] = [];
     for (const contacts of buildImportChunks(id, drafts)) {
-      calls.push(buildCommandCall(importContacts, { contacts }));
+      calls.push(buildParsedCommandCall(importContacts, { contacts }));
       await yieldIfDue();
     }
     await dispatch(submitCommands(calls));

@@ -1,4 +1,4 @@
-import type { Route, RouteInput } from "@kithline/domain/api/route";
+import type { ParsedInput, Route, RouteInput } from "@kithline/domain/api/route";
 import type { Command } from "@kithline/domain/sync/command";
 import type { PickedMedia } from "core/services/data-services";
 
@@ -14,6 +14,7 @@ export interface CommandOptions<R extends Route, Context> {
 export interface CommandCall {
   command: Command;
   input: object;
+  isInputParsed?: true;
   context?: unknown;
   attachment?: { field: string; media: PickedMedia };
   replacedEntryId?: string;
@@ -26,4 +27,12 @@ export function buildCommandCall<R extends Route, Context>(
   options?: CommandOptions<R, NoInfer<Context>>,
 ): CommandCall {
   return { command, input, ...options };
+}
+
+/** For bulk input that is valid by construction. Only the server validates it again. */
+export function buildParsedCommandCall<R extends Route>(
+  command: Command<R, void>,
+  input: ParsedInput<R>,
+): CommandCall {
+  return { command, input, isInputParsed: true };
 }

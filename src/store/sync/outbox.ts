@@ -50,7 +50,7 @@ export class Outbox {
   }
 
   async buildEntry(
-    { command, input, context, attachment, replacedEntryId }: CommandCall,
+    { command, input, isInputParsed, context, attachment, replacedEntryId }: CommandCall,
     sequence: number,
     createdAt: string,
   ): Promise<Omit<OutboxEntry, keyof TouchedIds>> {
@@ -62,7 +62,7 @@ export class Outbox {
       id,
       sequence: replacedEntry?.sequence ?? sequence,
       commandName: command.name,
-      input: parseRouteInput(command.route, input),
+      input: isInputParsed ? input : parseRouteInput(command.route, input),
       context,
       createdAt,
       attachment: attachment && (await this.saveAttachment(id, attachment.field, attachment.media)),
