@@ -72,7 +72,7 @@ test("a transaction that commits late is not skipped", async () => {
   const slowChanges = new PendingFeedChanges();
   slowChanges.add([member.id], contactCollection, [slowId]);
   await slowClient.query("BEGIN");
-  await slowClient.query(slowChanges.buildAppendQuery()!);
+  await slowChanges.save(slowClient);
 
   const laterWrite = createContact();
   const lockWaiters =
@@ -84,6 +84,19 @@ test("a transaction that commits late is not skipped", async () => {
 
   const pageAfterCommit = await pullChanges(pageBeforeCommit.cursor);
   expect(listContactIds(pageBeforeCommit, pageAfterCommit)).toEqual([slowId, laterId].sort());
+});
+
+test("a write is rolled back when its feed entry fails", async () => {
+  const id = createId();
+  const writing = runWrite(server.context, [member.id], async (write) => {
+    const records = await write.lockRecords(member.id);
+    records.put(contactCollection, buildContact(records, { id, name: "Ben Adler" }));
+    write.markChanged([member.id], contactCollection, ["not-a-uuid"]);
+  });
+  await expect(writing).rejects.toThrow("not-a-uuid");
+  await expect(member.api.call(contactRoutes.getContact, { id })).rejects.toMatchObject({
+    status: 404,
+  });
 });
 
 test("the feed carries deletions", async () => {

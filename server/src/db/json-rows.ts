@@ -12,3 +12,14 @@ export function selectJsonRows(table: PgTable): SQL {
   return sql`SELECT * FROM json_to_recordset(${sql.placeholder("rows")})
     AS r(${sql.join(columnTypes, sql`, `)})`;
 }
+
+/** Serializes the value of the placeholder `rows`. Nulls are left out, as parsing them is slow. */
+export function serializeJsonRows(table: PgTable, rows: readonly object[]): string {
+  const fields = Object.keys(getTableColumns(table));
+  const sparseRows = (rows as Record<string, unknown>[]).map((row) => {
+    const sparseRow: Record<string, unknown> = {};
+    for (const field of fields) if (row[field] !== null) sparseRow[field] = row[field];
+    return sparseRow;
+  });
+  return JSON.stringify(sparseRows);
+}

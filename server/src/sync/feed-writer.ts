@@ -1,5 +1,5 @@
 import type { Collection } from "@kithline/domain/sync/collection";
-import type { QueryConfig } from "pg";
+import type { PoolClient } from "pg";
 
 // Restoring a dump moves the table to a new file, and restoring files or promoting a standby means
 // another start time. The hash is cut to 48 bits, so that JavaScript reads it exactly.
@@ -56,11 +56,11 @@ export class PendingFeedChanges {
     return [...new Set(Array.from(this.changesByKey.values(), (change) => change.userId))];
   }
 
-  /** Returns `undefined` when nothing changed. */
-  buildAppendQuery(): QueryConfig | undefined {
+  /** Sends its one query before it returns, so that the caller can pipeline a commit behind it. */
+  save(client: PoolClient): Promise<unknown> {
     const changes = [...this.changesByKey.values()];
-    if (changes.length === 0) return undefined;
-    return {
+    if (changes.length === 0) return Promise.resolve();
+    return client.query({
       name: "append_feed_changes",
       text: APPEND_CHANGES_SQL,
       values: [
@@ -68,6 +68,6 @@ export class PendingFeedChanges {
         changes.map((change) => change.collectionName),
         changes.map((change) => change.recordId),
       ],
-    };
+    });
   }
 }

@@ -5,7 +5,7 @@ import { and, eq, getTableColumns, gt, type SQL, sql, type SQLWrapper } from "dr
 import type { AnyPgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { MemberContext } from "../context";
 import { equalsAny } from "../db/columns";
-import { selectJsonRows } from "../db/json-rows";
+import { selectJsonRows, serializeJsonRows } from "../db/json-rows";
 import {
   buildStatement,
   defineStatement,
@@ -103,7 +103,7 @@ export function createOwnedRepository<Item extends SyncedRecord, Table extends O
       if (rows.length === 0) return;
       batch.add({
         statement: upsertRows,
-        values: { rows: JSON.stringify(rows) },
+        values: { rows: serializeJsonRows(table, rows) },
         checkRows(savedRows) {
           // A row is skipped only when its id belongs to another member.
           if (savedRows.length !== rows.length) throw createNotFoundError(collection.label);

@@ -104,8 +104,7 @@ async function runTransaction<Result>(
   for (const userId of recordsByUserId.keys()) await write.flushRecords(userId);
   await write.batch.execute(client);
   // Both are sent at once. If the first fails, PostgreSQL turns the commit into a rollback.
-  const appendQuery = feedChanges.buildAppendQuery();
-  await Promise.all([appendQuery && client.query(appendQuery), client.query("COMMIT")]);
+  await Promise.all([feedChanges.save(client), client.query("COMMIT")]);
 
   nudgeDevices(context.sockets, feedChanges.listUserIds());
   return result;
