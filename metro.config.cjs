@@ -3,5 +3,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 const config = getDefaultConfig(__dirname);
 // The browser's QR decoder is bundled, so that scanning needs no CDN.
 config.resolver.assetExts.push("wasm");
+// Each module runs at its first use, so that a launch pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;
