@@ -5,6 +5,12 @@ const overrides = { locateFile: (): string => Asset.fromModule(decoderAsset).uri
 
 /** Points expo-camera's decoder at the bundled WebAssembly, which it would fetch from a CDN. */
 export async function prepareCodeDecoder(): Promise<void> {
-  const { prepareZXingModule } = await import("barcode-detector");
-  await prepareZXingModule({ overrides, fireImmediately: true });
+  const { prepareZXingModule, purgeZXingModule } = await import("barcode-detector");
+  try {
+    await prepareZXingModule({ overrides, fireImmediately: true });
+  } catch (error) {
+    // The library caches a failed download, and would answer every retry with it.
+    purgeZXingModule();
+    throw error;
+  }
 }

@@ -1,14 +1,15 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fixedColors, radius, spacing } from "core/theme/theme";
 import { createThemedStyles } from "core/theme/use-theme";
 import { subscribeToDismissKey } from "./dismiss-key";
 import { DrawerScrollView } from "./DrawerScrollView";
 
-const ANIMATION = { duration: 200 };
+// Most of the movement comes first, so that the content is readable after a frame or two.
+const ANIMATION = { duration: 200, easing: Easing.out(Easing.exp) };
 
 interface DrawerSheetProps {
   isClosing: boolean;

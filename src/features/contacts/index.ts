@@ -2,4 +2,4 @@ export { ContactChoiceLine } from "./components/ContactChoiceLine";
 export { ContactMenuItems } from "./components/ContactMenuItems";
 export { ContactPickerSheet } from "./components/ContactPickerSheet";
 export { MemberContactMenuItem } from "./components/MemberContactMenuItem";
-export { useDuplicateMatches } from "./hooks/use-duplicate-matches";
+export { useDuplicateMatches, useDuplicateSearchPreparation } from "./hooks/use-duplicate-matches";

@@ -1,4 +1,5 @@
 import type { AppFeature } from "core/features/feature";
+import { DecoderPreloader } from "./components/DecoderPreloader";
 import { ExchangeMenuItems } from "./components/ExchangeMenuItems";
 import { FinishScanButton } from "./components/FinishScanButton";
 import { ProfileCodeSheet } from "./components/ProfileCodeSheet";
@@ -19,6 +20,7 @@ export const exchangeFeature: AppFeature = {
     Scanner: { component: ScannerPage, path: "scan" },
   },
   slots: {
+    session: DecoderPreloader,
     newMenu: ExchangeMenuItems,
     contactBadges: WaitingBadge,
     refusedWriteActions: FinishScanButton,

@@ -26,6 +26,14 @@ async function visitInSlices(
   }
 }
 
+/** Fills the cache of match keys, which is most of the work of the first search. */
+export function prepareDuplicateSearch(
+  contacts: readonly Contact[],
+  signal?: AbortSignal,
+): Promise<void> {
+  return visitInSlices(contacts, signal, listBlockingKeys);
+}
+
 /** Finds the contacts who may be `candidate`, strongest match first. */
 export async function findDuplicateMatches(
   contacts: readonly Contact[],

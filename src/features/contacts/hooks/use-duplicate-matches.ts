@@ -1,13 +1,15 @@
 import type { Contact } from "@kithline/domain/contacts/contact";
 import type { DuplicateMatch, MatchablePerson } from "@kithline/domain/contacts/duplicates";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import { useBackgroundTask } from "shared/hooks/use-background-task";
 import { selectActiveContacts } from "store/records/selectors";
-import { findDuplicateMatches } from "store/search/duplicate-search";
+import { findDuplicateMatches, prepareDuplicateSearch } from "store/search/duplicate-search";
 import { useUser } from "store/session/use-user";
 import { useAppSelector } from "store/use-store";
 
 const NO_MATCHES: DuplicateMatch<Contact>[] = [];
+// Leaves the thread to the page that is opening.
+const PREPARATION_DELAY_MS = 100;
 
 /**
  * Returns the contacts who may be `candidate`, strongest match first. The search runs after the
@@ -23,4 +25,14 @@ export function useDuplicateMatches(candidate: MatchablePerson | null): Duplicat
     return (signal: AbortSignal) => findDuplicateMatches(contacts, person, region, signal);
   }, [candidateJson, contacts, region]);
   return useBackgroundTask(task).result ?? NO_MATCHES;
+}
+
+/** For a page that will soon have a candidate, so that its matches show before it can be saved. */
+export function useDuplicateSearchPreparation(): void {
+  const contacts = useAppSelector(selectActiveContacts);
+  const task = useCallback(
+    (signal: AbortSignal) => prepareDuplicateSearch(contacts, signal),
+    [contacts],
+  );
+  useBackgroundTask(task, PREPARATION_DELAY_MS);
 }

@@ -1,17 +1,16 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
 import { type BarcodeSettings, CameraView } from "expo-camera";
 import FlashlightIcon from "lucide-react-native/icons/flashlight";
 import ImageIcon from "lucide-react-native/icons/image";
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useServices } from "core/services/use-services";
 import { fixedColors, radius, spacing } from "core/theme/theme";
 import { createThemedStyles } from "core/theme/use-theme";
 import { Button } from "shared/components/Button";
 import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
 import { useCameraAccess } from "../hooks/use-camera-access";
+import { useCodeDecoder } from "../hooks/use-code-decoder";
 import { useDistinctScans } from "../hooks/use-distinct-scans";
 import { CameraUnavailable } from "./CameraUnavailable";
 
@@ -39,17 +38,12 @@ export function CodeCamera({
   onChoosePicture,
 }: CodeCameraProps): ReactNode {
   const styles = useStyles();
-  const services = useServices();
   const isFocused = useIsFocused();
   const access = useCameraAccess();
   const [hasMountError, setHasMountError] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const handleBarcode = useDistinctScans(isPaused || !isFocused, onScan, onOutOfView);
-  const decoder = useQuery({
-    queryKey: ["codeDecoder"],
-    queryFn: () => services.prepareCodeDecoder().then(() => true),
-    staleTime: Infinity,
-  });
+  const decoder = useCodeDecoder();
 
   if (access === "denied" || hasMountError || decoder.isError) {
     return (
