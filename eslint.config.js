@@ -29,6 +29,11 @@ const APP_RESTRICTIONS = [
     allowTypeImports: true,
     message: "Import from lucide-react-native/icons/<name>, or every icon is bundled.",
   },
+  {
+    regex: "^@shopify/flash-list$",
+    importNames: ["FlashList"],
+    message: "Use shared/components/List, which guards against late layout events.",
+  },
 ];
 const NO_FEATURE_INTERNALS = {
   regex: "^features/[^/]+/|^\\.\\./\\.\\./",

@@ -1,15 +1,21 @@
 import { useEffect, useMemo, useState } from "react";
+import { useDebouncedValue } from "./use-debounced-value";
 
-const ITEMS_PER_TASK = 6;
+const ITEMS_PER_TASK = 4;
+const ITEM_COUNT_WHILE_TYPING = 8;
 // FlashList mounts about this many rows, and recycles them for the rest.
-const MOUNTED_ITEM_COUNT = 24;
+const MOUNTED_ITEM_COUNT = 28;
+const TYPING_PAUSE_MS = 300;
 
 /**
- * Lets a short list grow by a few items per task. Mounting a row costs several times more than
- * recycling one, so a screenful at once would delay the next keystroke of a search.
+ * Spreads the drawing of search results over several tasks, so that none delays a keystroke. The
+ * list grows by a few items per task, and stops at what fits above the keyboard until `searchText`
+ * has settled.
  */
-export function useGradualItems<Item>(items: readonly Item[]): readonly Item[] {
-  const targetCount = Math.min(items.length, MOUNTED_ITEM_COUNT);
+export function useGradualItems<Item>(items: readonly Item[], searchText: string): readonly Item[] {
+  const isTyping = useDebouncedValue(searchText, TYPING_PAUSE_MS) !== searchText;
+  const maxCount = isTyping ? ITEM_COUNT_WHILE_TYPING : MOUNTED_ITEM_COUNT;
+  const targetCount = Math.min(items.length, maxCount);
   const [mountedCount, setMountedCount] = useState(targetCount);
   const count = Math.min(mountedCount + ITEMS_PER_TASK, targetCount);
 
@@ -18,8 +24,6 @@ export function useGradualItems<Item>(items: readonly Item[]): readonly Item[] {
     return () => clearTimeout(timer);
   }, [count]);
 
-  return useMemo(
-    () => (count < targetCount ? items.slice(0, count) : items),
-    [count, items, targetCount],
-  );
+  const isComplete = count === Math.min(items.length, MOUNTED_ITEM_COUNT);
+  return useMemo(() => (isComplete ? items : items.slice(0, count)), [count, isComplete, items]);
 }

@@ -6,16 +6,13 @@ import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
-import { List } from "shared/components/List";
+import { SearchableList } from "shared/components/SearchableList";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { SkeletonList } from "shared/components/Skeleton";
-import { useGradualItems } from "shared/hooks/use-gradual-items";
 import { useNow } from "shared/hooks/use-now";
-import { LIST_DRAW_DISTANCE } from "shared/utils/lists";
 import type { ContactOrder } from "store/search/contact-order";
-import { buildResultItems, buildSectionItems, type ContactListItem } from "../contact-sections";
+import { buildResultItems, buildSectionItems } from "../contact-sections";
 import type { ContactSearch } from "../hooks/use-contact-search";
-import { useScrollReset } from "../hooks/use-scroll-reset";
 import { ContactRow } from "./ContactRow";
 import { ORDER_LABELS, SortSheet } from "./SortSheet";
 
@@ -57,25 +54,21 @@ export const ContactList = memo(function ContactList({
 }: ContactListProps): ReactNode {
   const now = useNow();
   const { openDrawer } = useDrawer();
-  const listRef = useScrollReset<ContactListItem>([filterId, order, searchText].join());
   const items = useMemo(
     () => (query ? buildResultItems(matches, typoMatches) : buildSectionItems(matches, order, now)),
     [query, matches, typoMatches, order, now],
   );
-  const shownItems = useGradualItems(items);
   const sortAction = { label: ORDER_LABELS[order].short, onPress: () => openDrawer(<SortSheet />) };
 
   return (
-    <List
-      ref={listRef}
-      data={shownItems}
-      drawDistance={LIST_DRAW_DISTANCE}
+    <SearchableList
+      data={items}
+      searchText={searchText}
+      filterKey={`${filterId}/${order}`}
       extraData={selectedIds}
       keyExtractor={(item) => item.id}
       getItemType={(item) => ("heading" in item ? "heading" : "contact")}
-      keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={
         isPending ? <SkeletonList rowCount={3} /> : <NoMatches searchText={searchText} />
       }

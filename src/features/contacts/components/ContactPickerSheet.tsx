@@ -6,8 +6,8 @@ import { useDrawer } from "core/drawer/use-drawer";
 import { spacing } from "core/theme/theme";
 import { Badge } from "shared/components/Badge";
 import { Button } from "shared/components/Button";
-import { List } from "shared/components/List";
 import { PersonRow } from "shared/components/PersonRow";
+import { SearchableList } from "shared/components/SearchableList";
 import { SearchField } from "shared/components/SearchField";
 import { Sheet } from "shared/components/Sheet";
 import { SkeletonList } from "shared/components/Skeleton";
@@ -17,7 +17,6 @@ import { useIsLoading } from "store/records/use-records";
 import { selectSortedContacts } from "store/search/contact-order";
 import { useAppSelector } from "store/use-store";
 import { useContactSearch } from "../hooks/use-contact-search";
-import { useScrollReset } from "../hooks/use-scroll-reset";
 import { useSelection } from "../hooks/use-selection";
 
 // A fixed height keeps the search field still while the results change.
@@ -48,7 +47,6 @@ export function ContactPickerSheet({
   const { closeDrawer } = useDrawer();
   const { height } = useWindowDimensions();
   const [searchText, setSearchText] = useState("");
-  const listRef = useScrollReset<Contact>(searchText);
   const { selectedIds, toggleId } = useSelection(initialIds);
   const isLoading = useIsLoading(contactCollection);
   const allContacts = useAppSelector((state) => selectSortedContacts(state, "name"));
@@ -93,16 +91,14 @@ export function ContactPickerSheet({
         />
       </Column>
       <View style={{ height: height * LIST_HEIGHT_FRACTION, marginVertical: spacing.sm }}>
-        <List
-          ref={listRef}
+        <SearchableList
           data={results}
+          searchText={search.text}
           extraData={selectedIds}
           keyExtractor={(contact) => contact.id}
           // The gesture handler's scroll view takes the drag from the surrounding sheet.
           renderScrollComponent={ScrollView}
           nestedScrollEnabled
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
             isLoading || search.isPending ? <SkeletonList rowCount={3} /> : emptyMessage
           }

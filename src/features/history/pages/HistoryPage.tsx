@@ -1,25 +1,23 @@
-import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
+import type { ListRenderItem } from "@shopify/flash-list";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import ClockIcon from "lucide-react-native/icons/clock";
 import ImportIcon from "lucide-react-native/icons/import";
 import ScanLineIcon from "lucide-react-native/icons/scan-line";
 import SearchIcon from "lucide-react-native/icons/search";
 import SearchXIcon from "lucide-react-native/icons/search-x";
-import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
 import { SyncStatusBar } from "features/sync";
 import { IconButton } from "shared/components/IconButton";
-import { List } from "shared/components/List";
 import { Notice } from "shared/components/Notice";
 import { Page } from "shared/components/Page";
 import { ScrollPage } from "shared/components/ScrollPage";
+import { SearchableList } from "shared/components/SearchableList";
 import { SkeletonList } from "shared/components/Skeleton";
 import { Column } from "shared/components/Stack";
-import { useGradualItems } from "shared/hooks/use-gradual-items";
 import { useNow } from "shared/hooks/use-now";
-import { LIST_DRAW_DISTANCE } from "shared/utils/lists";
 import { selectActiveContacts } from "store/records/selectors";
 import { useAppSelector } from "store/use-store";
 import { HistoryChart } from "../components/HistoryChart";
@@ -41,12 +39,7 @@ export function HistoryPage(): ReactNode {
   const hasContacts = useAppSelector((state) => selectActiveContacts(state).length > 0);
   const { rows, filter, selectedMonth, updateFilter, selectMonth, toggleGroup, loadMore } =
     useHistoryList(index);
-  const shownRows = useGradualItems(rows ?? NO_ROWS);
   const [isSearching, setIsSearching] = useState(false);
-  const listRef = useRef<FlashListRef<HistoryRow>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter.query]);
 
   const renderRow = useCallback<ListRenderItem<HistoryRow>>(
     ({ item }) => <HistoryListItem row={item} now={now} onToggleGroup={toggleGroup} />,
@@ -124,17 +117,14 @@ export function HistoryPage(): ReactNode {
         )
       }
     >
-      <List
-        ref={listRef}
-        data={shownRows}
-        drawDistance={LIST_DRAW_DISTANCE}
+      <SearchableList
+        data={rows ?? NO_ROWS}
+        searchText={filter.query}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={renderRow}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        onEndReached={shownRows === rows ? loadMore : undefined}
+        onEndReached={loadMore}
         onEndReachedThreshold={3}
       />
       <SyncStatusBar />
