@@ -73,10 +73,6 @@ export function retryOutboxEntries(entryIds: readonly string[]): AppThunk<Promis
   return (_dispatch, _getState, dependencies) => getEngine(dependencies).retryEntries(entryIds);
 }
 
-export function retryOutboxEntry(entryId: string): AppThunk<Promise<void>> {
-  return retryOutboxEntries([entryId]);
-}
-
 /** Drops refused writes, or cancels waiting ones such as an upload. */
 export function discardOutboxEntries(entryIds: readonly string[]): AppThunk<Promise<void>> {
   return (_dispatch, _getState, dependencies) => getEngine(dependencies).discardEntries(entryIds);

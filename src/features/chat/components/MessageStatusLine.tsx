@@ -13,7 +13,7 @@ import { Text } from "shared/components/Text";
 import { showErrorToast } from "shared/components/Toast";
 import { useConfirm } from "shared/hooks/use-confirm";
 import { formatTime } from "shared/utils/dates";
-import { discardOutboxEntries, retryOutboxEntry } from "store/sync/thunks";
+import { discardOutboxEntries, retryOutboxEntries } from "store/sync/thunks";
 import { useAppDispatch } from "store/use-store";
 import type { MessageRow, MessageStatus } from "../message-rows";
 
@@ -46,7 +46,7 @@ function RefusalLine({ entryId, reason }: { entryId: string; reason: string }): 
         <Button
           variant="link"
           label="Retry"
-          onPress={() => dispatch(retryOutboxEntry(entryId)).catch(showErrorToast)}
+          onPress={() => dispatch(retryOutboxEntries([entryId])).catch(showErrorToast)}
         />
       </Row>
     </Column>

@@ -16,7 +16,7 @@ import { showErrorToast } from "shared/components/Toast";
 import { useConfirm } from "shared/hooks/use-confirm";
 import type { OutboxEntry } from "store/sync/outbox-entry";
 import { selectFailureMessage } from "store/sync/selectors";
-import { discardOutboxEntries, retryOutboxEntry } from "store/sync/thunks";
+import { discardOutboxEntries, retryOutboxEntries } from "store/sync/thunks";
 import { useAppDispatch, useAppSelector } from "store/use-store";
 
 export function UnsentChangeRow({ entry }: { entry: OutboxEntry }): ReactNode {
@@ -64,7 +64,7 @@ export function UnsentChangeRow({ entry }: { entry: OutboxEntry }): ReactNode {
           size="small"
           variant="secondary"
           label="Retry"
-          onPress={() => dispatch(retryOutboxEntry(entry.id)).catch(showErrorToast)}
+          onPress={() => dispatch(retryOutboxEntries([entry.id])).catch(showErrorToast)}
         />
       </Row>
     </Panel>

@@ -24,7 +24,7 @@ export function ImportResult({ savedImport, onUndone }: ImportResultProps): Reac
   const { openTab } = useAppNavigation();
   const undo = useAsyncAction(async () => {
     await dispatch(undoImport(savedImport.id, { isPermanent: true }));
-    showToast("Import undone");
+    showToast("Import undone.");
     onUndone();
   });
 
