@@ -32,7 +32,12 @@ export function assertMediaWithinLimits(media: MediaMeasurements): void {
   }
 }
 
+/** Tells the server's address for a file from that of a local file that awaits its upload. */
+export function isUploadedMediaUrl(url: string): boolean {
+  return url.includes("signature=");
+}
+
 /** Returns the address of an uploaded image's small version. Other addresses are unchanged. */
 export function getThumbnailUrl(url: string): string {
-  return url.includes("signature=") ? `${url}&size=thumbnail` : url;
+  return isUploadedMediaUrl(url) ? `${url}&size=thumbnail` : url;
 }

@@ -5,7 +5,8 @@ import { saveScan } from "@kithline/domain/exchange/commands";
 import { createId } from "@kithline/domain/ids";
 import { updateProfile } from "@kithline/domain/profile/commands";
 import { profileRoutes } from "@kithline/domain/profile/routes";
-import { afterAll, expect, test, vi } from "vitest";
+import { afterAll, expect, onTestFinished, test, vi } from "vitest";
+import { openStore } from "store/open-store";
 import { getServerNow } from "store/sync/thunks";
 import { startScopedDevice } from "../support/scoped-device";
 import { startTestServer } from "../support/test-server";
@@ -115,6 +116,19 @@ test("a stalled upload does not hold up other writes", async () => {
   await expect
     .poll(() => device.listOutboxEntries())
     .toMatchObject([{ commandName: "updateProfile" }]);
+});
+
+test("the first screen after a restart gets no stale address of an unsent photo", async () => {
+  const device = await startScopedDevice(server, await server.createMember());
+  device.setNetworkMode("offline");
+  const media = { uri: "data:image/png;base64,", mediaType: "image" };
+  const options = { attachment: { field: "photoUrl", media } };
+  await device.submit(updateProfile, { photoUrl: media.uri }, options);
+  await device.close();
+
+  const { store, close } = await openStore(device.services);
+  onTestFinished(close);
+  expect(store.getState().session.user.photoUrl).toBeNull();
 });
 
 test("on the same field, the write that arrives later wins", async () => {

@@ -1,4 +1,6 @@
 import { accountRoutes, type Session } from "@kithline/domain/accounts/routes";
+import { isUploadedMediaUrl } from "@kithline/domain/media/media";
+import type { User } from "@kithline/domain/profile/user";
 import { reachabilityChanged, uploadProgressed } from "store/network/slice";
 import { snapshotPublished } from "store/sync/slice";
 import { SyncEngine } from "store/sync/sync-engine";
@@ -37,11 +39,16 @@ export function startSession(session: Session): AppThunk<Promise<void>> {
   };
 }
 
+/** A local file's address changes between launches. The outbox supplies the new one as it loads. */
+function omitLocalPhoto(user: User): User {
+  return user.photoUrl && !isUploadedMediaUrl(user.photoUrl) ? { ...user, photoUrl: null } : user;
+}
+
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const token = await services.tokenVault.readToken();
     const user = selectUser(getState());
-    if (token && user) dispatch(activateSession({ token, user }));
+    if (token && user) dispatch(activateSession({ token, user: omitLocalPhoto(user) }));
     else dispatch(sessionEnded());
   };
 }
