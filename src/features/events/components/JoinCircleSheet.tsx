@@ -59,7 +59,7 @@ export function JoinCircleSheet({ code, onJoined }: JoinCircleSheetProps): React
   return (
     <Sheet
       title="What you'll share"
-      description="Everyone in this event's circle, now or later, can save this card, and you get theirs. Other guests see at most your name, role and photo."
+      description="The organizer and everyone in this event's circle, now or later, can save this card. You get the cards they share. Other guests see at most your name, role and photo."
     >
       <Panel>
         <Row gap="md">
