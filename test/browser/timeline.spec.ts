@@ -185,3 +185,16 @@ test("a day of chat shows its message count on the timeline", async ({ openApp, 
 
   await expect(getText(page, "2 messages")).toBeVisible();
 });
+
+test("a day of chat keeps its message count after a merge", async ({ openApp, server }) => {
+  const [ana, ben] = [await server.createMember(), await server.createMember()];
+  const duplicate = await saveContact(ana, { linkedUserId: ben.id });
+  await sendText(ana, ben, "Coffee on Tuesday?");
+  const { id } = await saveContact(ana, {});
+  await ana.api.call(contactRoutes.mergeContacts, { id, duplicateId: duplicate.id });
+  const page = await openApp(ana);
+
+  await tap(page, "Open Ben Adler");
+
+  await expect(getText(page, "1 message")).toBeVisible();
+});
