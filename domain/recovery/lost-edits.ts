@@ -1,7 +1,9 @@
-import type { Contact } from "../contacts/contact";
+import { dequal } from "dequal/lite";
+import { type Contact, contactCollection } from "../contacts/contact";
 import { combineContactMethods } from "../contacts/contact-methods";
 import { LIMITS } from "../limits";
-import type { TimelineEntry } from "../timeline/entry";
+import type { SyncedRecord } from "../sync/collection";
+import { timelineCollection, type TimelineEntry } from "../timeline/entry";
 
 // A device's copy is newer than the backup, but can be older than an edit made since the restore.
 // So these functions only add to the stored record, and replace nothing in it.
@@ -26,4 +28,19 @@ export function addEntryEdits(
 ): TimelineEntry {
   const summary = addMissingLines(stored.summary, deviceCopy.summary, LIMITS.textLength);
   return { ...stored, summary };
+}
+
+export function hasLostEdits(
+  collectionName: string,
+  stored: SyncedRecord,
+  deviceCopy: SyncedRecord,
+): boolean {
+  switch (collectionName) {
+    case contactCollection.name:
+      return !dequal(stored, addContactEdits(stored as Contact, deviceCopy));
+    case timelineCollection.name:
+      return !dequal(stored, addEntryEdits(stored as TimelineEntry, deviceCopy as TimelineEntry));
+    default:
+      return false;
+  }
 }

@@ -5,6 +5,7 @@ import { exchangeRoutes } from "@kithline/domain/exchange/routes";
 import { createId } from "@kithline/domain/ids";
 import { recoveryRoutes } from "@kithline/domain/recovery/routes";
 import { syncRoutes } from "@kithline/domain/sync/routes";
+import { createEntry, updateEntry } from "@kithline/domain/timeline/commands";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
 import { expect, test, vi } from "vitest";
 import { type ApiMember, createApiMember } from "../../dev/api-member";
@@ -170,6 +171,25 @@ test("a second device's copy does not bring back a recovered contact that was th
   await purgeContact(member, lostId);
   await member.api.call(recoveryRoutes.recoverRecords, { contacts });
   expect(await fetchContacts(member)).toMatchObject([{ name: "Kept" }]);
+});
+
+test("a device gives back text that was added to an older contact and its timeline entry", async () => {
+  const member = await server.createMember();
+  const device = await startScopedDevice(server, member);
+  const contactId = await device.submit(createContact, { id: createId(), name: "Ben Adler" });
+  const entryId = await device.submit(createEntry, { id: createId(), contactId, kind: "call" });
+  await device.waitUntilSynced();
+  const restoreBackup = await createBackup();
+  await device.submit(updateContact, { id: contactId, notes: "Likes sailing" });
+  await device.submit(updateEntry, { id: entryId, summary: "Agreed on a pilot" });
+  await restoreBackup(device);
+
+  await reconnectDevice(device);
+
+  expect(await fetchServerRecords(member)).toMatchObject({
+    [`contacts/${contactId}`]: { notes: "Likes sailing" },
+    [`timelineEntries/${entryId}`]: { summary: "Agreed on a pilot" },
+  });
 });
 
 test("notes that two devices give back are added once, after an edit made since the restore", async () => {

@@ -1,4 +1,5 @@
 import { recoverRecords } from "@kithline/domain/recovery/commands";
+import { hasLostEdits } from "@kithline/domain/recovery/lost-edits";
 import { recoveredRecordSchemas } from "@kithline/domain/recovery/routes";
 import type { SyncedRecord } from "@kithline/domain/sync/collection";
 import type { RecordTables } from "store/records/record-tables";
@@ -15,15 +16,17 @@ function* iterateLostRecords(
 ): Generator<[collectionName: string, record: SyncedRecord]> {
   for (const [collectionName, schema] of Object.entries(recoveredRecordSchemas)) {
     for (const record of deviceTables[collectionName]?.list() ?? []) {
-      if (removedIds.has(record.id) || serverTables[collectionName]?.get(record.id)) continue;
+      if (removedIds.has(record.id)) continue;
       // A record that was damaged on disk must not hold back the others.
       const { data } = schema.safeParse(record);
-      if (data) yield [collectionName, data];
+      if (!data) continue;
+      const stored = serverTables[collectionName]?.get(record.id);
+      if (!stored || hasLostEdits(collectionName, stored, data)) yield [collectionName, data];
     }
   }
 }
 
-/** Builds the writes that give back the member's own records that the server never heard of. */
+/** Builds the writes that give back the member's own records and edits that the server lacks. */
 export function buildRecoveryCalls(
   deviceTables: RecordTables,
   serverTables: RecordTables,
