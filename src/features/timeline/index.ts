@@ -1,4 +1,5 @@
 export { ChannelButton } from "./components/ChannelButton";
+export { LogMenuItem } from "./components/LogMenuItems";
 export { MessengerSheet } from "./components/MessengerSheet";
 export { OriginSheet } from "./components/OriginSheet";
 export { TimelineHeader } from "./components/TimelineHeader";

@@ -41,7 +41,7 @@ export function ContactGoalSection({ contact }: SlotProps["contactDetails"]): Re
         <ContactGoalRow goal={goal} now={now} name={contact.name} />
       ) : (
         <Column gutter>
-          <Text variant="small" color="hint">
+          <Text variant="small" color="secondary">
             Choose how often, and you'll be reminded when it's been too long.
           </Text>
         </Column>

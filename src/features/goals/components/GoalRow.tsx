@@ -7,14 +7,16 @@ import type { DateTime } from "luxon";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { LogMenuItem } from "features/timeline";
 import { Avatar } from "shared/components/Avatar";
 import { IconBadge } from "shared/components/IconBadge";
 import { ListRow } from "shared/components/ListRow";
 import { MenuItem } from "shared/components/MenuItem";
-import { formatDay, formatInstant } from "shared/utils/dates";
+import { useContact } from "store/records/use-records";
 import { selectGoalTarget } from "store/reminders/goal-selectors";
 import { useAppSelector } from "store/use-store";
 import { formatFrequency } from "../frequencies";
+import { formatNextDate } from "../goal-text";
 import { GoalSheet } from "./GoalSheet";
 import { GoalStatus } from "./GoalStatus";
 
@@ -23,17 +25,12 @@ interface GoalRowProps {
   now: DateTime;
 }
 
-function formatNextDate({ active, dueAt }: Goal, now: DateTime): string | undefined {
-  if (!active) return undefined;
-  const isOverdue = dueAt < formatInstant(now.startOf("day"));
-  return `${isOverdue ? "Due" : "Next"}: ${formatDay(dueAt, now)}`;
-}
-
 /** A goal among others, named after its contact or circle. */
 export function GoalRow({ goal, now }: GoalRowProps): ReactNode {
   const { openDrawer } = useDrawer();
   const { openPage } = useAppNavigation();
   const target = useAppSelector((state) => selectGoalTarget(state, goal));
+  const contact = useContact(goal.targetType === "contact" ? goal.targetId : null);
   if (!target) return null;
 
   const isCircle = goal.targetType === "circle";
@@ -44,6 +41,7 @@ export function GoalRow({ goal, now }: GoalRowProps): ReactNode {
   const icon = isCircle ? CircleDashedIcon : UserIcon;
   const sheet = (
     <GoalSheet goal={goal} name={target.name}>
+      {contact && <LogMenuItem contact={contact} />}
       <MenuItem
         icon={icon}
         label={isCircle ? "Open circle" : "Open contact"}

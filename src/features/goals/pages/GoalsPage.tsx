@@ -1,6 +1,7 @@
 import PlusIcon from "lucide-react-native/icons/plus";
 import TargetIcon from "lucide-react-native/icons/target";
 import { type ReactNode, useMemo } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
@@ -32,13 +33,16 @@ export function GoalsPage(): ReactNode {
     if (isLoading) return <SkeletonList />;
     if (goals.length === 0) {
       return (
-        <EmptyState
-          icon={TargetIcon}
-          title="No goals yet"
-          message="Choose how often to keep in touch with a person or a circle, and you'll be reminded when it's time."
-        >
-          <Button icon={PlusIcon} label="Set goal" onPress={addGoal} />
-        </EmptyState>
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          <EmptyState
+            icon={TargetIcon}
+            tone="violet"
+            title="No goals yet"
+            message="Choose how often to keep in touch with a person or a circle, and you'll be reminded when it's time."
+          >
+            <Button icon={PlusIcon} label="Set goal" onPress={addGoal} />
+          </EmptyState>
+        </ScrollView>
       );
     }
     return (
@@ -66,3 +70,5 @@ export function GoalsPage(): ReactNode {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });
