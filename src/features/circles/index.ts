@@ -1,4 +1,5 @@
 export { CircleRow } from "./components/CircleRow";
+export { ExpandableText } from "./components/ExpandableText";
 export { useCircleNotices } from "./hooks/use-circle-notices";
 export { useCircles } from "./hooks/use-circles";
 export { useJoinedCircle } from "./hooks/use-joined-circle";

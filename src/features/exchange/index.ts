@@ -1,3 +1,4 @@
+export { CardSummary } from "./components/CardSummary";
 export { LinkedCodeOpener } from "./components/LinkedCodeOpener";
 export { ScanMessage } from "./components/ScanMessage";
 export { ScannerView } from "./components/ScannerView";

@@ -29,12 +29,17 @@ export function selectSavedList<Kind extends ListKind>(
   return state.savedLists[getListKey(source)] as SavedList<Kind> | undefined;
 }
 
-/** Finds a member's card in the saved member list of any circle. */
+function listCards(list: SavedList): readonly Card[] {
+  if (list.kind === "members") return (list as SavedList<"members">).items.map(({ card }) => card);
+  return list.kind === "attendees" ? (list as SavedList<"attendees">).items : [];
+}
+
+/** Finds a member's card in any saved list of members or attendees. */
 export function selectSavedMemberCard(
   state: { savedLists: SavedListsByKey },
   memberId: string,
 ): Card | undefined {
   return Object.values(state.savedLists)
-    .flatMap((list) => (list.kind === "members" ? (list as SavedList<"members">).items : []))
-    .find((member) => member.userId === memberId)?.card;
+    .flatMap(listCards)
+    .find((card) => card.id === memberId);
 }

@@ -6,18 +6,16 @@ import { Panel } from "shared/components/Panel";
 import { Column } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
 import { formatCount } from "shared/utils/format";
-import { useUser } from "store/session/use-user";
 import { AttendanceMenuItems } from "./AttendanceMenuItems";
 import { type EventTabProps, EventTabScroll } from "./EventTabScroll";
 
 export function AboutTab({ event, header }: EventTabProps): ReactNode {
-  const organizerName = useUser().id === event.organizerId ? "you" : event.organizerName;
   return (
     <EventTabScroll header={header}>
       <Column gutter gap="lg">
         {event.description !== "" && <Text selectable>{event.description}</Text>}
         <Panel>
-          <DetailLine icon={UserIcon} text={`Organized by ${organizerName}`} />
+          <DetailLine icon={UserIcon} text={`Organized by ${event.organizerName}`} />
           <DetailLine
             icon={TicketIcon}
             text={event.capacity ? formatCount(event.capacity, "place") : "No set capacity"}

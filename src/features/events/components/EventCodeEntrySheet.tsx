@@ -1,6 +1,7 @@
 import { createCodeSchema } from "@kithline/domain/codes/schemas";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import * as z from "zod";
+import { useDrawer } from "core/drawer/use-drawer";
 import { CodeForm } from "shared/components/CodeForm";
 import { Sheet } from "shared/components/Sheet";
 import { EventCodeSheet } from "./EventCodeSheet";
@@ -11,11 +12,16 @@ const eventCodeSchema = z.union(
 );
 
 export function EventCodeEntrySheet(): ReactNode {
-  const [code, setCode] = useState<string>();
-  if (code) return <EventCodeSheet code={code} />;
+  const { openDrawer, closeDrawer } = useDrawer();
+
+  // The form stays underneath, so that a mistyped code can be corrected.
+  function openInvitation(code: string): void {
+    openDrawer(<EventCodeSheet code={code} onOpenEvent={closeDrawer} />);
+  }
+
   return (
     <Sheet title="Join with a code" description="Type the organizer's code, or paste their link.">
-      <CodeForm codeSchema={eventCodeSchema} onSubmit={setCode} />
+      <CodeForm codeSchema={eventCodeSchema} onSubmit={openInvitation} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { CODE_EXPIRED } from "@kithline/domain/errors";
 import { eventCollection, type EventRecord } from "@kithline/domain/events/event";
 import { type EventPreview, eventRoutes } from "@kithline/domain/events/routes";
 import { ticketCollection } from "@kithline/domain/events/ticket";
+import InfoIcon from "lucide-react-native/icons/info";
 import TicketXIcon from "lucide-react-native/icons/ticket-x";
 import TimerOffIcon from "lucide-react-native/icons/timer-off";
 import UserIcon from "lucide-react-native/icons/user";
@@ -11,6 +12,7 @@ import UsersIcon from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { ExpandableText } from "features/circles";
 import { ScanMessage } from "features/exchange";
 import { isRefusal } from "shared/api/api-errors";
 import { Button } from "shared/components/Button";
@@ -19,7 +21,6 @@ import { ErrorState } from "shared/components/ErrorState";
 import { Notice } from "shared/components/Notice";
 import { SkeletonList } from "shared/components/Skeleton";
 import { Column } from "shared/components/Stack";
-import { Text } from "shared/components/Text";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { selectTable } from "store/records/selectors";
 import { useRecord } from "store/records/use-records";
@@ -39,7 +40,18 @@ function selectEventByCode(state: RootState, code: string): EventRecord | undefi
   );
 }
 
-function Invitation({ code, event, refusal }: EventPreview & { code: string }): ReactNode {
+interface EventCodeSheetProps {
+  code: string;
+  /** Called when the sheet gives way to the event's page. */
+  onOpenEvent?: () => void;
+}
+
+function Invitation({
+  code,
+  event,
+  refusal,
+  onOpenEvent,
+}: EventPreview & EventCodeSheetProps): ReactNode {
   const { openDrawer, closeDrawer } = useDrawer();
   const { openPage } = useAppNavigation();
   const savedEvent = useRecord(eventCollection, event.id);
@@ -50,6 +62,7 @@ function Invitation({ code, event, refusal }: EventPreview & { code: string }): 
 
   function openEvent(): void {
     closeDrawer();
+    onOpenEvent?.();
     openPage("Event", { eventId: event.id });
   }
 
@@ -60,12 +73,14 @@ function Invitation({ code, event, refusal }: EventPreview & { code: string }): 
         <EventDetails event={event} titleVariant="title" />
         <DetailLine icon={UserIcon} text={`Organized by ${event.organizerName}`} />
       </Column>
+      <ExpandableText text={event.description} />
       <Notice message={refusal ?? takeTicket.errorMessage} />
       {needsTicket && (
-        <Text variant="small" color="secondary">
-          Join the circle to get your ticket and swap cards with other guests. With a ticket alone,
-          only the organizer sees your name.
-        </Text>
+        <Notice
+          tone="neutral"
+          icon={InfoIcon}
+          message="Join the circle to get your ticket and swap cards with other guests. With a ticket alone, only the organizer sees your name."
+        />
       )}
       <Column gap="sm">
         {!refusal && !circle?.sharesCard && (
@@ -95,14 +110,15 @@ function Invitation({ code, event, refusal }: EventPreview & { code: string }): 
 }
 
 /** Drawer content for a join code, or for a ticket code that is not mine to check in. */
-export function EventCodeSheet({ code }: { code: string }): ReactNode {
+export function EventCodeSheet(props: EventCodeSheetProps): ReactNode {
+  const { code } = props;
   const savedEvent = useAppSelector((state) => {
     const event = selectEventByCode(state, code);
     return event && selectIsAttending(state, event) ? event : undefined;
   });
   const query = useRouteQuery(eventRoutes.previewEvent, savedEvent ? null : { code });
 
-  if (savedEvent) return <Invitation code={code} event={savedEvent} refusal={null} />;
+  if (savedEvent) return <Invitation {...props} event={savedEvent} refusal={null} />;
   if (isRefusal(query.error)) {
     const isExpired = query.error.code === CODE_EXPIRED;
     return (
@@ -117,5 +133,5 @@ export function EventCodeSheet({ code }: { code: string }): ReactNode {
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   // A cached preview could belong to a code that has expired since.
   if (!query.data || !query.isFetchedAfterMount) return <SkeletonList rowCount={3} />;
-  return <Invitation code={code} {...query.data} />;
+  return <Invitation {...props} {...query.data} />;
 }

@@ -6,6 +6,7 @@ import UsersIcon from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
+import { ExpandableText } from "features/circles";
 import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
 import { Column, Row } from "shared/components/Stack";
@@ -51,6 +52,7 @@ export function EventHeader({
   return (
     <Column gutter gap="md">
       <EventDetails event={event} titleVariant="display" />
+      {isOrganizer && <ExpandableText text={event.description} />}
       {event.cancelledAt !== null && (
         <Notice icon={CalendarXIcon} message="This event was cancelled." />
       )}

@@ -43,15 +43,15 @@ export function TicketPanel({
       <Svg aria-hidden width="100%" height={2}>
         <Line x2="100%" y1={1} y2={1} stroke={colors.edge} strokeWidth={2} strokeDasharray="6 4" />
       </Svg>
-      <Row gap="sm" style={styles.section}>
-        <Column fill>
+      <Column style={styles.section}>
+        <Row gap="sm" justify="space-between">
           <Text weight="medium">{ticket.holderName}</Text>
-          <Text selectable variant="small" color="secondary">
-            {formatCode(ticket.code)}
-          </Text>
-        </Column>
-        <Badge {...TICKET_BADGES[invalidMessage ? "void" : ticket.status]} />
-      </Row>
+          <Badge {...TICKET_BADGES[invalidMessage ? "void" : ticket.status]} />
+        </Row>
+        <Text selectable variant="small" color="secondary">
+          {formatCode(ticket.code)}
+        </Text>
+      </Column>
     </Panel>
   );
 }

@@ -4,11 +4,10 @@ import { type ReactNode, useState } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Slot } from "core/features/Slot";
 import type { PageProps } from "core/navigation/routes";
-import { ChipScroller } from "shared/components/Chip";
 import { IconButton } from "shared/components/IconButton";
 import { Page } from "shared/components/Page";
 import { PillTabs } from "shared/components/PillTabs";
-import { Column } from "shared/components/Stack";
+import { Column, Row } from "shared/components/Stack";
 import { useNow } from "shared/hooks/use-now";
 import { formatInstant } from "shared/utils/dates";
 import { useUser } from "store/session/use-user";
@@ -22,15 +21,16 @@ import { MyTicketTab } from "../components/MyTicketTab";
 import { TicketsTab } from "../components/TicketsTab";
 import { useAttendeeRefresh } from "../hooks/use-attendee-refresh";
 
-const SHARED_TABS = [
+const GUEST_TABS = [
+  { label: "Ticket", value: MyTicketTab },
   { label: "Attendees", value: AttendeesTab },
   { label: "About", value: AboutTab },
 ];
-const GUEST_TABS = [{ label: "Ticket", value: MyTicketTab }, ...SHARED_TABS];
+// A fourth tab would not fit a small phone, so the organizer's header has the description.
 const ORGANIZER_TABS = [
   { label: "Tickets", value: TicketsTab },
   { label: "Check-ins", value: CheckInsTab },
-  ...SHARED_TABS,
+  { label: "Attendees", value: AttendeesTab },
 ];
 
 function CheckInsTab({ event, header }: EventTabProps): ReactNode {
@@ -57,14 +57,14 @@ function EventView({ event }: { event: EventRecord }): ReactNode {
   const header = (
     <Column gap="md">
       <EventHeader event={event} isOrganizer={isOrganizer} />
-      <ChipScroller>
+      <Row gutter>
         <PillTabs
           label="Sections"
           options={isOrganizer ? ORGANIZER_TABS : GUEST_TABS}
           value={Tab}
           onChange={(tab) => setTab(() => tab)}
         />
-      </ChipScroller>
+      </Row>
     </Column>
   );
   const openMenu = (): void => openDrawer(<EventMenu event={event} isOrganizer={isOrganizer} />);

@@ -65,7 +65,7 @@ export function EventsPage(): ReactNode {
     if (events.length === 0 && !isLoading) {
       return (
         <ScrollView contentContainerStyle={styles.emptyContent}>
-          <EmptyState icon={TicketIcon} {...EMPTY_TEXTS[period]}>
+          <EmptyState icon={TicketIcon} tone="violet" {...EMPTY_TEXTS[period]}>
             {period === "upcoming" && joinButton}
           </EmptyState>
         </ScrollView>

@@ -1,4 +1,5 @@
 import { eventRoutes, type TicketRequest } from "@kithline/domain/events/routes";
+import type { Ticket } from "@kithline/domain/events/ticket";
 import { createId, deriveId } from "@kithline/domain/ids";
 import { useState } from "react";
 import { useDrawer } from "core/drawer/use-drawer";
@@ -6,16 +7,21 @@ import { showToast } from "shared/components/Toast";
 import { formatCount } from "shared/utils/format";
 import { callRouteAndPull } from "store/sync/thunks";
 import { useAppDispatch } from "store/use-store";
+import { IssuedTicketSheet } from "../components/IssuedTicketSheet";
 
 type IssueTickets = (
   guests: readonly Omit<TicketRequest, "id">[],
   options?: { sendEmail: boolean },
 ) => Promise<void>;
 
+function needsSharing({ holderUserId, emailStatus }: Ticket): boolean {
+  return !holderUserId && !emailStatus;
+}
+
 /** For drawer content, which it closes on success. */
 export function useIssueTickets(eventId: string): IssueTickets {
   const dispatch = useAppDispatch();
-  const { closeDrawer } = useDrawer();
+  const { openDrawer, closeDrawer } = useDrawer();
   // Trying again after a lost response sends the same ids, so it issues nothing twice.
   const [requestId] = useState(createId);
 
@@ -24,10 +30,15 @@ export function useIssueTickets(eventId: string): IssueTickets {
       ...guest,
       id: deriveId(requestId, String(index)),
     }));
-    await dispatch(
+    const { items } = await dispatch(
       callRouteAndPull(eventRoutes.issueTickets, { id: eventId, tickets, ...options }),
     );
+    const ticketToShare = items.length === 1 ? items.find(needsSharing) : undefined;
+    const shareAction = ticketToShare && {
+      label: "Share",
+      onPress: () => openDrawer(<IssuedTicketSheet ticketId={ticketToShare.id} />),
+    };
     closeDrawer();
-    showToast(`${formatCount(tickets.length, "ticket")} issued.`);
+    showToast(`${formatCount(tickets.length, "ticket")} issued.`, shareAction);
   };
 }
