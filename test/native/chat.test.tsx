@@ -176,3 +176,12 @@ test("the system back button returns from a broadcast's review to its text", asy
 
   expect(await screen.findByDisplayValue("Hello")).toBeTruthy();
 });
+
+test("a contact is removed from a broadcast by their own chip", async () => {
+  await openChatsTab();
+  await reviewBroadcast("Hello");
+  await press("Back");
+  await press("Ben Adler", "checkbox");
+
+  expect(await screen.findByText("1 recipient")).toBeTruthy();
+});

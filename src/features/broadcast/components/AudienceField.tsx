@@ -12,9 +12,12 @@ import { Chip } from "shared/components/Chip";
 import { Field } from "shared/components/Field";
 import { Row } from "shared/components/Stack";
 import { formatCount } from "shared/utils/format";
+import { useContact } from "store/records/use-records";
 import type { AudienceSelection } from "../hooks/use-audience";
 import { toggleId } from "../toggle-id";
 import { CirclePickerSheet } from "./CirclePickerSheet";
+
+const MAX_NAMED_CONTACT_COUNT = 4;
 
 interface AudienceFieldProps {
   selection: AudienceSelection;
@@ -25,6 +28,11 @@ interface AudienceFieldProps {
 
 function SelectedChip({ label, onRemove }: { label: string; onRemove: () => void }): ReactNode {
   return <Chip isSelected role="checkbox" icon={XIcon} label={label} onPress={onRemove} />;
+}
+
+function ContactChip({ id, onRemove }: { id: string; onRemove: () => void }): ReactNode {
+  const contact = useContact(id);
+  return contact && <SelectedChip label={contact.name} onRemove={onRemove} />;
 }
 
 export function AudienceField({ selection, hint, error, onChange }: AudienceFieldProps): ReactNode {
@@ -80,11 +88,19 @@ export function AudienceField({ selection, hint, error, onChange }: AudienceFiel
             onRemove={() => updateSelection({ circleIds: toggleId(circleIds, id) })}
           />
         ))}
-        {contactIds.length > 0 && (
+        {contactIds.length > MAX_NAMED_CONTACT_COUNT ? (
           <SelectedChip
             label={formatCount(contactIds.length, "contact")}
             onRemove={() => updateSelection({ contactIds: [] })}
           />
+        ) : (
+          contactIds.map((id) => (
+            <ContactChip
+              key={id}
+              id={id}
+              onRemove={() => updateSelection({ contactIds: toggleId(contactIds, id) })}
+            />
+          ))
         )}
         {members.length > 0 && (
           <SelectedChip

@@ -5,7 +5,7 @@ import MessagesSquareIcon from "lucide-react-native/icons/messages-square";
 import SearchIcon from "lucide-react-native/icons/search";
 import SquarePenIcon from "lucide-react-native/icons/square-pen";
 import { type ReactNode, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { layout, spacing } from "core/theme/theme";
 import { Button } from "shared/components/Button";
@@ -43,20 +43,24 @@ export function ChatsPage(): ReactNode {
   if (isLoading) return <SkeletonList />;
   if (chats.length === 0) {
     return (
-      <EmptyState
-        icon={MessagesSquareIcon}
-        tone="blue"
-        title="No chats yet"
-        message="Follow up with someone you've met, or write to many people at once."
-      >
-        <Button icon={SquarePenIcon} label="New message" onPress={openNewMessage} />
-        <Button
-          variant="secondary"
-          icon={MegaphoneIcon}
-          label="Broadcast"
-          onPress={openBroadcast}
-        />
-      </EmptyState>
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        <EmptyState
+          icon={MessagesSquareIcon}
+          tone="blue"
+          title="No chats yet"
+          message="Follow up with someone you've met, or write to many people at once."
+        >
+          <Column gap="sm">
+            <Button icon={SquarePenIcon} label="New message" onPress={openNewMessage} />
+            <Button
+              variant="secondary"
+              icon={MegaphoneIcon}
+              label="Broadcast"
+              onPress={openBroadcast}
+            />
+          </Column>
+        </EmptyState>
+      </ScrollView>
     );
   }
   return (
@@ -104,4 +108,7 @@ export function ChatsPage(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  toolbar: { paddingBottom: spacing.sm },
+});

@@ -4,34 +4,15 @@ import UserXIcon from "lucide-react-native/icons/user-x";
 import type { ReactNode } from "react";
 import type { PageProps } from "core/navigation/routes";
 import { isRefusal } from "shared/api/api-errors";
-import { EmptyState } from "shared/components/EmptyState";
 import { ErrorState } from "shared/components/ErrorState";
+import { MissingRecordPage } from "shared/components/MissingRecordPage";
 import { Page } from "shared/components/Page";
-import { SkeletonList } from "shared/components/Skeleton";
 import { useIsLoading } from "store/records/use-records";
 import { selectSavedMemberCard } from "store/saved-lists/slice";
 import { useRouteQuery } from "store/sync/use-route-query";
 import { useAppSelector } from "store/use-store";
 import { ConversationView } from "../components/ConversationView";
 import { useKnownMember } from "../hooks/use-known-member";
-
-function MemberLookupState({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => unknown;
-}): ReactNode {
-  if (!error) return <SkeletonList rowCount={4} />;
-  if (!isRefusal(error)) return <ErrorState error={error} onRetry={onRetry} />;
-  return (
-    <EmptyState
-      icon={UserXIcon}
-      title="This chat isn't available"
-      message="This member can't be reached on Kithline."
-    />
-  );
-}
 
 export function ConversationPage({ route }: PageProps<"Conversation">): ReactNode {
   const { memberId } = route.params;
@@ -49,9 +30,21 @@ export function ConversationPage({ route }: PageProps<"Conversation">): ReactNod
   );
 
   if (member && !isLoading) return <ConversationView key={memberId} member={member} />;
+  if (lookup.error && !isRefusal(lookup.error)) {
+    return (
+      <Page title="Chat">
+        <ErrorState error={lookup.error} onRetry={lookup.refetch} />
+      </Page>
+    );
+  }
   return (
-    <Page title="Chat">
-      <MemberLookupState error={lookup.error} onRetry={lookup.refetch} />
-    </Page>
+    <MissingRecordPage
+      pageTitle="Chat"
+      isLoading={!lookup.error}
+      icon={UserXIcon}
+      title="This chat isn't available"
+      message="This member can't be reached on Kithline."
+      tabName="Chats"
+    />
   );
 }

@@ -2,7 +2,11 @@ import type { Circle } from "@kithline/domain/circles/circle";
 import { circleRoutes } from "@kithline/domain/circles/routes";
 import RefreshIcon from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
+import { View } from "react-native";
+import { radius, spacing } from "core/theme/theme";
+import { createThemedStyles } from "core/theme/use-theme";
 import { useFullBrightness } from "features/exchange";
+import { Banner } from "shared/components/Banner";
 import { Button } from "shared/components/Button";
 import { DetailLine } from "shared/components/DetailLine";
 import { Panel } from "shared/components/Panel";
@@ -15,6 +19,10 @@ import { useUser } from "store/session/use-user";
 import { callRouteAndPull } from "store/sync/thunks";
 import { useAppDispatch } from "store/use-store";
 import { formatCircleSummary, getCircleKind } from "../circle-display";
+import { CircleBadge } from "./CircleRow";
+
+const BANNER_HEIGHT = 64;
+const BADGE_SIZE = 56;
 
 export function InviteLink({
   circle,
@@ -23,6 +31,7 @@ export function InviteLink({
   circle: Circle;
   inviteCode: string;
 }): ReactNode {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const isOwner = useUser().id === circle.ownerId;
@@ -43,16 +52,22 @@ export function InviteLink({
       : `People who use this code or link wait until ${isOwner ? "you admit" : "the owner admits"} them.`;
   return (
     <Column gutter gap="lg">
-      <Panel>
-        <Column>
-          <Text variant="title" align="center">
-            {circle.name}
-          </Text>
-          <Text variant="small" color="secondary" align="center">
-            {formatCircleSummary(circle)}
-          </Text>
+      <Panel isPadded={false}>
+        <Banner height={BANNER_HEIGHT} />
+        <Column gutter align="center" gap="md" style={styles.content}>
+          <Column align="center">
+            <View style={styles.badgeFrame}>
+              <CircleBadge circle={circle} size={BADGE_SIZE} />
+            </View>
+            <Text variant="title" align="center">
+              {circle.name}
+            </Text>
+            <Text variant="small" color="secondary" align="center">
+              {formatCircleSummary(circle)}
+            </Text>
+          </Column>
+          <WebLinkQrCode label="Invite QR code" code={inviteCode} size={252} />
         </Column>
-        <WebLinkQrCode label="Invite QR code" code={inviteCode} size={252} />
       </Panel>
       <Row gap="sm">
         {isOwner && (
@@ -70,3 +85,8 @@ export function InviteLink({
     </Column>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { marginTop: -BADGE_SIZE / 2 - spacing.xs, paddingBottom: spacing.lg },
+  badgeFrame: { padding: spacing.xs, borderRadius: radius.full, backgroundColor: colors.card },
+}));

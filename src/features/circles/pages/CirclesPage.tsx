@@ -79,6 +79,7 @@ export function CirclesPage(): ReactNode {
         {header}
         <EmptyState
           icon={CircleDashedIcon}
+          tone="accent"
           title="No circles yet"
           message="Create one to group your contacts or share photos and news, or discover one to join."
         />

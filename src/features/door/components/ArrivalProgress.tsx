@@ -15,7 +15,9 @@ export function ArrivalProgress({ eventId }: { eventId: string }): ReactNode {
     <Column>
       <Row gap="md" justify="space-between">
         <Text weight="medium">
-          {arrivedCount.toLocaleString()} of {issuedCount.toLocaleString()} arrived
+          {issuedCount > 0
+            ? `${arrivedCount.toLocaleString()} of ${issuedCount.toLocaleString()} arrived`
+            : "No guests yet"}
         </Text>
         <Button
           variant="link"

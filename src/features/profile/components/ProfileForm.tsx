@@ -64,7 +64,7 @@ export function ProfileForm({
         <Notice
           tone="neutral"
           icon={EyeIcon}
-          message="Your card is your name and the fields that are switched on."
+          message="Only your name is required. The switches choose what else your card shows."
         />
         <PhotoField
           person={values}

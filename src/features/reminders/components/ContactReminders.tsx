@@ -32,7 +32,7 @@ export function ContactReminders({ contact }: SlotProps["contactDetails"]): Reac
       ))}
       {reminders.length === 0 && (
         <Column gutter>
-          <Text variant="small" color="hint">
+          <Text variant="small" color="secondary">
             Nothing to follow up on.
           </Text>
         </Column>

@@ -1,6 +1,7 @@
 import BellIcon from "lucide-react-native/icons/bell";
 import PlusIcon from "lucide-react-native/icons/plus";
 import { type ReactNode, useMemo } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import type { PageProps } from "core/navigation/routes";
 import { EmptyState } from "shared/components/EmptyState";
@@ -33,9 +34,11 @@ export function RemindersPage({ route, navigation }: PageProps<"Reminders">): Re
     if (isLoading) return <SkeletonList />;
     if (reminders.length === 0) {
       return (
-        <EmptyState icon={BellIcon} title={list.emptyTitle} message={list.emptyMessage}>
-          <AddReminderButton />
-        </EmptyState>
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          <EmptyState icon={BellIcon} title={list.emptyTitle} message={list.emptyMessage}>
+            <AddReminderButton />
+          </EmptyState>
+        </ScrollView>
       );
     }
     return (
@@ -68,3 +71,5 @@ export function RemindersPage({ route, navigation }: PageProps<"Reminders">): Re
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });
