@@ -9,6 +9,7 @@ import {
 } from "redux-persist";
 import { ApiClient } from "shared/api/api-client";
 import { clockOffsetMeasured } from "./device/slice";
+import { startReachabilityListener } from "./network/listener";
 import { reachabilityChanged } from "./network/slice";
 import { startNotificationListeners } from "./reminders/listeners";
 import { refreshNotifications } from "./reminders/thunks";
@@ -46,6 +47,7 @@ export async function openStore(services: DataServices): Promise<OpenedStore> {
   });
   startLocaleListener(listeners.startListening);
   startNotificationListeners(listeners.startListening);
+  startReachabilityListener(listeners.startListening);
   startSavedListListeners(listeners.startListening);
 
   const persistConfig = {

@@ -4,7 +4,7 @@ import { postRoutes } from "@kithline/domain/circles/post-routes";
 import { circleRoutes } from "@kithline/domain/circles/routes";
 import { contactCollection } from "@kithline/domain/contacts/contact";
 import { createId } from "@kithline/domain/ids";
-import { screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import Video from "react-native-video";
 import { createMemoryServer } from "../stand-ins/memory-server";
 import { buildTestContact } from "../support/contact-records";
@@ -103,15 +103,32 @@ test("the invite link goes to the share sheet", async () => {
   );
 });
 
-test("other members' posts are shown after an offline restart", async () => {
+const STALE_NOTICE = "Offline. Showing a saved copy.";
+
+async function reopenFeedOffline() {
   const { server, services } = await openCircle();
   await screen.findByText("Ivy Chen");
-  await restartOffline(server, services);
+  const network = await restartOffline(server, services);
   await press("Circles", "tab");
   await press(/Founders/);
+  await screen.findByText(STALE_NOTICE, {}, { timeout: 10_000 });
+  return network;
+}
 
-  expect(await screen.findByText("You're offline. This is what you last saw.")).toBeTruthy();
+test("other members' posts are shown after an offline restart", async () => {
+  await reopenFeedOffline();
+
   expect(screen.getByText("Ivy Chen")).toBeTruthy();
+});
+
+test("the feed and its failed media load again when the signal returns", async () => {
+  const { restoreSignal } = await reopenFeedOffline();
+  const failedPlayer = screen.UNSAFE_getByType(Video);
+  act(() => failedPlayer.props.onError());
+  await restoreSignal();
+
+  await waitFor(() => expect(screen.queryByText(STALE_NOTICE)).not.toBeOnTheScreen());
+  expect(screen.UNSAFE_getByType(Video) === failedPlayer).toBe(false);
 });
 
 test("blocking a member removes them from the open member list", async () => {

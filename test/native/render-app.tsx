@@ -66,13 +66,25 @@ export async function renderApp(
   return { ...device, services, socket };
 }
 
-/** Starts the app again on the same device, with no connection. */
+/** Starts the app again on the same device, with no connection until `restoreSignal`. */
 export async function restartOffline(server: MemoryServer, services: AppServices) {
   const rejectRequest = () => Promise.reject(new Error("The test network is offline"));
   screen.unmount();
   await flushUpdates();
   const transport = { sendRequest: rejectRequest, sendUpload: rejectRequest };
-  await renderApp(server, undefined, { ...services, transport });
+  const { socket } = await renderApp(server, undefined, {
+    storage: services.storage,
+    tokenVault: services.tokenVault,
+    transport,
+  });
+
+  /** As after a weak signal, the socket reconnects and the system reports no change. */
+  async function restoreSignal() {
+    Object.assign(transport, server.transport);
+    act(() => void socket.emitFromServer("connect", undefined));
+    await flushUpdates();
+  }
+  return { restoreSignal };
 }
 
 /** Lets the promises and zero-delay timers behind a state change run. */

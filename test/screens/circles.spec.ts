@@ -83,6 +83,9 @@ test("a circle's feed", async ({ openApp, server }) => {
   await tap(page, "Close viewer");
   await tap(page, "Options for the post by Ivy Chen");
   await captureWhenShown(page, "Report post", "circle-post-menu");
+  await setNetworkMode(page, "offline");
+  await page.reload();
+  await captureWhenShown(page, "Offline. Showing a saved copy.", "circle-feed-saved");
 });
 
 test("a circle without a connection", async ({ openApp, server }) => {

@@ -7,6 +7,7 @@ import { radius } from "core/theme/theme";
 import { createThemedStyles } from "core/theme/use-theme";
 import { Icon } from "shared/components/Icon";
 import { Touchable } from "shared/components/Touchable";
+import { useReloadKey } from "../hooks/use-reload-key";
 import type { MediaItem } from "../media-item";
 import { MediaViewer } from "./MediaViewer";
 import { UploadStatus } from "./UploadStatus";
@@ -29,6 +30,7 @@ export function MediaTile({
 }: MediaTileProps): ReactNode {
   const styles = useStyles();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const { reloadKey, markFailed } = useReloadKey();
   const isVideo = media.mediaType === "video";
 
   return (
@@ -40,15 +42,21 @@ export function MediaTile({
         onLongPress={onLongPress}
       >
         {isVideo ? (
-          <VideoPoster key={media.mediaUrl} url={media.mediaUrl} />
+          <VideoPoster
+            key={`${media.mediaUrl}/${reloadKey}`}
+            url={media.mediaUrl}
+            onError={markFailed}
+          />
         ) : (
           <>
             <Icon icon={ImageIcon} size={32} color="hint" />
             <Image
+              key={reloadKey}
               accessibilityLabel=""
               source={getThumbnailUrl(media.mediaUrl)}
               recyclingKey={media.mediaUrl}
               style={StyleSheet.absoluteFill}
+              onError={markFailed}
             />
           </>
         )}

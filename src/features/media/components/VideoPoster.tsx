@@ -14,7 +14,7 @@ const ANDROID_BUFFER_CONFIG: BufferConfig = {
 };
 
 /** A paused player draws the first frame, so the server needs no video decoder. */
-export function VideoPoster({ url }: { url: string }): ReactNode {
+export function VideoPoster({ url, onError }: { url: string; onError: () => void }): ReactNode {
   return (
     <>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.frame]}>
@@ -28,6 +28,7 @@ export function VideoPoster({ url }: { url: string }): ReactNode {
           preventsDisplaySleepDuringVideoPlayback={false}
           resizeMode="cover"
           style={styles.video}
+          onError={onError}
         />
       </View>
       <View aria-hidden style={styles.playButton}>

@@ -10,13 +10,13 @@ import type { SavedListResult } from "../hooks/use-saved-list";
 /** Goes above a list, and appears when the items on screen could not be refreshed. */
 export function StaleListNotice({ list: { query, items } }: { list: SavedListResult }): ReactNode {
   if (!items || !query.isError || query.isFetchNextPageError) return null;
-  const cause = isOfflineError(query.error) ? "You're offline" : "Couldn't refresh";
+  const cause = isOfflineError(query.error) ? "Offline" : "Couldn't refresh";
   return (
     <Column gutter style={styles.notice}>
       <Notice
         tone="neutral"
         icon={CloudOffIcon}
-        message={`${cause}. This is what you last saw.`}
+        message={`${cause}. Showing a saved copy.`}
         action={{ label: "Retry", onPress: () => void query.refetch() }}
       />
     </Column>
