@@ -1,18 +1,16 @@
-import { eventRoutes } from "@kithline/domain/events/routes";
-import { LIMITS } from "@kithline/domain/limits";
 import type { Card } from "@kithline/domain/profile/card";
 import LockIcon from "lucide-react-native/icons/lock";
 import UsersIcon from "lucide-react-native/icons/users";
 import { type ReactNode, useEffect } from "react";
-import { SavedListFooter, StaleListNotice, useSavedList } from "features/saved-lists";
+import { SavedListFooter, StaleListNotice } from "features/saved-lists";
 import { EmptyState } from "shared/components/EmptyState";
 import { loadNextPage } from "shared/components/PagedListFooter";
 import { Text } from "shared/components/Text";
 import { formatHeadline } from "shared/utils/format";
-import { usePagedRouteQuery } from "store/sync/use-route-query";
 import { useAppSelector } from "store/use-store";
 import { describeAttendeeCount } from "../event-display";
 import { selectHeldTicket } from "../event-selectors";
+import { useAttendees } from "../hooks/use-attendees";
 import { AttendeeRow } from "./AttendeeRow";
 import { CircleAction } from "./CircleAction";
 import { EventTabList } from "./EventTabList";
@@ -25,12 +23,10 @@ function getSearchText(card: Card): string {
 }
 
 function AttendeeList({ event, header }: EventTabProps): ReactNode {
-  const input = { id: event.id, limit: LIMITS.pageSize };
-  const query = usePagedRouteQuery(eventRoutes.listAttendees, input);
-  const attendees = useSavedList("attendees", event.id, query);
+  const attendees = useAttendees(event.id);
   const cards = attendees.items ?? NO_CARDS;
   // Sorting and searching need the whole list.
-  useEffect(() => loadNextPage(query), [query]);
+  useEffect(() => loadNextPage(attendees.query), [attendees.query]);
 
   const footer = (
     <SavedListFooter list={attendees}>

@@ -126,7 +126,9 @@ export function EventCodeSheet(props: EventCodeSheetProps): ReactNode {
         icon={isExpired ? TimerOffIcon : TicketXIcon}
         tone="amber"
         title={isExpired ? "Code expired" : "Not a valid ticket"}
-        message={isExpired ? "Ask the organizer for a new code or a ticket." : query.error.message}
+        message={
+          isExpired ? "Check the code, or ask the organizer for a new one." : query.error.message
+        }
       />
     );
   }
