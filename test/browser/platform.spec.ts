@@ -12,6 +12,19 @@ test("Escape closes a sheet whose input has focus", async ({ openApp, server }) 
   await expect(getControl(page, "Close scanner")).toBeVisible();
 });
 
+test("a sheet that focuses its input as it opens rests on the bottom edge", async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp(await server.createMember());
+  await tap(page, "Add reminder");
+  const saveButton = getControl(page, "Save");
+  await saveButton.hover();
+
+  const { y, height } = (await saveButton.boundingBox())!;
+  expect(page.viewportSize()!.height - y - height).toBeCloseTo(16, -1);
+});
+
 test("Settings opens the server's privacy page", async ({ openApp, server }) => {
   const page = await openApp(await server.createMember({ name: "Ana Reyes" }));
   const openedUrls = await recordOpenedUrls(page);
