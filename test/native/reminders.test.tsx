@@ -92,3 +92,27 @@ test("Done on a circle's reminder logs a call with whom I have not spoken to lon
 
   expect(listEntries()).toMatchObject([{ contactId: ben.id, kind: "call" }]);
 });
+
+test("the next reminder on Home names its contact", async () => {
+  await openHome();
+  await press(/Send the proposal/);
+  await press("Snooze");
+  await press("1 day");
+
+  expect(
+    await screen.findByText(/^Next: Tomorrow .* · Send the proposal · Ivy Chen$/),
+  ).toBeTruthy();
+});
+
+test("a first goal is set from Home", async () => {
+  const server = createMemoryServer();
+  const session = server.saveMember({ name: "Ana Reyes" });
+  const ivy = buildTestContact({ ownerId: session.user.id, name: "Ivy Chen" });
+  server.putRecords(ivy.ownerId, contactCollection, [ivy]);
+  await renderApp(server, session);
+  await press(/Set your first goal/);
+  await press(/Ivy Chen/);
+  await press("Save");
+
+  expect(await screen.findByText(/of 1 on track$/)).toBeTruthy();
+});

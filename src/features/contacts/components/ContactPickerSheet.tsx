@@ -1,4 +1,5 @@
 import { type Contact, contactCollection } from "@kithline/domain/contacts/contact";
+import UsersIcon from "lucide-react-native/icons/users";
 import { type ReactNode, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
@@ -6,6 +7,7 @@ import { useDrawer } from "core/drawer/use-drawer";
 import { spacing } from "core/theme/theme";
 import { Badge } from "shared/components/Badge";
 import { Button } from "shared/components/Button";
+import { EmptyState } from "shared/components/EmptyState";
 import { PersonRow } from "shared/components/PersonRow";
 import { SearchableList } from "shared/components/SearchableList";
 import { SearchField } from "shared/components/SearchField";
@@ -68,11 +70,22 @@ export function ContactPickerSheet({
     onPick(pickedContacts);
   }
 
+  if (!isLoading && contacts.length === 0) {
+    return (
+      <Sheet title={title}>
+        <EmptyState
+          icon={UsersIcon}
+          title={allContacts.length > 0 ? "Nobody to choose here" : "No contacts yet"}
+          message="Scan a code or add someone from the Contacts tab."
+        />
+        <Button variant="secondary" label="OK" onPress={closeDrawer} />
+      </Sheet>
+    );
+  }
+
   const emptyMessage = (
     <Text variant="small" color="secondary" align="center">
-      {search.query
-        ? "No contacts match that search."
-        : "No contacts to choose from yet. Scan a code or add someone from the Contacts tab."}
+      No contacts match that search.
     </Text>
   );
 

@@ -1,4 +1,5 @@
 import type { Reminder } from "@kithline/domain/reminders/reminder";
+import { joinNonEmpty } from "@kithline/domain/text";
 import BellIcon from "lucide-react-native/icons/bell";
 import CheckIcon from "lucide-react-native/icons/check";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
@@ -60,8 +61,10 @@ function DueRows({ reminders, totalCount, now }: AgendaSection & { now: DateTime
 }
 
 function NextReminderText({ reminder, now }: { reminder: Reminder; now: DateTime }): ReactNode {
-  const { title } = useReminderSubject(reminder, now);
-  return `Next: ${formatDayAndTime(getAlertTime(reminder), now)} · ${title}`;
+  const { title, subtitle } = useReminderSubject(reminder, now);
+  const time = formatDayAndTime(getAlertTime(reminder), now);
+  // The title of a goal's reminder already names its person or circle.
+  return joinNonEmpty([`Next: ${time}`, title, !reminder.goalId && subtitle], " · ");
 }
 
 export function HomeReminders(): ReactNode {
