@@ -1,3 +1,4 @@
+import { contactCollection } from "@kithline/domain/contacts/contact";
 import { createCodeExpiredError } from "@kithline/domain/errors";
 import { createEvent } from "@kithline/domain/events/commands";
 import { eventCollection } from "@kithline/domain/events/event";
@@ -6,6 +7,7 @@ import { ticketCollection } from "@kithline/domain/events/ticket";
 import { createId } from "@kithline/domain/ids";
 import { screen, waitFor } from "@testing-library/react-native";
 import { createMemoryServer } from "../stand-ins/memory-server";
+import { buildTestContact } from "../support/contact-records";
 import { buildPeriod } from "../support/event-actions";
 import { press, renderApp, restartOffline, typeInto } from "./render-app";
 
@@ -91,24 +93,60 @@ test("a refused join code stays in the form for correction", async () => {
   expect(screen.getByDisplayValue("E-7HK4-PX2M-9QWD-5RTB")).toBeTruthy();
 });
 
-test("a single link ticket can be shared from its toast", async () => {
+async function openOwnEvent(ticketFields = [], contactFields = []) {
   const server = createMemoryServer();
   const session = server.saveMember({ name: "Ana Reyes" });
-  const event = { id: createId(), title: "Dinner", ...buildPeriod(-1) };
-  await server.applyCommand(createEvent, event, session.user.id);
-  const [savedEvent] = server.listRecords(session.user.id, eventCollection);
-  server.putRecords(session.user.id, eventCollection, [
-    { ...savedEvent, joinCode: "E7HK4PX2M9QWD5RTB" },
-  ]);
-  server.setHandler(eventRoutes.issueTickets, ({ id: eventId, tickets: [{ id }] }, userId) => {
-    const items = [
-      { id, eventId, holderName: "Guest 1", code: "T7HK4PX2M9QWD5RTB", status: "issued" },
-    ];
-    server.putRecords(userId, ticketCollection, items);
+  const ownerId = session.user.id;
+  const eventId = createId();
+  const buildTicket = (fields) => ({
+    id: createId(),
+    eventId,
+    holderName: "Guest 1",
+    code: "T7HK4PX2M9QWD5RTB",
+    status: "issued",
+    ...fields,
+  });
+  await server.applyCommand(
+    createEvent,
+    { id: eventId, title: "Dinner", ...buildPeriod(-1) },
+    ownerId,
+  );
+  const [event] = server.listRecords(ownerId, eventCollection);
+  server.putRecords(ownerId, eventCollection, [{ ...event, joinCode: "E7HK4PX2M9QWD5RTB" }]);
+  server.putRecords(ownerId, ticketCollection, ticketFields.map(buildTicket));
+  server.putRecords(
+    ownerId,
+    contactCollection,
+    contactFields.map((fields) => buildTestContact({ ownerId, ...fields })),
+  );
+  server.setHandler(eventRoutes.issueTickets, ({ tickets }) => {
+    const items = tickets.map(({ id }) => buildTicket({ id }));
+    server.putRecords(ownerId, ticketCollection, items);
     return { items };
   });
-  const { services } = await renderApp(server, session);
+  const app = await renderApp(server, session);
   await press(/Your event/);
+  return app;
+}
+
+test("messaging ticket holders says how many it leaves out", async () => {
+  await openOwnEvent([{ holderUserId: createId() }, {}, { status: "void" }]);
+  await press("More");
+
+  expect(await screen.findByText("Leaves out 1 guest with only a link")).toBeTruthy();
+});
+
+test("a contact who claimed their ticket's link is not counted as unreachable", async () => {
+  const contactId = createId();
+  await openOwnEvent([{ contactId, holderUserId: createId() }], [{ id: contactId }]);
+  await press("More");
+  await press("Message ticket holders");
+
+  expect(await screen.findByText("1 recipient")).toBeTruthy();
+});
+
+test("a single link ticket can be shared from its toast", async () => {
+  const { services } = await openOwnEvent();
   await press("Issue tickets");
   await press(/To other guests/);
   await press("Issue");

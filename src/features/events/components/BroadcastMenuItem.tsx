@@ -8,6 +8,7 @@ import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { MenuItem } from "shared/components/MenuItem";
 import { Sheet } from "shared/components/Sheet";
+import { formatCount } from "shared/utils/format";
 import { useRecordsBy } from "store/records/use-records";
 
 const LABEL = "Message ticket holders";
@@ -16,15 +17,17 @@ const LABEL = "Message ticket holders";
 export function BroadcastMenuItem({ eventId }: { eventId: string }): ReactNode {
   const { openDrawer } = useDrawer();
   const { openPage } = useAppNavigation();
-  const tickets = useRecordsBy(ticketCollection, "eventId", eventId).filter(
-    (ticket) => isActiveTicket(ticket) && (ticket.holderUserId ?? ticket.contactId),
-  );
+  const activeTickets = useRecordsBy(ticketCollection, "eventId", eventId).filter(isActiveTicket);
+  const tickets = activeTickets.filter((ticket) => ticket.holderUserId ?? ticket.contactId);
+  const linkCount = activeTickets.length - tickets.length;
   if (tickets.length === 0) return null;
 
   function openComposer(group: readonly Ticket[]): void {
     openPage("Broadcast", {
       members: group.flatMap(({ holderUserId: id, holderName: name }) => (id ? { id, name } : [])),
-      contactIds: group.flatMap((ticket) => ticket.contactId ?? []),
+      contactIds: group.flatMap(({ holderUserId, contactId }) =>
+        holderUserId ? [] : (contactId ?? []),
+      ),
     });
   }
 
@@ -50,5 +53,15 @@ export function BroadcastMenuItem({ eventId }: { eventId: string }): ReactNode {
     );
   }
 
-  return <MenuItem icon={MegaphoneIcon} tone="violet" label={LABEL} onPress={chooseRecipients} />;
+  return (
+    <MenuItem
+      icon={MegaphoneIcon}
+      tone="violet"
+      label={LABEL}
+      description={
+        linkCount > 0 ? `Leaves out ${formatCount(linkCount, "guest")} with only a link` : undefined
+      }
+      onPress={chooseRecipients}
+    />
+  );
 }
