@@ -24,7 +24,7 @@ const EMAIL_STATUS_LABELS = {
   failed: "Email not sent. Share the link",
 };
 
-export function formatDayAndTime(instant: string, now: DateTime): string {
+export function formatWeekdayAndTime(instant: string, now: DateTime): string {
   const dateTime = parseInstant(instant);
   const year = dateTime.year === now.year ? undefined : "numeric";
   const day = dateTime.toLocaleString({ weekday: "short", day: "numeric", month: "short", year });
@@ -33,10 +33,10 @@ export function formatDayAndTime(instant: string, now: DateTime): string {
 
 /** Formats as "Thu 21 Jan, 18:30–22:00", naming the end's day only when it differs. */
 export function formatPeriod({ startAt, endAt }: EventSummary, now: DateTime): string {
-  const start = formatDayAndTime(startAt, now);
+  const start = formatWeekdayAndTime(startAt, now);
   return parseInstant(startAt).hasSame(parseInstant(endAt), "day")
     ? `${start}–${formatTime(endAt)}`
-    : `${start} – ${formatDayAndTime(endAt, now)}`;
+    : `${start} – ${formatWeekdayAndTime(endAt, now)}`;
 }
 
 /** Formats as "On now", "Today", "Tomorrow" or "In 3 weeks", for an event that has not ended. */

@@ -21,6 +21,10 @@ export function formatTime(instant: string): string {
   return parseInstant(instant).toLocaleString(DateTime.TIME_SIMPLE);
 }
 
+export function formatDateAndTime(instant: string): string {
+  return `${formatDate(instant)}, ${formatTime(instant)}`;
+}
+
 export function formatDayAndMonth(instant: string): string {
   return parseInstant(instant).toLocaleString({ day: "numeric", month: "short" });
 }

@@ -7,7 +7,7 @@ import { useReportSheet } from "features/safety";
 import { MenuItem } from "shared/components/MenuItem";
 import { Sheet } from "shared/components/Sheet";
 import { showErrorToast, showToast } from "shared/components/Toast";
-import { formatDate, formatTime } from "shared/utils/dates";
+import { formatDateAndTime } from "shared/utils/dates";
 import type { MessageRow } from "../message-rows";
 
 export function MessageMenu({ row: { message, status } }: { row: MessageRow }): ReactNode {
@@ -22,7 +22,7 @@ export function MessageMenu({ row: { message, status } }: { row: MessageRow }): 
     <Sheet
       isList
       title={MESSAGE_KIND_LABELS[message.kind]}
-      description={`${formatDate(message.createdAt)}, ${formatTime(message.createdAt)}`}
+      description={formatDateAndTime(message.createdAt)}
     >
       {message.text !== "" && <MenuItem icon={CopyIcon} label="Copy text" onPress={copyText} />}
       {status === "received" && (

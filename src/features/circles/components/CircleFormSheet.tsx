@@ -59,6 +59,7 @@ export function CircleFormSheet({ circle, onSaved }: CircleFormSheetProps): Reac
   return (
     <Sheet title={circle ? "Edit circle" : "New circle"}>
       <TextField
+        autoFocus={!circle}
         label="Name"
         placeholder="Investors, alumni, book club"
         autoCapitalize="words"

@@ -7,7 +7,7 @@ import { useReportSheet } from "features/safety";
 import { MenuItem } from "shared/components/MenuItem";
 import { Sheet } from "shared/components/Sheet";
 import { useConfirm } from "shared/hooks/use-confirm";
-import { formatDate, formatTime } from "shared/utils/dates";
+import { formatDateAndTime } from "shared/utils/dates";
 import { useUser } from "store/session/use-user";
 import { callRouteAndPull, submitCommand } from "store/sync/thunks";
 import { useAppDispatch } from "store/use-store";
@@ -42,7 +42,7 @@ export function PostMenu({
     <Sheet
       isList
       title={isAuthor ? "Your post" : `Post by ${post.author.name}`}
-      description={`${formatDate(createdAt)}, ${formatTime(createdAt)}`}
+      description={formatDateAndTime(createdAt)}
     >
       {!isAuthor && (
         <MenuItem

@@ -30,6 +30,7 @@ export function NotesSheet({ contact }: { contact: Contact }): ReactNode {
   return (
     <Sheet title={`Notes on ${getFirstName(contact.name)}`} description="Only you can see these.">
       <TextField
+        autoFocus={contact.notes === ""}
         multiline
         isLabelHidden
         label="Notes"

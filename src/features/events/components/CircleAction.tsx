@@ -55,7 +55,7 @@ export function CircleAction({ event }: { event: EventRecord }): ReactNode {
     <Button
       variant={variant}
       icon={UsersIcon}
-      label="Join event circle"
+      label={ticket ? "Join event circle" : "Share my card with guests"}
       onPress={() => openDrawer(<JoinCircleSheet code={code} />)}
     />
   );

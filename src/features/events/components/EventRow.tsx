@@ -18,7 +18,7 @@ import { Touchable } from "shared/components/Touchable";
 import { formatInstant, parseInstant } from "shared/utils/dates";
 import { useUser } from "store/session/use-user";
 import { useAppSelector } from "store/use-store";
-import { formatCountdown, formatDayAndTime, TICKET_BADGES } from "../event-display";
+import { formatCountdown, formatWeekdayAndTime, TICKET_BADGES } from "../event-display";
 import { selectHeldTicket } from "../event-selectors";
 import { selectHasNewTicket } from "../new-tickets";
 import { EventDetails } from "./EventDetails";
@@ -62,7 +62,7 @@ export function EventRow({ event, now }: EventRowProps): ReactNode {
     <ListRow
       leading={<DateTile instant={event.startAt} tone={isOver ? "neutral" : "accent"} />}
       title={event.title}
-      subtitle={joinNonEmpty([formatDayAndTime(event.startAt, now), event.venue], "\n")}
+      subtitle={joinNonEmpty([formatWeekdayAndTime(event.startAt, now), event.venue], "\n")}
       trailing={<StatusBadge event={event} now={now} />}
       onPress={() => openPage("Event", { eventId: event.id })}
     />
