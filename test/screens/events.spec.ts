@@ -111,6 +111,8 @@ test("an invitation", async ({ openApp, server }) => {
   await tap(page, "Use Kithline in this browser", "link");
   await getControl(page, "Get ticket only").waitFor();
   await captureScreen(page, "event-invitation");
+  // Opening the ticket would otherwise save the attendees, and hide their loading and offline states.
+  await page.route(/\/attendees\?limit=3$/, (route) => route.abort());
   await tap(page, "Get ticket only");
   await getControl(page, "Ticket QR code", "img").waitFor();
   await tomas.api.call(eventRoutes.cancelEvent, { id: event.id });
