@@ -8,7 +8,7 @@ const SECTIONS = [
     heading: "What we store",
     paragraphs: [
       "This server stores your sign-in email or Apple identifier, your time zone and region, and what you add: your card, contacts, notes, history, reminders, goals, circles, posts, messages, events, tickets, photos and videos.",
-      "None of it is end-to-end encrypted, so the people who run this server can access it. Your device keeps a copy, so that the app works with no signal.",
+      "None of it is end-to-end encrypted, so the people who run this server can access it. Your device keeps a copy, so that the app works with no signal. Members who have seen your posts or your card in a circle keep those on their device for up to 30 days.",
     ],
   },
   {
