@@ -2,7 +2,7 @@ import type { Circle } from "@kithline/domain/circles/circle";
 import { circleRoutes } from "@kithline/domain/circles/routes";
 import RefreshIcon from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { radius, spacing } from "core/theme/theme";
 import { createThemedStyles } from "core/theme/use-theme";
 import { useFullBrightness } from "features/exchange";
@@ -23,6 +23,9 @@ import { CircleBadge } from "./CircleRow";
 
 const BANNER_HEIGHT = 64;
 const BADGE_SIZE = 56;
+const MAX_QR_SIZE = 252;
+// Keeps Share link in view on a short screen.
+const MAX_QR_HEIGHT_FRACTION = 0.32;
 
 export function InviteLink({
   circle,
@@ -35,6 +38,10 @@ export function InviteLink({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const isOwner = useUser().id === circle.ownerId;
+  const qrSize = Math.min(
+    MAX_QR_SIZE,
+    Math.round(useWindowDimensions().height * MAX_QR_HEIGHT_FRACTION),
+  );
   useFullBrightness();
 
   function confirmReset(): void {
@@ -66,7 +73,7 @@ export function InviteLink({
               {formatCircleSummary(circle)}
             </Text>
           </Column>
-          <WebLinkQrCode label="Invite QR code" code={inviteCode} size={252} />
+          <WebLinkQrCode label="Invite QR code" code={inviteCode} size={qrSize} />
         </Column>
       </Panel>
       <Row gap="sm">
