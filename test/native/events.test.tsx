@@ -129,6 +129,19 @@ async function openOwnEvent(ticketFields = [], contactFields = []) {
   return app;
 }
 
+test("a single link ticket can be shared from its toast", async () => {
+  const { services } = await openOwnEvent();
+  await press("Issue tickets");
+  await press(/To other guests/);
+  await press("Issue");
+  await press("Share");
+  await press("Share ticket link");
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    "https://kithline.example/t/T7HK4PX2M9QWD5RTB",
+  );
+});
+
 test("messaging ticket holders says how many it leaves out", async () => {
   await openOwnEvent([{ holderUserId: createId() }, {}, { status: "void" }]);
   await press("More");
@@ -143,17 +156,4 @@ test("a contact who claimed their ticket's link is not counted as unreachable", 
   await press("Message ticket holders");
 
   expect(await screen.findByText("1 recipient")).toBeTruthy();
-});
-
-test("a single link ticket can be shared from its toast", async () => {
-  const { services } = await openOwnEvent();
-  await press("Issue tickets");
-  await press(/To other guests/);
-  await press("Issue");
-  await press("Share");
-  await press("Share ticket link");
-
-  expect(services.sharing.shareText).toHaveBeenCalledWith(
-    "https://kithline.example/t/T7HK4PX2M9QWD5RTB",
-  );
 });

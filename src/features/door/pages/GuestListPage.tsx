@@ -1,16 +1,14 @@
-import type { Ticket } from "@kithline/domain/events/ticket";
-import type { FlashListRef } from "@shopify/flash-list";
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
 import SearchIcon from "lucide-react-native/icons/search";
 import UsersIcon from "lucide-react-native/icons/users";
-import { type ReactNode, useMemo, useRef, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import type { PageProps } from "core/navigation/routes";
 import { useEventTickets } from "features/events";
 import { EmptyState } from "shared/components/EmptyState";
-import { List } from "shared/components/List";
 import { Notice } from "shared/components/Notice";
 import { Page } from "shared/components/Page";
 import { PillTabs } from "shared/components/PillTabs";
+import { SearchableList } from "shared/components/SearchableList";
 import { SearchField } from "shared/components/SearchField";
 import { Column } from "shared/components/Stack";
 import { selectIsOnline } from "store/network/slice";
@@ -43,16 +41,10 @@ export function GuestListPage({ route }: PageProps<"GuestList">): ReactNode {
   const isOnline = useAppSelector(selectIsOnline);
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState<GuestFilter>(route.params.filter ? "issued" : "all");
-  const listRef = useRef<FlashListRef<Ticket>>(null);
   const tickets = useEventTickets(eventId);
   const guests = useMemo(() => listGuests(tickets), [tickets]);
   const matches = useMemo(() => searchGuests(guests, filter, query), [filter, guests, query]);
   if (!event) return <EventUnavailable title={TITLE} isLoading={isLoading} />;
-
-  function changeQuery(text: string): void {
-    setQuery(text);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
 
   const emptyState = query.trim() ? (
     <EmptyState
@@ -79,7 +71,7 @@ export function GuestListPage({ route }: PageProps<"GuestList">): ReactNode {
           label="Search guests"
           placeholder="Search by name"
           value={query}
-          onChangeText={changeQuery}
+          onChangeText={setQuery}
         />
         <PillTabs
           label="Guests to show"
@@ -91,14 +83,12 @@ export function GuestListPage({ route }: PageProps<"GuestList">): ReactNode {
       {matches.length === 0 ? (
         emptyState
       ) : (
-        <List
-          key={filter}
-          ref={listRef}
+        <SearchableList
+          searchText={query}
+          filterKey={filter}
           data={matches}
           keyExtractor={(ticket) => ticket.id}
           renderItem={({ item }) => <GuestRow ticket={item} />}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
     </Page>
