@@ -1,6 +1,8 @@
 import { accountRoutes } from "@kithline/domain/accounts/routes";
 import { createId } from "@kithline/domain/ids";
 import { createAppleClient } from "@kithline/server/features/accounts/apple-client";
+import { APPLE_SIGN_INS_PER_IP_ADDRESS } from "@kithline/server/features/accounts/sign-in";
+import { consumeRateLimit } from "@kithline/server/security/rate-limits";
 import { generateKeyPair } from "jose";
 import { afterAll, expect, test } from "vitest";
 import { createApiClient } from "../../dev/api-member";
@@ -104,4 +106,16 @@ test("the eleventh sign-in of one Apple account is refused, and another account'
 
   await expect(signIn(claims)).rejects.toMatchObject({ status: 429 });
   await expect(signIn({ sub: createId() })).resolves.toHaveProperty("token");
+});
+
+test("an IP address gets 5,000 sign-ins, and an invalid token uses none of them", async () => {
+  const remoteAddress = "10.0.0.7";
+  await consumeRateLimit(server.context, APPLE_SIGN_INS_PER_IP_ADDRESS, remoteAddress, 4_999);
+  const statusCodes = [];
+  for (const claims of [{ exp: 1_000 }, { sub: createId() }, { sub: createId() }]) {
+    const payload = await apple.createCredential(claims);
+    const request = { method: "POST", url: "/auth/apple", payload, remoteAddress } as const;
+    statusCodes.push((await server.app.inject(request)).statusCode);
+  }
+  expect(statusCodes).toEqual([401, 200, 429]);
 });

@@ -66,12 +66,13 @@ export async function signInWithApple(
   input: ParsedInput<typeof accountRoutes.signInWithApple>,
   ipAddress: string,
 ): Promise<Session> {
-  await consumeRateLimit(context, APPLE_SIGN_INS_PER_IP_ADDRESS, ipAddress);
   const { subject, verifiedEmail } = await context.appleClient.verifyIdentityToken(
     input.identityToken,
     input.nonce,
   );
   await consumeRateLimit(context, APPLE_SIGN_INS_PER_SUBJECT, subject);
+  // Counted last, so that one visitor cannot use up the limit of a whole venue.
+  await consumeRateLimit(context, APPLE_SIGN_INS_PER_IP_ADDRESS, ipAddress);
   const identity = {
     appleSubject: subject,
     appleRefreshToken: await fetchRefreshToken(context, input.authorizationCode),

@@ -8,7 +8,6 @@ import { sendErrorPage } from "../../pages/error-page";
 import { ICONS } from "../../pages/icons";
 import { sendPage } from "../../pages/layout";
 import { compileTemplate } from "../../pages/template";
-import { limitVisitorCodeMisses } from "../../security/code-lookup-limits";
 import { type CircleRow, circlesTable } from "./tables";
 
 interface InviteView extends CircleRow {
@@ -50,10 +49,8 @@ export function registerInvitePage(app: FastifyInstance, context: ServerContext)
   app.get<{ Params: { inviteCode: string } }>(
     "/c/:inviteCode",
     { schema: { hide: true } },
-    async ({ params, ip }, reply) => {
-      const view = await limitVisitorCodeMisses(context, ip, () =>
-        loadInviteView(context, params.inviteCode),
-      );
+    async ({ params }, reply) => {
+      const view = await loadInviteView(context, params.inviteCode);
       return sendPage(reply, { title: view.name, bodyHtml: renderInvite(view) });
     },
   );

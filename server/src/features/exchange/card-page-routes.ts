@@ -10,7 +10,6 @@ import type { ServerContext } from "../../context";
 import { convertToDomainError } from "../../http/error-responses";
 import { sendErrorPage } from "../../pages/error-page";
 import { sendPage } from "../../pages/layout";
-import { limitVisitorCodeMisses } from "../../security/code-lookup-limits";
 import { getMediaPath } from "../media/media-files";
 import { findWebCard, type WebCard } from "../profile/cards";
 import { renderCardPage } from "./card-page-view";
@@ -49,13 +48,11 @@ export async function registerCardPage(
   await app.register(formBody);
   app.setErrorHandler(sendErrorPage);
 
-  function getWebCard({ params, ip }: FastifyRequest<CardRoute>): Promise<WebCard> {
-    return limitVisitorCodeMisses(context, ip, async () => {
-      const parsedCode = parseCode(params.shareToken);
-      const webCard = parsedCode && (await findWebCard(context, parsedCode.code));
-      if (!webCard) throw createCodeExpiredError();
-      return webCard;
-    });
+  async function getWebCard({ params }: FastifyRequest<CardRoute>): Promise<WebCard> {
+    const parsedCode = parseCode(params.shareToken);
+    const webCard = parsedCode && (await findWebCard(context, parsedCode.code));
+    if (!webCard) throw createCodeExpiredError();
+    return webCard;
   }
 
   app.get<CardRoute>("/p/:shareToken", ROUTE_OPTIONS, async (request, reply) => {

@@ -10,17 +10,18 @@ import { usersTable } from "./tables";
 const MEMBERS_PER_PAGE = 30;
 const WORD_SEPARATORS = [" ", "-", "'", "(", "/"];
 
-// The hourly limit stops a burst, and the daily one a slow copy of the whole directory.
+// The hourly limit stops a burst, and the daily one a slow copy of the whole directory. A slow
+// typist sends a search for each keystroke.
 export const SEARCHES_PER_HOUR: RateLimit = {
   name: "member-searches-hourly",
-  maxCount: 300,
+  maxCount: 1_000,
   windowSeconds: 60 * 60,
   message: "You've searched a lot.",
 };
 export const SEARCHES_PER_DAY: RateLimit = {
   ...SEARCHES_PER_HOUR,
   name: "member-searches-daily",
-  maxCount: 1_000,
+  maxCount: 3_000,
   windowSeconds: 24 * 60 * 60,
 };
 
