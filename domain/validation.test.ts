@@ -54,9 +54,12 @@ test("an instant is converted to UTC", () => {
   expect(instantSchema.parse("2026-03-01T00:30:00+02:00")).toBe("2026-02-28T22:30:00.000Z");
 });
 
-test.each(["2026-02-30T00:00:00Z", "2026-03-01", "2026-03-01T09:00:00", "0000-01-01T00:00:00Z"])(
-  "%j is not an instant",
-  (text) => {
-    expect(() => instantSchema.parse(text)).toThrow("That date is not valid.");
-  },
-);
+test.each([
+  "2026-02-30T00:00:00Z",
+  "2026-03-01",
+  "2026-03-01T09:00:00",
+  "0000-01-01T00:00:00Z",
+  "1900-01-01T00:00:00+01:00",
+])("%j is not an instant", (text) => {
+  expect(() => instantSchema.parse(text)).toThrow("That date is not valid.");
+});

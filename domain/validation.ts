@@ -12,10 +12,12 @@ z.config({
 // PostgreSQL stores neither NUL nor unpaired surrogates.
 const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/u;
 
-export function createTextSchema(label: string, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
+export function createTextSchema(
+  label: string,
+  maxLength: number,
+  baseSchema: z.ZodString = z.string().trim(),
+): z.ZodString {
+  return baseSchema
     .max(maxLength, {
       error: `${label} can be at most ${formatLimit(maxLength)} characters.`,
       abort: true,
@@ -52,8 +54,8 @@ const CANONICAL_INSTANT_END = /\.\d{3}Z$/;
 
 export const instantSchema = z.iso
   .datetime({ offset: true, ...INVALID_DATE_OPTIONS })
-  .refine((text) => text >= "1900" && text < "2200", INVALID_DATE_OPTIONS)
-  .overwrite((text) => (CANONICAL_INSTANT_END.test(text) ? text : new Date(text).toISOString()));
+  .overwrite((text) => (CANONICAL_INSTANT_END.test(text) ? text : new Date(text).toISOString()))
+  .refine((text) => text >= "1900" && text < "2200", INVALID_DATE_OPTIONS);
 
 export const nameSchema = createTextSchema("Name", LIMITS.nameLength).min(1, "Enter a name.");
 

@@ -31,6 +31,11 @@ test.each(["", "@ana", "my site.com", "https://linkedin.com@example.org", "https
   },
 );
 
+test("the added scheme counts towards a link's length", () => {
+  const url = "example.com/".padEnd(2_000, "a");
+  expect(() => socialLinkInputSchema.parse({ url })).toThrow("at most 2,000 characters");
+});
+
 test("spellings of one link count once", () => {
   const links = socialLinksInputSchema.parse([
     { url: "x.com/ana" },

@@ -62,8 +62,8 @@ export function deduplicateLinks(links: readonly SocialLink[]): SocialLink[] {
 export const socialLinkInputSchema = z
   .object({
     type: z.enum(SOCIAL_LINK_TYPES).optional(),
-    url: createTextSchema("A link", LIMITS.urlLength)
-      .overwrite(completeUrl)
+    // Completed first, so that the parsed link is within the limit and parses again.
+    url: createTextSchema("A link", LIMITS.urlLength, z.string().trim().overwrite(completeUrl))
       .refine((url) => url.startsWith("https:"), { error: "Links must use https.", abort: true })
       .refine((url) => HTTPS_URL_PATTERN.test(url), "Enter a link like linkedin.com/in/you."),
   })
