@@ -10,7 +10,8 @@ import { timelineCollection, type TimelineEntry } from "../timeline/entry";
 
 function addMissingLines(storedText: string, deviceText: string, maxLength: number): string {
   if (deviceText.includes(storedText)) return deviceText;
-  const missingLines = deviceText.split("\n").filter((line) => !storedText.includes(line.trim()));
+  const storedLines = new Set(["", ...storedText.split("\n").map((line) => line.trim())]);
+  const missingLines = deviceText.split("\n").filter((line) => !storedLines.has(line.trim()));
   const text = [storedText, ...missingLines].join("\n");
   return text.length <= maxLength ? text : storedText;
 }
@@ -19,7 +20,12 @@ export function addContactEdits(stored: Contact, deviceCopy: Partial<Contact>): 
   const notes = addMissingLines(stored.notes, deviceCopy.notes ?? "", LIMITS.notesLength);
   const methods = combineContactMethods(stored, deviceCopy);
   const valueCount = Math.max(methods.otherPhones.length, methods.otherEmails.length);
-  return { ...stored, notes, ...(valueCount <= LIMITS.valuesPerField && methods) };
+  const contact = { ...stored, notes, ...(valueCount <= LIMITS.valuesPerField && methods) };
+  // A value that the owner typed must not be replaced when the linked card changes.
+  const typedFields = (deviceCopy.editedFields ?? []).filter(
+    (field) => contact[field] !== stored[field] && !stored.editedFields.includes(field),
+  );
+  return { ...contact, editedFields: [...stored.editedFields, ...typedFields] };
 }
 
 export function addEntryEdits(
