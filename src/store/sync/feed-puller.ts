@@ -107,6 +107,8 @@ export class FeedPuller {
         download = applySyncPage(download, page);
         this.partialDownload = download;
       },
+      // On a weak link, two pages at once can time out where one would not.
+      { isPrefetching: this.failureCount === 0 },
     );
 
     this.partialDownload = undefined;
