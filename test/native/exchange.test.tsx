@@ -59,6 +59,20 @@ function createMembers() {
   return { server, ana, tomas, saveContact, tomasLink: buildAppLink(tomas.user.shareToken) };
 }
 
+test("a typed code is offered again for correction", async () => {
+  const { server, ana } = createMembers();
+  await renderApp(server, ana);
+  await press("Scan");
+  await press("Enter a code");
+  await typeInto("Code", ana.user.shareToken);
+  await press("Continue");
+  await press("OK");
+
+  await press("Enter a code");
+
+  expect(screen.getByDisplayValue(ana.user.shareToken)).toBeOnTheScreen();
+});
+
 test("with no signal, someone without Kithline is shown the offline card", async () => {
   const { server, ana } = createMembers();
   const { connectivity } = await renderApp(server, ana);

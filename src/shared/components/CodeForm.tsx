@@ -6,12 +6,13 @@ import { KEYBOARDS, TextField } from "./TextField";
 
 interface CodeFormProps {
   codeSchema: z.ZodType<string, string>;
+  initialCode?: string;
   onSubmit: (code: string) => void;
 }
 
-export function CodeForm({ codeSchema, onSubmit }: CodeFormProps): ReactNode {
+export function CodeForm({ codeSchema, initialCode = "", onSubmit }: CodeFormProps): ReactNode {
   const form = useForm({
-    initialValues: { code: "" },
+    initialValues: { code: initialCode },
     schema: z.object({ code: codeSchema }),
     onSubmit: async ({ code }) => onSubmit(code),
   });
@@ -19,6 +20,7 @@ export function CodeForm({ codeSchema, onSubmit }: CodeFormProps): ReactNode {
     <>
       <TextField
         autoFocus
+        selectTextOnFocus={initialCode !== ""}
         label="Code"
         placeholder="Code or link"
         onSubmitEditing={form.submit}

@@ -9,7 +9,13 @@ const anyCodeSchema = z
   .string()
   .refine((text) => parseCode(text) !== null, "A code is a letter and four groups of four.");
 
-export function CodeEntrySheet({ onSubmit }: { onSubmit: (text: string) => void }): ReactNode {
+interface CodeEntrySheetProps {
+  /** The code that was typed last, so that a mistake in it can be corrected. */
+  initialCode: string;
+  onSubmit: (text: string) => void;
+}
+
+export function CodeEntrySheet({ initialCode, onSubmit }: CodeEntrySheetProps): ReactNode {
   const { closeDrawer } = useDrawer();
 
   function submitCode(code: string): void {
@@ -19,7 +25,7 @@ export function CodeEntrySheet({ onSubmit }: { onSubmit: (text: string) => void 
 
   return (
     <Sheet title="Enter a code" description="Type the code under their QR, or paste a link.">
-      <CodeForm codeSchema={anyCodeSchema} onSubmit={submitCode} />
+      <CodeForm codeSchema={anyCodeSchema} initialCode={initialCode} onSubmit={submitCode} />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import KeyboardIcon from "lucide-react-native/icons/keyboard";
 import XIcon from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useDrawer, useIsDrawerOpen } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { useServices } from "core/services/use-services";
@@ -42,8 +42,17 @@ export function ScannerView({
   const { openDrawer } = useDrawer();
   const isDrawerOpen = useIsDrawerOpen();
   const isFocused = useIsFocused();
-  const openCodeEntry = (): void => openDrawer(<CodeEntrySheet onSubmit={onScan} />);
+  const [typedCode, setTypedCode] = useState("");
   useKeepAwake();
+
+  function submitTypedCode(code: string): void {
+    setTypedCode(code);
+    onScan(code);
+  }
+
+  function openCodeEntry(): void {
+    openDrawer(<CodeEntrySheet initialCode={typedCode} onSubmit={submitTypedCode} />);
+  }
 
   const scanPicture = useAsyncAction(
     async () => {
