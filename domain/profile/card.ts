@@ -49,7 +49,7 @@ export type CardFields = z.output<typeof cardFieldsSchema>;
 export type Card = z.output<typeof cardSchema>;
 
 export function buildCard(
-  member: CardFields & { id: string; sharedFields: readonly ShareableField[] },
+  member: Card & { sharedFields: readonly ShareableField[] },
   access: CardAccess,
 ): Card {
   const visibleFields = member.sharedFields.filter(
@@ -57,4 +57,8 @@ export function buildCard(
   );
   const visibleValues = Object.fromEntries(visibleFields.map((field) => [field, member[field]]));
   return { ...visibleValues, id: member.id, name: member.name };
+}
+
+export function reduceToPublicCard(card: Card): Card {
+  return buildCard({ ...card, sharedFields: PUBLIC_FIELDS }, "public");
 }

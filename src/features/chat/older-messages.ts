@@ -18,9 +18,10 @@ export function loadOlderMessages(
     const source = { kind: "messages", id: conversationId } as const;
     const cursor = newerMessages[0]?.sequence ?? 1;
     const savedMessages = selectSavedList(getState(), source)?.items ?? [];
-    const savedIndex = savedMessages.findIndex(({ sequence }) => sequence === cursor - 1);
+    // Matched by id, because a restored server gives the sequences of lost messages to new ones.
+    const savedIndex = savedMessages.findIndex(({ id }) => id === newerMessages[0]?.id) + 1;
     const olderMessages =
-      savedIndex >= 0
+      savedIndex > 0 && savedIndex < savedMessages.length
         ? savedMessages.slice(savedIndex)
         : (await dispatch(callRoute(chatRoutes.listMessages, { conversationId, cursor }))).items;
 

@@ -1,14 +1,15 @@
 import { circleRoutes } from "@kithline/domain/circles/routes";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import { blockMember } from "@kithline/domain/safety/commands";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { deleteAccount, expireSession, signOut } from "store/session/thunks";
 import { putCircle } from "../../../dev/circle-actions";
 import { fetchMembers, fileNewContact, removeMember } from "../../../test/support/circle-state";
 import { createTestEvent, joinByCode, listTickets } from "../../../test/support/event-actions";
+import { startScopedDevice } from "../../../test/support/scoped-device";
 import { startSharedServer } from "../../../test/support/shared-server";
-import { startTestDevice, type TestDevice } from "../../../test/support/test-device";
-import { selectSavedList } from "./slice";
+import type { TestDevice } from "../../../test/support/test-device";
+import { selectSavedList, selectSavedMemberCard } from "./slice";
 import { saveList } from "./thunks";
 
 const DAY_MS = 24 * 3_600_000;
@@ -18,8 +19,7 @@ const omar = await server.createMember({ name: "Omar Haddad" });
 
 async function startAnasDevice() {
   const ana = await server.createMember({ name: "Ana Reyes" });
-  const device = await startTestDevice(server.url, ana);
-  onTestFinished(() => device.close());
+  const device = await startScopedDevice(server, ana);
   return { ana, device };
 }
 
@@ -66,7 +66,11 @@ test("a saved list survives an offline restart", async () => {
   await expect.poll(listNames).toEqual(["Ivy Chen", "Ana Reyes", "Omar Haddad"]);
 });
 
-test.each([["signing out", signOut], ["a 401", expireSession], ["deleting the account", deleteAccount]])("%s deletes saved lists", async (_name, thunk) => {
+test.each([
+  ["signing out", signOut],
+  ["a 401", expireSession],
+  ["deleting the account", deleteAccount],
+])("%s deletes saved lists", async (_name, thunk) => {
   const { device } = await saveCircleMembers();
   await device.store.dispatch(thunk());
 
@@ -158,4 +162,18 @@ test("past 2,000,000 characters the oldest lists are deleted", async () => {
   expect(storedKeys.map((key) => key.split("/").at(-1))).toEqual(
     circles.slice(1).map(({ id }) => id),
   );
+});
+
+test("a chat gets only the public fields of a saved card", async () => {
+  const { device, source, members } = await saveCircleMembers();
+  const member = members.find(({ userId }) => userId === omar.id);
+  const card = { ...member.card, title: "Chair", phone: "555 0100" };
+  device.store.dispatch(saveList(source, [{ ...member, card }], false));
+  expect(selectSavedMemberCard(device.store.getState(), omar.id)).toEqual({
+    id: omar.id,
+    name: "Omar Haddad",
+    title: "Chair",
+    company: null,
+    photoUrl: null,
+  });
 });

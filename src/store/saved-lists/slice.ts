@@ -1,5 +1,5 @@
-import type { Card } from "@kithline/domain/profile/card";
-import { createAction, type Reducer } from "@reduxjs/toolkit";
+import { type Card, reduceToPublicCard } from "@kithline/domain/profile/card";
+import { createAction, createSelector, type Reducer } from "@reduxjs/toolkit";
 import { sessionEnded } from "store/session/actions";
 import {
   getListKey,
@@ -34,12 +34,14 @@ function listCards(list: SavedList): readonly Card[] {
   return list.kind === "attendees" ? (list as SavedList<"attendees">).items : [];
 }
 
-/** Finds a member's card in any saved list of members or attendees. */
-export function selectSavedMemberCard(
-  state: { savedLists: SavedListsByKey },
-  memberId: string,
-): Card | undefined {
-  return Object.values(state.savedLists)
-    .flatMap(listCards)
-    .find((card) => card.id === memberId);
-}
+/** Finds a member in the saved list of any circle, and returns what a chat may show of them. */
+export const selectSavedMemberCard = createSelector(
+  (state: { savedLists: SavedListsByKey }) => state.savedLists,
+  (_state: unknown, memberId: string) => memberId,
+  (savedLists, memberId): Card | undefined => {
+    const member = Object.values(savedLists)
+      .flatMap((list) => (list.kind === "members" ? (list as SavedList<"members">).items : []))
+      .find(({ userId }) => userId === memberId);
+    return member && reduceToPublicCard(member.card);
+  },
+);

@@ -1,11 +1,13 @@
 import { eventRoutes } from "@kithline/domain/events/routes";
 import UsersIcon from "lucide-react-native/icons/users";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Avatar } from "shared/components/Avatar";
 import { IconBadge } from "shared/components/IconBadge";
 import { Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
+import { selectSavedList } from "store/saved-lists/slice";
 import { useRouteQuery } from "store/sync/use-route-query";
+import { useAppSelector } from "store/use-store";
 import { describeAttendeeCount } from "../event-display";
 import { useAttendees } from "../hooks/use-attendees";
 
@@ -16,7 +18,13 @@ const MAX_PREFETCHED_COUNT = 200;
 /** It also saves a short attendee list, for a venue with no signal. */
 export function AttendeeSummary({ eventId }: { eventId: string }): ReactNode {
   const { data } = useRouteQuery(eventRoutes.listAttendees, { id: eventId, limit: AVATAR_COUNT });
-  const attendees = useAttendees(eventId, Boolean(data && data.totalCount <= MAX_PREFETCHED_COUNT));
+  const savedList = useAppSelector((state) =>
+    selectSavedList(state, { kind: "attendees", id: eventId }),
+  );
+  // One save is enough. Following the list would download it again as each guest joins.
+  const [savedListAtMount] = useState(savedList);
+  const isShortList = data !== undefined && data.totalCount <= MAX_PREFETCHED_COUNT;
+  const attendees = useAttendees(eventId, isShortList && savedList === savedListAtMount);
   const cards = data?.items ?? attendees.items ?? [];
   const totalCount = data?.totalCount ?? (attendees.hasMore ? undefined : cards.length);
   return (

@@ -36,8 +36,8 @@ export function useSavedList<Kind extends ListKind>(
 
   // A circle's owner still sees blocked members, in order to moderate them.
   const visibleItems = useMemo(
-    () => (data && access !== "owner" ? omitBlockedItems(kind, data, blocks) : data),
-    [access, blocks, data, kind],
+    () => (data && id && access !== "owner" ? omitBlockedItems(kind, data, blocks) : data),
+    [access, blocks, data, id, kind],
   );
 
   if (isRefusal(error)) return { query, items: undefined, hasMore: false };
