@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { scheduleTask } from "shared/utils/event-loop";
 
 export type BackgroundTask<Result> = (signal: AbortSignal) => Promise<Result>;
 
@@ -17,15 +18,10 @@ export function useBackgroundTask<Result>(
 
   useEffect(() => {
     if (!task) return;
-    const controller = new AbortController();
-    const timer = setTimeout(async () => {
-      const result = await task(controller.signal);
-      if (!controller.signal.aborted) setFinished({ task, result });
+    return scheduleTask(async (signal) => {
+      const result = await task(signal);
+      if (!signal.aborted) setFinished({ task, result });
     }, delayMs);
-    return () => {
-      clearTimeout(timer);
-      controller.abort();
-    };
   }, [task, delayMs]);
 
   if (!task) return { result: undefined, isPending: false };

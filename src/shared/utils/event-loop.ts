@@ -15,3 +15,16 @@ export function createTimeSlicer(): () => Promise<void> | void {
   return () =>
     performance.now() - sliceStartTime > SLICE_DURATION_MS ? startNextSlice() : undefined;
 }
+
+/** Starts `task` after `delayMs`. The returned function cancels it, or aborts its signal. */
+export function scheduleTask(
+  task: (signal: AbortSignal) => Promise<void>,
+  delayMs: number,
+): () => void {
+  const controller = new AbortController();
+  const timer = setTimeout(() => task(controller.signal), delayMs);
+  return () => {
+    clearTimeout(timer);
+    controller.abort();
+  };
+}

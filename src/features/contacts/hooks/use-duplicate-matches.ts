@@ -1,7 +1,8 @@
 import type { Contact } from "@kithline/domain/contacts/contact";
 import type { DuplicateMatch, MatchablePerson } from "@kithline/domain/contacts/duplicates";
-import { useCallback, useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useBackgroundTask } from "shared/hooks/use-background-task";
+import { scheduleTask } from "shared/utils/event-loop";
 import { selectActiveContacts } from "store/records/selectors";
 import { findDuplicateMatches, prepareDuplicateSearch } from "store/search/duplicate-search";
 import { useUser } from "store/session/use-user";
@@ -30,9 +31,8 @@ export function useDuplicateMatches(candidate: MatchablePerson | null): Duplicat
 /** For a page that will soon have a candidate, so that its matches show before it can be saved. */
 export function useDuplicateSearchPreparation(): void {
   const contacts = useAppSelector(selectActiveContacts);
-  const task = useCallback(
-    (signal: AbortSignal) => prepareDuplicateSearch(contacts, signal),
+  useEffect(
+    () => scheduleTask((signal) => prepareDuplicateSearch(contacts, signal), PREPARATION_DELAY_MS),
     [contacts],
   );
-  useBackgroundTask(task, PREPARATION_DELAY_MS);
 }
