@@ -49,7 +49,7 @@ test("sign-in and profile setup", async ({ openApp, server }) => {
   await tap(page, /^Sign out other devices/);
   await captureScreen(page, "sign-out-other-devices");
   await tap(page, "Sign them out");
-  await getText(page, "Your other devices are signed out").waitFor();
+  await getText(page, "Your other devices are signed out.").waitFor();
   await captureScreen(page, "settings-account");
 });
 

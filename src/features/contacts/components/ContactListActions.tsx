@@ -4,10 +4,11 @@ import MergeIcon from "lucide-react-native/icons/merge";
 import TrashIcon from "lucide-react-native/icons/trash";
 import UserPlusIcon from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { spacing } from "core/theme/theme";
+import { createThemedStyles } from "core/theme/use-theme";
 import { IconButton } from "shared/components/IconButton";
 import { MenuItem } from "shared/components/MenuItem";
 import { Sheet } from "shared/components/Sheet";
@@ -15,6 +16,7 @@ import { Row } from "shared/components/Stack";
 import { AddContactSheet } from "./AddContactSheet";
 
 export function ContactListActions({ onSelect }: { onSelect: () => void }): ReactNode {
+  const styles = useStyles();
   const { openDrawer } = useDrawer();
   const { openPage } = useAppNavigation();
 
@@ -41,6 +43,7 @@ export function ContactListActions({ onSelect }: { onSelect: () => void }): Reac
 
   return (
     <Row style={styles.actions}>
+      <View style={styles.edge} />
       <IconButton
         variant="plain"
         icon={UserPlusIcon}
@@ -57,4 +60,8 @@ export function ContactListActions({ onSelect }: { onSelect: () => void }): Reac
   );
 }
 
-const styles = StyleSheet.create({ actions: { paddingRight: spacing.xs } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  actions: { paddingRight: spacing.xs },
+  // The filter chips scroll away behind this line.
+  edge: { width: 1, height: 36, backgroundColor: colors.edge },
+}));

@@ -1,4 +1,3 @@
-import { contactCollection } from "@kithline/domain/contacts/contact";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import TargetIcon from "lucide-react-native/icons/target";
 import type { ReactNode } from "react";
@@ -11,7 +10,7 @@ import { Panel } from "shared/components/Panel";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { Column } from "shared/components/Stack";
 import { Touchable } from "shared/components/Touchable";
-import { selectTable } from "store/records/selectors";
+import { selectActiveContacts } from "store/records/selectors";
 import { selectGoals } from "store/reminders/goal-selectors";
 import { selectAreRemindersLoading } from "store/reminders/selectors";
 import { useAppSelector } from "store/use-store";
@@ -22,7 +21,7 @@ import { GoalTargetSheet } from "./GoalTargetSheet";
 function FirstGoalPrompt(): ReactNode {
   const { openDrawer } = useDrawer();
   const isVisible = useAppSelector(
-    (state) => !selectAreRemindersLoading(state) && selectTable(state, contactCollection).size > 0,
+    (state) => !selectAreRemindersLoading(state) && selectActiveContacts(state).length > 0,
   );
   if (!isVisible) return null;
   return (

@@ -26,11 +26,11 @@ export function AccountSection(): ReactNode {
     confirm({
       title: "Sign out your other devices?",
       message:
-        "Every other phone and browser loses access now, and clears its copy of your data when it next connects. You stay signed in here.",
+        "Every other phone and browser is signed out now. When it next connects, it clears everything but its unsent changes. You stay signed in here.",
       confirmLabel: "Sign them out",
       async onConfirm() {
         await dispatch(callRoute(accountRoutes.signOutOtherDevices, {}));
-        showToast("Your other devices are signed out");
+        showToast("Your other devices are signed out.");
       },
     });
   }
