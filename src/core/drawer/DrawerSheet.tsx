@@ -1,20 +1,16 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
-import { Keyboard, Platform, Pressable, StyleSheet, View, type ViewProps } from "react-native";
+import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fixedColors, radius, spacing } from "core/theme/theme";
 import { createThemedStyles } from "core/theme/use-theme";
+import { CLIPPING_STYLE, SHEET_CLIPPING_PROPS } from "./clipping";
 import { subscribeToDismissKey } from "./dismiss-key";
 import { DrawerScrollView } from "./DrawerScrollView";
 
 // Most of the movement comes first, so that the content is readable after a frame or two.
 const ANIMATION = { duration: 200, easing: Easing.out(Easing.exp) };
-
-// To reveal a field that takes focus while the sheet slides in, a browser scrolls any ancestor
-// with `overflow: hidden`, and the sheet ends too high. `detached` removes the library's.
-const WEB_SHEET_PROPS = Platform.select({ web: { detached: true, enableOverDrag: false } });
-const OVERLAY_OVERFLOW = Platform.select({ web: "clip", default: "hidden" }) as "hidden";
 
 interface DrawerSheetProps {
   isClosing: boolean;
@@ -81,7 +77,7 @@ export function DrawerSheet({
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         onClose={onClosed}
-        {...WEB_SHEET_PROPS}
+        {...SHEET_CLIPPING_PROPS}
       >
         <DrawerScrollView>{children}</DrawerScrollView>
       </BottomSheet>
@@ -109,7 +105,7 @@ export function buildInertProps(isInert: boolean): ViewProps & { inert: boolean 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  overlay: { ...StyleSheet.absoluteFill, overflow: OVERLAY_OVERFLOW },
+  overlay: { ...StyleSheet.absoluteFill, ...CLIPPING_STYLE },
   untouchable: { pointerEvents: "none" },
   scrim: { backgroundColor: fixedColors.scrim },
   background: {

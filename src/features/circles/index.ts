@@ -1,5 +1,4 @@
 export { CircleRow } from "./components/CircleRow";
-export { ExpandableText } from "./components/ExpandableText";
 export { useCircleNotices } from "./hooks/use-circle-notices";
 export { useCircles } from "./hooks/use-circles";
 export { useJoinedCircle } from "./hooks/use-joined-circle";

@@ -19,27 +19,34 @@ export interface SelectProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A labelled single choice, as chips that wrap. */
-export function ChipSelect<Value>({
+/** A single choice, as chips that wrap. `label` is for screen readers. */
+export function ChipGroup<Value>({
   label,
   options,
   value,
   onChange,
 }: SelectProps<Value>): ReactNode {
   return (
+    <Row wrap role="radiogroup" aria-label={label} style={styles.options}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** A `ChipGroup` under its visible label. */
+export function ChipSelect<Value>(props: SelectProps<Value>): ReactNode {
+  return (
     <View>
-      <FieldLabel label={label} />
-      <Row wrap role="radiogroup" aria-label={label} style={styles.options}>
-        {options.map((option) => (
-          <Chip
-            key={option.label}
-            label={option.label}
-            icon={option.icon}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </Row>
+      <FieldLabel label={props.label} />
+      <ChipGroup {...props} />
     </View>
   );
 }

@@ -2,9 +2,10 @@ import { conversationCollection } from "@kithline/domain/chat/conversation";
 import type { Card } from "@kithline/domain/profile/card";
 import MessageSquareIcon from "lucide-react-native/icons/message-square";
 import { type ReactNode, type Ref, useMemo } from "react";
-import { FlatList, ScrollView, StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { spacing } from "core/theme/theme";
 import { EmptyState } from "shared/components/EmptyState";
+import { FillScrollView } from "shared/components/FillScrollView";
 import { Notice } from "shared/components/Notice";
 import { Skeleton } from "shared/components/Skeleton";
 import { Column } from "shared/components/Stack";
@@ -72,14 +73,14 @@ export function MessageList({ conversationId, member, ref }: MessageListProps): 
 
   if (rows.length === 0) {
     return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
+      <FillScrollView>
         <EmptyState
           icon={MessageSquareIcon}
           tone="blue"
           title={`Say hello to ${getFirstName(member.name)}`}
           message="A chat shows them your name, role and photo. It never shares more of your card."
         />
-      </ScrollView>
+      </FillScrollView>
     );
   }
   return (
@@ -105,6 +106,5 @@ export function MessageList({ conversationId, member, ref }: MessageListProps): 
 
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.xs },
-  emptyContent: { flexGrow: 1 },
   olderStatus: { paddingVertical: spacing.sm },
 });

@@ -5,11 +5,12 @@ import MessagesSquareIcon from "lucide-react-native/icons/messages-square";
 import SearchIcon from "lucide-react-native/icons/search";
 import SquarePenIcon from "lucide-react-native/icons/square-pen";
 import { type ReactNode, useMemo, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { layout, spacing } from "core/theme/theme";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
+import { FillScrollView } from "shared/components/FillScrollView";
 import { IconButton } from "shared/components/IconButton";
 import { List } from "shared/components/List";
 import { SearchField } from "shared/components/SearchField";
@@ -43,7 +44,7 @@ export function ChatsPage(): ReactNode {
   if (isLoading) return <SkeletonList />;
   if (chats.length === 0) {
     return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
+      <FillScrollView>
         <EmptyState
           icon={MessagesSquareIcon}
           tone="blue"
@@ -60,7 +61,7 @@ export function ChatsPage(): ReactNode {
             />
           </Column>
         </EmptyState>
-      </ScrollView>
+      </FillScrollView>
     );
   }
   return (
@@ -109,6 +110,5 @@ export function ChatsPage(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  emptyContent: { flexGrow: 1 },
   toolbar: { paddingBottom: spacing.sm },
 });

@@ -6,6 +6,7 @@ import TicketIcon from "lucide-react-native/icons/ticket";
 import type { ReactNode } from "react";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
+import { ExpandableText } from "shared/components/ExpandableText";
 import { Notice } from "shared/components/Notice";
 import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
@@ -13,7 +14,6 @@ import { useAppSelector } from "store/use-store";
 import { formatCircleSummary } from "../circle-display";
 import { selectFiledContactsByCircleId } from "../filing";
 import { CircleBadge } from "./CircleRow";
-import { ExpandableText } from "./ExpandableText";
 
 export function CircleHeader({ circle }: { circle: Circle }): ReactNode {
   const { id: circleId, eventId, isDetached } = circle;

@@ -6,9 +6,9 @@ import { useDrawer } from "core/drawer/use-drawer";
 import { layout, spacing } from "core/theme/theme";
 import { MediaTile } from "features/media";
 import { Avatar } from "shared/components/Avatar";
+import { ExpandableText } from "shared/components/ExpandableText";
 import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
-import { ExpandableText } from "./ExpandableText";
 import { PostMenu } from "./PostMenu";
 import { RowIconButton } from "./RowIconButton";
 

@@ -5,10 +5,10 @@ import CircleDashedIcon from "lucide-react-native/icons/circle-dashed";
 import CompassIcon from "lucide-react-native/icons/compass";
 import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
+import { FillScrollView } from "shared/components/FillScrollView";
 import { ExpandablePanel } from "shared/components/ExpandablePanel";
 import { Icon } from "shared/components/Icon";
 import { List } from "shared/components/List";
@@ -75,7 +75,7 @@ export function CirclesPage(): ReactNode {
   );
   if (circles.length === 0 && !isLoading) {
     return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
+      <FillScrollView>
         {header}
         <EmptyState
           icon={CircleDashedIcon}
@@ -83,7 +83,7 @@ export function CirclesPage(): ReactNode {
           title="No circles yet"
           message="Create one to group your contacts or share photos and news, or discover one to join."
         />
-      </ScrollView>
+      </FillScrollView>
     );
   }
   return (
@@ -100,5 +100,3 @@ export function CirclesPage(): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

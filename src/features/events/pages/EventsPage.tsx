@@ -2,12 +2,13 @@ import { eventCollection } from "@kithline/domain/events/event";
 import PlusIcon from "lucide-react-native/icons/plus";
 import TicketIcon from "lucide-react-native/icons/ticket";
 import { type ReactNode, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { spacing } from "core/theme/theme";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
+import { FillScrollView } from "shared/components/FillScrollView";
 import { List } from "shared/components/List";
 import { PillTabs } from "shared/components/PillTabs";
 import { SkeletonList } from "shared/components/Skeleton";
@@ -64,11 +65,11 @@ export function EventsPage(): ReactNode {
   function renderList(): ReactNode {
     if (events.length === 0 && !isLoading) {
       return (
-        <ScrollView contentContainerStyle={styles.emptyContent}>
+        <FillScrollView>
           <EmptyState icon={TicketIcon} tone="violet" {...EMPTY_TEXTS[period]}>
             {period === "upcoming" && joinButton}
           </EmptyState>
-        </ScrollView>
+        </FillScrollView>
       );
     }
     return (
@@ -103,6 +104,5 @@ export function EventsPage(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  emptyContent: { flexGrow: 1 },
   footer: { paddingVertical: spacing.sm },
 });

@@ -1,10 +1,10 @@
 import PlusIcon from "lucide-react-native/icons/plus";
 import TargetIcon from "lucide-react-native/icons/target";
 import { type ReactNode, useMemo } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Button } from "shared/components/Button";
 import { EmptyState } from "shared/components/EmptyState";
+import { FillScrollView } from "shared/components/FillScrollView";
 import { IconButton } from "shared/components/IconButton";
 import { List } from "shared/components/List";
 import { Page } from "shared/components/Page";
@@ -33,7 +33,7 @@ export function GoalsPage(): ReactNode {
     if (isLoading) return <SkeletonList />;
     if (goals.length === 0) {
       return (
-        <ScrollView contentContainerStyle={styles.emptyContent}>
+        <FillScrollView>
           <EmptyState
             icon={TargetIcon}
             tone="violet"
@@ -42,7 +42,7 @@ export function GoalsPage(): ReactNode {
           >
             <Button icon={PlusIcon} label="Set goal" onPress={addGoal} />
           </EmptyState>
-        </ScrollView>
+        </FillScrollView>
       );
     }
     return (
@@ -70,5 +70,3 @@ export function GoalsPage(): ReactNode {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

@@ -1,10 +1,10 @@
 import BellIcon from "lucide-react-native/icons/bell";
 import PlusIcon from "lucide-react-native/icons/plus";
 import { type ReactNode, useMemo } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 import { useDrawer } from "core/drawer/use-drawer";
 import type { PageProps } from "core/navigation/routes";
 import { EmptyState } from "shared/components/EmptyState";
+import { FillScrollView } from "shared/components/FillScrollView";
 import { IconButton } from "shared/components/IconButton";
 import { List } from "shared/components/List";
 import { Page } from "shared/components/Page";
@@ -34,11 +34,11 @@ export function RemindersPage({ route, navigation }: PageProps<"Reminders">): Re
     if (isLoading) return <SkeletonList />;
     if (reminders.length === 0) {
       return (
-        <ScrollView contentContainerStyle={styles.emptyContent}>
+        <FillScrollView>
           <EmptyState icon={BellIcon} title={list.emptyTitle} message={list.emptyMessage}>
             <AddReminderButton />
           </EmptyState>
-        </ScrollView>
+        </FillScrollView>
       );
     }
     return (
@@ -71,5 +71,3 @@ export function RemindersPage({ route, navigation }: PageProps<"Reminders">): Re
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

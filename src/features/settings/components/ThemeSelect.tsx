@@ -4,10 +4,9 @@ import MoonIcon from "lucide-react-native/icons/moon";
 import SmartphoneIcon from "lucide-react-native/icons/smartphone";
 import SunIcon from "lucide-react-native/icons/sun";
 import type { ReactNode } from "react";
-import { Chip } from "shared/components/Chip";
-import type { SelectOption } from "shared/components/ChipSelect";
+import { ChipGroup, type SelectOption } from "shared/components/ChipSelect";
 import { SectionHeading } from "shared/components/SectionHeading";
-import { Row } from "shared/components/Stack";
+import { Column } from "shared/components/Stack";
 import { showErrorToast } from "shared/components/Toast";
 import { useUser } from "store/session/use-user";
 import { submitCommand } from "store/sync/thunks";
@@ -30,17 +29,14 @@ export function ThemeSelect(): ReactNode {
   return (
     <>
       <SectionHeading title="Theme" />
-      <Row gutter wrap gap="sm" role="radiogroup" aria-label="Theme">
-        {THEME_OPTIONS.map(({ value, label, icon }) => (
-          <Chip
-            key={value}
-            label={label}
-            icon={icon}
-            isSelected={value === user.themePref}
-            onPress={() => saveTheme(value)}
-          />
-        ))}
-      </Row>
+      <Column gutter>
+        <ChipGroup
+          label="Theme"
+          options={THEME_OPTIONS}
+          value={user.themePref}
+          onChange={saveTheme}
+        />
+      </Column>
     </>
   );
 }
