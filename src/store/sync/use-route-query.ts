@@ -1,28 +1,45 @@
 import type { Page } from "@kithline/domain/api/pagination";
 import type { Route, RouteInput, RouteResponse } from "@kithline/domain/api/route";
 import {
+  type FetchQueryOptions,
   type InfiniteData,
   skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import type { AppDispatch } from "store/types";
 import { useAppDispatch } from "store/use-store";
 import { callRoute } from "./thunks";
 
 type PageItem<R> = RouteResponse<R> extends Page<infer Item> ? Item : never;
+
+function buildRouteQuery<R extends Route>(
+  dispatch: AppDispatch,
+  route: R,
+  input: RouteInput<R> | null,
+): FetchQueryOptions<RouteResponse<R>> {
+  return {
+    queryKey: [route.path, input],
+    queryFn: input ? ({ signal }) => dispatch(callRoute(route, input, signal)) : skipToken,
+  };
+}
 
 /** Reads data that belongs to others. The query key is `[route.path, input]`; `null` disables it. */
 export function useRouteQuery<R extends Route>(
   route: R,
   input: RouteInput<R> | null,
 ): UseQueryResult<RouteResponse<R>> {
+  return useQuery(buildRouteQuery(useAppDispatch(), route, input));
+}
+
+/** Returns a function that starts a `useRouteQuery` request before its component has rendered. */
+export function useRoutePrefetch<R extends Route>(route: R): (input: RouteInput<R>) => void {
   const dispatch = useAppDispatch();
-  return useQuery({
-    queryKey: [route.path, input],
-    queryFn: input ? ({ signal }) => dispatch(callRoute(route, input, signal)) : skipToken,
-  });
+  const queryClient = useQueryClient();
+  return (input) => void queryClient.prefetchQuery(buildRouteQuery(dispatch, route, input));
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {

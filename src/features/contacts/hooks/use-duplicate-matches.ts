@@ -9,8 +9,8 @@ import { useUser } from "store/session/use-user";
 import { useAppSelector } from "store/use-store";
 
 const NO_MATCHES: DuplicateMatch<Contact>[] = [];
-// Leaves the thread to the page that is opening.
-const PREPARATION_DELAY_MS = 100;
+// Leaves the thread to the page or sheet that is opening.
+const SEARCH_DELAY_MS = 100;
 
 /**
  * Returns the contacts who may be `candidate`, strongest match first. The search runs after the
@@ -25,14 +25,14 @@ export function useDuplicateMatches(candidate: MatchablePerson | null): Duplicat
     if (!person) return null;
     return (signal: AbortSignal) => findDuplicateMatches(contacts, person, region, signal);
   }, [candidateJson, contacts, region]);
-  return useBackgroundTask(task).result ?? NO_MATCHES;
+  return useBackgroundTask(task, SEARCH_DELAY_MS).result ?? NO_MATCHES;
 }
 
 /** For a page that will soon have a candidate, so that its matches show before it can be saved. */
 export function useDuplicateSearchPreparation(): void {
   const contacts = useAppSelector(selectActiveContacts);
   useEffect(
-    () => scheduleTask((signal) => prepareDuplicateSearch(contacts, signal), PREPARATION_DELAY_MS),
+    () => scheduleTask((signal) => prepareDuplicateSearch(contacts, signal), SEARCH_DELAY_MS),
     [contacts],
   );
 }
