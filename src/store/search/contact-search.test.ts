@@ -65,6 +65,17 @@ test.each([
   expect(explainMatch(rene, [entry], parseQuery(text))?.field).toBe(field);
 });
 
+test.each([
+  [["r", "re", "rene", "rene p", "rene pilot"]],
+  [["c", "che", "ch", "i"]],
+  [["7", "77", "770"]],
+  [["rene chen", "rene", "chen"]],
+])("the queries %j give the same results in a row as alone", async (texts) => {
+  const { documents, find } = await createSearch();
+  const findMatches = createPrefixSearch(documents, [rene, ivy]);
+  expect(texts.map((text) => findMatches(parseQuery(text)))).toEqual(texts.map(find));
+});
+
 test.each(["rightpath", "rene chen", "reneoster", "(*"])("%s matches nobody", async (text) => {
   expect((await createSearch()).find(text)).toEqual([]);
 });
