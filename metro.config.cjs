@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
@@ -7,5 +8,7 @@ config.resolver.assetExts.push("wasm");
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+// Metro's default leaves one core idle, which is half of a two-core machine.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(availableParallelism(), 4));
 
 module.exports = config;
