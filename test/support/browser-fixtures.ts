@@ -16,6 +16,8 @@ const PHONE_OPTIONS: BrowserContextOptions = {
   locale: "en-GB",
   timezoneId: "UTC",
   reducedMotion: "reduce",
+  // Each test downloads the whole app, and compressing it on loopback only costs time.
+  extraHTTPHeaders: { "accept-encoding": "identity" },
   permissions: ["camera", "clipboard-read", "clipboard-write"],
 };
 

@@ -26,7 +26,7 @@ function findChromium() {
   return executablePath;
 }
 
-/** Launches Chromium with a fake camera that plays the Motion JPEG file at `videoPath`. */
+/** Launches Chromium with a fake camera that plays the Y4M file at `videoPath`. */
 export function launchChromium(videoPath: string) {
   return chromium.launch({
     executablePath: findChromium(),

@@ -4,8 +4,9 @@ import path from "node:path";
 import { toBuffer as renderQrCode } from "qrcode";
 import sharp from "sharp";
 
-const FRAMES_PER_SECOND = 30;
 const FRAME = { width: 600, height: 1280, channels: 3, background: "#33363B" } as const;
+// The two chroma planes of a grey YUV 4:2:0 frame.
+const CHROMA_PLANES = Buffer.alloc((FRAME.width * FRAME.height) / 2, 128);
 
 /** A picture, the text of a QR code, or `null` for nothing in view. */
 type CameraSubject = Buffer | string | null;
@@ -21,21 +22,24 @@ async function renderFrame(subject: CameraSubject) {
       },
     ]);
   }
-  return frame.jpeg({ quality: 90 }).toBuffer();
+  const lumaPlane = await frame.extractChannel("green").raw().toBuffer();
+  return Buffer.concat([Buffer.from("FRAME\n"), lumaPlane, CHROMA_PLANES]);
 }
 
-export async function createFakeCamera() {
+/** Drawing video without a GPU is slow, so tests use a low frame rate. */
+export async function createFakeCamera({ framesPerSecond = 5 } = {}) {
   const directory = await mkdtemp(path.join(tmpdir(), "kithline-camera-"));
-  const videoPath = path.join(directory, "video.mjpeg");
+  const videoPath = path.join(directory, "video.y4m");
+  const header = `YUV4MPEG2 W${FRAME.width} H${FRAME.height} F${framesPerSecond}:1 Ip A1:1 C420jpeg\n`;
 
   /** Loops through `subjects`. Chromium reads the file when a camera opens, so call this first. */
   async function showSequence(subjects: CameraSubject[], secondsEach: number) {
     const frames = await Promise.all(subjects.map(renderFrame));
     const video = frames.flatMap((frame) =>
-      new Array<Buffer>(Math.ceil(secondsEach * FRAMES_PER_SECOND)).fill(frame),
+      new Array<Buffer>(Math.ceil(secondsEach * framesPerSecond)).fill(frame),
     );
     // An open camera maps the old file into memory, so it is replaced rather than overwritten.
-    await writeFile(`${videoPath}.next`, Buffer.concat(video));
+    await writeFile(`${videoPath}.next`, [header, ...video]);
     await rename(`${videoPath}.next`, videoPath);
   }
 
