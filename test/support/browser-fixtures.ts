@@ -5,8 +5,9 @@ import {
   expect,
   type Page,
 } from "@playwright/test";
-import { getControl, signIn } from "./app-actions";
+import { getControl } from "./app-actions";
 import { installNetworkSwitch } from "./browser-network";
+import { buildSignedInStorage } from "./browser-session";
 import { launchChromium } from "./chromium";
 import { createFakeCamera, type FakeCamera } from "./fake-camera";
 import { startTestServer, type TestServer } from "./test-server";
@@ -85,6 +86,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const context = await browser.newContext({
         ...PHONE_OPTIONS,
         baseURL: server.url,
+        storageState: member && (await buildSignedInStorage(server, member.email)),
         ...options,
       });
       contexts.push(context);
@@ -92,10 +94,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await installNetworkSwitch(context);
       const page = await context.newPage();
       await page.goto("/app");
-      if (member) {
-        await signIn(page, server, member.email);
-        await getControl(page, "Home", "tab").waitFor();
-      }
+      if (member) await getControl(page, "Home", "tab").waitFor();
       return page;
     });
 
