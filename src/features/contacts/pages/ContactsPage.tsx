@@ -67,7 +67,7 @@ export function ContactsPage(): ReactNode {
           <Column fill>
             <SearchField
               label="Search contacts"
-              placeholder="Name, company or note"
+              placeholder="Name, place or note"
               value={searchText}
               onChangeText={setSearchText}
             />
