@@ -45,7 +45,6 @@ export const cardInputShape = {
 /** `id` is the member's user id. A field is absent when the viewer may not see it. */
 export const cardSchema = cardFieldsSchema.partial().extend({ id: z.string(), name: z.string() });
 
-export type CardFields = z.output<typeof cardFieldsSchema>;
 export type Card = z.output<typeof cardSchema>;
 
 export function buildCard(

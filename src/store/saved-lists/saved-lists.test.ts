@@ -177,3 +177,8 @@ test("a chat gets only the public fields of a saved card", async () => {
     photoUrl: null,
   });
 });
+
+test("a chat finds a saved attendee", async () => {
+  const { device } = await saveAttendees({ joinCircle: true });
+  expect(selectSavedMemberCard(device.store.getState(), omar.id)?.name).toBe("Omar Haddad");
+});

@@ -34,14 +34,14 @@ function listCards(list: SavedList): readonly Card[] {
   return list.kind === "attendees" ? (list as SavedList<"attendees">).items : [];
 }
 
-/** Finds a member in the saved list of any circle, and returns what a chat may show of them. */
+/** Finds a member in the saved list of any circle or event, and returns their public card. */
 export const selectSavedMemberCard = createSelector(
   (state: { savedLists: SavedListsByKey }) => state.savedLists,
   (_state: unknown, memberId: string) => memberId,
   (savedLists, memberId): Card | undefined => {
-    const member = Object.values(savedLists)
-      .flatMap((list) => (list.kind === "members" ? (list as SavedList<"members">).items : []))
-      .find(({ userId }) => userId === memberId);
-    return member && reduceToPublicCard(member.card);
+    const card = Object.values(savedLists)
+      .flatMap(listCards)
+      .find(({ id }) => id === memberId);
+    return card && reduceToPublicCard(card);
   },
 );
