@@ -10,13 +10,17 @@ const TYPING_PAUSE_MS = 300;
 /**
  * Spreads the drawing of search results over several tasks, so that none delays a keystroke. The
  * list grows by a few items per task, and stops at what fits above the keyboard until `searchText`
- * has settled.
+ * has settled. With `startsEmpty`, its first items are spread out too.
  */
-export function useGradualItems<Item>(items: readonly Item[], searchText: string): readonly Item[] {
+export function useGradualItems<Item>(
+  items: readonly Item[],
+  searchText: string,
+  { startsEmpty = false } = {},
+): readonly Item[] {
   const isTyping = useDebouncedValue(searchText, TYPING_PAUSE_MS) !== searchText;
   const maxCount = isTyping ? ITEM_COUNT_WHILE_TYPING : MOUNTED_ITEM_COUNT;
   const targetCount = Math.min(items.length, maxCount);
-  const [mountedCount, setMountedCount] = useState(targetCount);
+  const [mountedCount, setMountedCount] = useState(startsEmpty ? 0 : targetCount);
   const count = Math.min(mountedCount + ITEMS_PER_TASK, targetCount);
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import type { ImportPlan } from "@kithline/domain/transfer/import-plan";
 import { foldText } from "@kithline/domain/text";
-import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { layout } from "core/theme/theme";
 import { Button } from "shared/components/Button";
@@ -8,6 +8,8 @@ import { List } from "shared/components/List";
 import { SearchField } from "shared/components/SearchField";
 import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
+import { useDebouncedValue } from "shared/hooks/use-debounced-value";
+import { useGradualItems } from "shared/hooks/use-gradual-items";
 import { formatCount } from "shared/utils/format";
 import type { ImportSelection } from "../hooks/use-import-selection";
 import { PLAN_GROUPS, type PlanGroup, PlanSummary } from "./PlanSummary";
@@ -48,7 +50,7 @@ export function PreviewList({
   const firstFilledGroup = PLAN_GROUPS.find(({ group }) => plan[group].length > 0)?.group;
   const group = chosenGroup ?? firstFilledGroup ?? "newPeople";
   const isSearchable = group !== "problems" && plan[group].length >= MIN_SEARCHABLE_COUNT;
-  const query = useDeferredValue(isSearchable ? foldText(searchText.trim()) : "");
+  const query = useDebouncedValue(isSearchable ? foldText(searchText.trim()) : "", 0);
 
   const people = useMemo(() => {
     const groupPeople = group === "problems" ? [] : plan[group];
@@ -57,6 +59,8 @@ export function PreviewList({
       foldText(`${draft.name} ${draft.company ?? ""}`).includes(query),
     );
   }, [plan, group, query]);
+  const items: readonly PreviewItem[] = group === "problems" ? plan.problems : people;
+  const shownItems = useGradualItems(items, query, { startsEmpty: true });
   const areAllSelected = people.every((person) => selection.selectedPeople.has(person));
 
   const header = (
@@ -92,8 +96,8 @@ export function PreviewList({
   );
 
   return (
-    <List<PreviewItem>
-      data={group === "problems" ? plan.problems : people}
+    <List
+      data={shownItems}
       extraData={selection.selectedPeople}
       keyExtractor={(item) => item.location}
       getItemType={(item) => ("draft" in item ? "person" : "problem")}
