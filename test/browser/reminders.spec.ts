@@ -64,6 +64,8 @@ test("acceptance 6: snooze", async ({ openApp, server }) => {
     .poll(() => fetchReminders(ana))
     .toMatchObject([{ status: "snoozed", snoozedUntil: `${getDateDaysAgo(-1)}T16:00:00.000Z` }]);
 
+  // The rescheduling waits on a timer, which a jump would fire after the old notification's.
+  await page.clock.runFor(1_000);
   await page.clock.fastForward("29:00:00");
   await expect(getControl(page, /^Send the proposal/)).toBeVisible();
   expect(await listShownTitles()).toEqual([]);
