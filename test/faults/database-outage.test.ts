@@ -1,7 +1,7 @@
-import { contactRoutes } from "@kithline/domain/contacts/routes";
-import { createId } from "@kithline/domain/ids";
-import { profileRoutes } from "@kithline/domain/profile/routes";
-import { expect, test, vi } from "vitest";
+import { setTimeout as sleep } from "node:timers/promises";
+import { startJobRunner } from "@kithline/server/jobs/job-runner";
+import { enqueueJobs } from "@kithline/server/jobs/jobs";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { waitForJobs } from "../support/server-state";
 import { startSharedServer } from "../support/shared-server";
 
@@ -27,25 +27,27 @@ test("losing the socket adapter's connection does not shrink the pool", async ()
   await expect.poll(() => pool.totalCount - pool.idleCount).toBe(2);
 });
 
-test("jobs keep running after a connection is lost while a job's result is saved", async () => {
-  const [owner, member] = [await server.createMember(), await server.createMember()];
-  const contact = { id: createId(), name: "Ivy Chen", linkedUserId: member.id };
-  await owner.api.call(contactRoutes.createContact, contact);
-  await waitForJobs(server);
+test("jobs keep running after one job's result is lost while another's is saved", async () => {
   await pool.query(`
     CREATE SEQUENCE completions;
-    CREATE FUNCTION cut_first_completion() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
-      IF nextval('completions') = 1 THEN PERFORM pg_terminate_backend(pg_backend_pid()); END IF;
+    CREATE FUNCTION cut_first_completion() RETURNS trigger LANGUAGE plpgsql AS $$
+    DECLARE completion_number int := nextval('completions');
+    BEGIN
+      PERFORM pg_sleep(0.3);
+      IF completion_number = 1 THEN PERFORM pg_terminate_backend(pg_backend_pid()); END IF;
       RETURN OLD;
     END $$;
     CREATE TRIGGER cut BEFORE DELETE ON graphile_worker._private_jobs
       FOR EACH ROW EXECUTE FUNCTION cut_first_completion()`);
+  const job = { name: "sleep", run: vi.fn((_context, { durationMs }) => sleep(durationMs)) };
+  const runner = await startJobRunner({ ...server.context, features: [{ jobs: [job] }] });
+  onTestFinished(runner.stop);
 
-  for (const title of ["Founder", "Chair"]) {
-    await member.api.call(profileRoutes.updateProfile, { title });
-    // The pool can hand out the terminated connection once more.
-    await vi.waitFor(() => waitForJobs(server), 30_000);
-  }
+  // The short jobs' completions overlap, and the long job delays the runner's shutdown past them.
+  const payloads = [1_000, 0, 50, 50].map((durationMs) => ({ durationMs }));
+  await enqueueJobs(server.context, job, payloads);
+  // The pool can hand out the terminated connection once more.
+  await vi.waitFor(() => waitForJobs(server), 30_000);
 
-  expect(await owner.api.call(contactRoutes.getContact, contact)).toMatchObject({ title: "Chair" });
+  expect(job.run).toHaveBeenCalledTimes(payloads.length + 1);
 });

@@ -1,4 +1,4 @@
-import { EventEmitter } from "node:events";
+import { EventEmitter, once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import {
   Logger,
@@ -44,27 +44,48 @@ function buildRunnerOptions(context: ServerContext): RunnerOptions {
   };
 }
 
-/** Runs jobs until `stop`. graphile-worker exits after some database errors, and is restarted. */
-export async function startJobRunner(context: ServerContext): Promise<{ stop(): Promise<void> }> {
+interface Runner {
+  workerPoolId: string | undefined;
+  /** Resolves once the runner takes no more jobs. */
+  exit: Promise<unknown>;
+  stop(): Promise<unknown>;
+}
+
+async function startRunner(context: ServerContext): Promise<Runner> {
   const events = new EventEmitter() as WorkerEvents;
-  const options = { ...buildRunnerOptions(context), events };
-  const controller = new AbortController();
-  const { signal } = controller;
   let workerPoolId: string | undefined;
   events.on("pool:create", ({ workerPool }) => (workerPoolId = workerPool.id));
-  let runner = await run(options);
+  const shutdown = once(events, "pool:gracefulShutdown:complete");
+  const runner = await run({ ...buildRunnerOptions(context), events });
+  return {
+    workerPoolId,
+    // `runner.promise` never settles if one result fails to save while another succeeds.
+    exit: Promise.race([Promise.allSettled([runner.promise]), shutdown]),
+    // Stopping a runner that has already exited rejects.
+    stop: () => Promise.allSettled([runner.stop()]),
+  };
+}
+
+/** Runs jobs until `stop`. graphile-worker exits after some database errors, and is restarted. */
+export async function startJobRunner(context: ServerContext): Promise<{ stop(): Promise<void> }> {
+  const controller = new AbortController();
+  const { signal } = controller;
+  let runner = await startRunner(context);
 
   async function restartRunner(): Promise<void> {
+    await runner.stop();
     await sleep(RESTART_DELAY_MS, undefined, { signal });
     // The jobs that the last runner held would otherwise stay locked for four hours.
-    await context.pool.query("SELECT graphile_worker.force_unlock_workers($1)", [[workerPoolId]]);
-    runner = await run({ ...options });
+    await context.pool.query("SELECT graphile_worker.force_unlock_workers($1)", [
+      [runner.workerPoolId],
+    ]);
+    runner = await startRunner(context);
     if (signal.aborted) await runner.stop();
   }
 
   async function superviseRunner(): Promise<void> {
     while (!signal.aborted) {
-      await Promise.allSettled([runner.promise]);
+      await runner.exit;
       await restartRunner().catch((error: unknown) => {
         if (!signal.aborted) context.logger.error({ err: error }, "job runner restart failed");
       });
@@ -75,8 +96,7 @@ export async function startJobRunner(context: ServerContext): Promise<{ stop(): 
   return {
     async stop() {
       controller.abort();
-      // Stopping a runner that has already exited rejects.
-      await Promise.allSettled([runner.stop(), supervision]);
+      await Promise.all([runner.stop(), supervision]);
     },
   };
 }
