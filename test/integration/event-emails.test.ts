@@ -1,4 +1,5 @@
 import { eventRoutes } from "@kithline/domain/events/routes";
+import { profileRoutes } from "@kithline/domain/profile/routes";
 import { expect, test } from "vitest";
 import {
   createTestEvent,
@@ -41,6 +42,16 @@ test("a contact with no account is emailed the link, with the organizer's local 
   const [message] = server.inbox.listMessages(email);
   expect(message!.text).toContain(`${server.url}/t/${ticket.code}`);
   expect(message!.text).toMatch(/21 Jan 2099, 18:30\s*–\s*22:00 CET/);
+});
+
+test("the ticket's page keeps the event's time zone when the organizer travels", async () => {
+  const period = { startAt: "2099-01-21T17:30:00Z", endAt: "2099-01-21T21:00:00Z" };
+  const { organizer, ticket } = await setUpInvitation(period);
+  await organizer.api.call(profileRoutes.updateProfile, { timeZone: "America/New_York" });
+
+  const response = await fetch(`${server.url}/t/${ticket.code}`);
+
+  expect(await response.text()).toMatch(/18:30\s*–\s*22:00 CET/);
 });
 
 test("a new venue is emailed to every holder, and a new description is not", async () => {

@@ -9,8 +9,6 @@ import { type EventRow, eventsTable, ticketsTable } from "./tables";
 
 export interface EventWithOrganizer extends EventRow {
   organizerName: string;
-  /** The organizer's time zone, in which emails and web pages give the event's times. */
-  timeZone: string;
 }
 
 export const isActiveTicketRow = sql`${ticketsTable.status} <> 'void'`;
@@ -23,9 +21,8 @@ export function findEvents(
   { db }: ServerContext,
   condition: SQL | undefined,
 ): Promise<EventWithOrganizer[]> {
-  const { name: organizerName, timeZone } = usersTable;
   return db
-    .select({ ...getTableColumns(eventsTable), organizerName, timeZone })
+    .select({ ...getTableColumns(eventsTable), organizerName: usersTable.name })
     .from(eventsTable)
     .innerJoin(usersTable, eq(usersTable.id, eventsTable.organizerId))
     .where(condition)

@@ -4,6 +4,7 @@ import { createNotFoundError } from "@kithline/domain/errors";
 import { cancelEvent, createEvent, updateEvent } from "@kithline/domain/events/commands";
 import { eventCollection } from "@kithline/domain/events/event";
 import { eventRoutes } from "@kithline/domain/events/routes";
+import { userCollection } from "@kithline/domain/profile/user";
 import { eq } from "drizzle-orm";
 import { handleRoute } from "../../http/route-handler";
 import { handleCommand, respondWithRecord } from "../../sync/command-handler";
@@ -30,7 +31,11 @@ const createHandler = handleCommand(createEvent, {
     if (isSaved) return event.id;
 
     const newEvent = { ...event, joinCode: generateCode("event", randomBytes) };
-    const { rowCount } = await db.insert(eventsTable).values(newEvent).onConflictDoNothing();
+    const { timeZone } = await records.getOrThrow(userCollection, event.organizerId);
+    const { rowCount } = await db
+      .insert(eventsTable)
+      .values({ ...newEvent, timeZone })
+      .onConflictDoNothing();
     // The row is skipped only when its id belongs to another member's event.
     if (rowCount === 0) throw createNotFoundError(eventCollection.label);
     records.put(eventCollection, newEvent);

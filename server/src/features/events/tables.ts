@@ -29,6 +29,8 @@ export const eventsTable = pgTable(
     joinCode: text("join_code").notNull().unique(),
     isJoinOpen: boolean("is_join_open").notNull(),
     cancelledAt: instant("cancelled_at"),
+    /** The organizer's zone at creation, in which emails and web pages give the event's times. */
+    timeZone: text("time_zone").notNull().default("UTC"),
   },
   (table) => [index().on(table.organizerId), index().on(table.endAt)],
 );
