@@ -1,3 +1,4 @@
+import { circleRoutes } from "@kithline/domain/circles/routes";
 import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import { timelineCollection, type TimelineEntry } from "@kithline/domain/timeline/entry";
@@ -5,7 +6,13 @@ import { deleteEntry } from "@kithline/domain/timeline/commands";
 import { recordSharedEventsJob } from "@kithline/server/features/events/shared-events";
 import { expect, test } from "vitest";
 import type { ApiMember } from "../../dev/api-member";
-import { buildPeriod, createTestEvent, joinByCode } from "../support/event-actions";
+import {
+  buildPeriod,
+  createTestEvent,
+  issueToNewContact,
+  joinByCode,
+  listTickets,
+} from "../support/event-actions";
 import { scanMember } from "../support/exchange-actions";
 import { readWholeFeed, waitForJobs } from "../support/server-state";
 import { startSharedServer } from "../support/shared-server";
@@ -126,4 +133,16 @@ test("the schedule does not write a deleted shared event again", async () => {
 
   await recordSharedEventsJob.run(server.context, {});
   expect(await listSharedEvents(ivy)).toEqual([]);
+});
+
+test("a removed guest can rejoin the circle only after the organizer issues a new ticket", async () => {
+  const { organizer, ivy, event } = await setUpCircle();
+  await organizer.api.call(circleRoutes.removeMember, { id: event.circleId, memberId: ivy.id });
+  await expect(joinByCode(ivy, event)).rejects.toMatchObject({ code: "removed_from_circle" });
+
+  const [ticket] = await listTickets(organizer, event);
+  await organizer.api.call(eventRoutes.voidTicket, { id: ticket!.id });
+  await issueToNewContact(organizer, event, { linkedUserId: ivy.id });
+
+  await expect(joinByCode(ivy, event)).resolves.toHaveProperty("id", event.id);
 });

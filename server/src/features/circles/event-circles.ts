@@ -4,7 +4,13 @@ import { LIMITS } from "@kithline/domain/limits";
 import type { Write } from "../../sync/write";
 import { lockCircle } from "./circle-access";
 import { deleteCircleRow, insertCircleRow, updateCircleRow } from "./circle-rows";
-import { activateMember, assertNotRemoved, endMembership, findMembership } from "./memberships";
+import {
+  activateMember,
+  assertNotRemoved,
+  deleteRemovals,
+  endMembership,
+  findMembership,
+} from "./memberships";
 
 /** An event's title can be longer than a circle's name. */
 function buildCircleName(title: string): string {
@@ -49,6 +55,17 @@ export async function addEventCircleMember(
   if (!circle) throw createNotFoundError(circleCollection.label);
   assertNotRemoved(await findMembership(write, circleId, userId));
   await activateMember(write, circle, userId);
+}
+
+/** Lets those of `userIds` whom the organizer removed join again. It adds nobody. */
+export async function allowEventCircleRejoin(
+  write: Write,
+  circleId: string,
+  userIds: readonly string[],
+): Promise<void> {
+  if (userIds.length === 0) return;
+  await lockCircle(write, circleId);
+  await deleteRemovals(write, circleId, userIds);
 }
 
 /** The guest may join again later. It does nothing for the organizer or for a non-member. */

@@ -3,6 +3,7 @@ import { createConflictError, DomainError } from "@kithline/domain/errors";
 import { formatLimit, LIMITS } from "@kithline/domain/limits";
 import { and, eq, type SQL } from "drizzle-orm";
 import type { ServerContext } from "../../context";
+import { equalsAny } from "../../db/columns";
 import type { Write } from "../../sync/write";
 import { advanceMembersVersion, recordMemberChange } from "./circle-changes";
 import { deleteDetachedCircle, detachCircle } from "./detached-circles";
@@ -97,4 +98,14 @@ export async function endMembership(
 /** Keeps a non-member out until the owner invites them. */
 export function saveRemoval(write: Write, circleId: string, userId: string): Promise<void> {
   return saveMemberships(write, circleId, [userId], { status: "removed", wasRemoved: true });
+}
+
+export async function deleteRemovals(
+  { db }: Write,
+  circleId: string,
+  userIds: readonly string[],
+): Promise<void> {
+  const members = circleMembersTable;
+  const isRemoved = and(eq(members.circleId, circleId), eq(members.status, "removed"));
+  await db.delete(members).where(and(isRemoved, equalsAny(members.userId, userIds)));
 }

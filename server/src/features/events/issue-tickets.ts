@@ -12,6 +12,7 @@ import type { Card } from "@kithline/domain/profile/card";
 import { and, eq, or } from "drizzle-orm";
 import { equalsAny } from "../../db/columns";
 import type { Write } from "../../sync/write";
+import { allowEventCircleRejoin } from "../circles/event-circles";
 import { loadCards } from "../profile/cards";
 import { assertCapacityFor, isActiveTicketRow } from "./event-access";
 import { type EventRow, type TicketRow, ticketsTable } from "./tables";
@@ -126,5 +127,7 @@ export async function issueTickets(
   await assertCapacityFor(write, event, newRows.length);
   await insertTicketRows(write, event, newRows);
   await enqueueTicketEmails(write, newRows);
+  const holderIds = newRows.flatMap((row) => row.holderUserId ?? []);
+  await allowEventCircleRejoin(write, event.circleId, holderIds);
   return tickets;
 }

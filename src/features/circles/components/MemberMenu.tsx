@@ -39,7 +39,9 @@ export function MemberMenu({
   function confirmRemoval(): void {
     confirm({
       title: `Remove ${name}?`,
-      message: `They lose the feed at once, and can't come back${circle.eventId ? ". Their ticket stays valid" : " unless you invite them"}.`,
+      message: circle.eventId
+        ? "They lose the feed at once. Their ticket stays valid, but they can't rejoin unless you void it and issue them a new one."
+        : "They lose the feed at once, and can't come back unless you invite them.",
       confirmLabel: "Remove",
       onConfirm: () =>
         dispatch(callRouteAndPull(circleRoutes.removeMember, { id: circle.id, memberId })),
