@@ -4,10 +4,11 @@ import type { FastifyInstance } from "fastify";
 import { WEB_APP_DIRECTORY } from "../paths";
 
 export const WEB_APP_PATH = "/app";
+export const hasWebApp = existsSync(WEB_APP_DIRECTORY);
 
 /** Serves the web build when there is one. The API works without it. */
 export async function registerWebApp(app: FastifyInstance): Promise<void> {
-  if (!existsSync(WEB_APP_DIRECTORY)) return;
+  if (!hasWebApp) return;
   app.get("/", { schema: { hide: true } }, (_request, reply) => reply.redirect(WEB_APP_PATH));
 
   await app.register(

@@ -1,10 +1,6 @@
-import { existsSync } from "node:fs";
 import { buildLaunchLink, buildWebLink } from "@kithline/domain/codes/codes";
-import { WEB_APP_PATH } from "../http/web-app";
-import { WEB_APP_DIRECTORY } from "../paths";
+import { hasWebApp, WEB_APP_PATH } from "../http/web-app";
 import { compileTemplate } from "./template";
-
-const hasWebApp = existsSync(WEB_APP_DIRECTORY);
 
 interface LinksView {
   launchUrl: string;

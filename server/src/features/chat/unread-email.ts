@@ -4,7 +4,7 @@ import { unionAll } from "drizzle-orm/pg-core";
 import { DateTime } from "luxon";
 import type { Config } from "../../config";
 import type { ServerContext } from "../../context";
-import { WEB_APP_PATH } from "../../http/web-app";
+import { hasWebApp, WEB_APP_PATH } from "../../http/web-app";
 import type { Job } from "../../jobs/jobs";
 import { isRecipientRejection, type MailMessage } from "../../mail/mailer";
 import { circleMembersTable } from "../circles/tables";
@@ -99,7 +99,9 @@ function buildEmail(config: Config, summary: UnreadSummary): MailMessage {
   );
   const paragraphs = [
     `You have ${items} on Kithline.`,
-    `Open the app to catch up, or use your browser:\n${config.PUBLIC_URL}${WEB_APP_PATH}`,
+    hasWebApp
+      ? `Open the app to catch up, or use your browser:\n${config.PUBLIC_URL}${WEB_APP_PATH}`
+      : "Open the app to catch up.",
     `We send this at most once a day. Turn it off in Settings, or here:\n${buildUnsubscribeUrl(config, summary.userId)}`,
   ];
   return { to: summary.email, subject: `${items} on Kithline`, text: paragraphs.join("\n\n") };
