@@ -5,7 +5,7 @@ import { and, eq, max, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import { equalsAny } from "../../db/columns";
 import { definePreparedQuery } from "../../db/database";
-import { selectJsonRows } from "../../db/json-rows";
+import { selectJsonRows, serializeJsonRows } from "../../db/json-rows";
 import { getUserRoom } from "../../sockets/rooms";
 import type { Write } from "../../sync/write";
 import { presentMessage } from "./messages";
@@ -67,7 +67,9 @@ async function startConversations({ db }: Write, rows: readonly MessageRow[]): P
       { conversationId, userId: recipientId, otherUserId: senderId, readSequence: 0 },
     ]);
   if (participants.length === 0) return;
-  await getInsertParticipantsQuery(db).execute({ rows: JSON.stringify(participants) });
+  await getInsertParticipantsQuery(db).execute({
+    rows: serializeJsonRows(participantsTable, participants),
+  });
 }
 
 function emitMessageEvents({ sockets, config }: ServerContext, row: MessageRow): void {
@@ -98,7 +100,7 @@ export async function insertMessages(
   if (messages.length === 0) return [];
   const rows = await assignSequences(write, senderId, messages);
   await startConversations(write, rows);
-  await getInsertMessagesQuery(write.db).execute({ rows: JSON.stringify(rows) });
+  await getInsertMessagesQuery(write.db).execute({ rows: serializeJsonRows(messagesTable, rows) });
 
   const recipientIds = rows.map((row) => row.recipientId);
   await logSentMessages(await write.lockRecords(senderId), recipientIds);

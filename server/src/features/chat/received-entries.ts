@@ -7,7 +7,7 @@ import { timelineCollection } from "@kithline/domain/timeline/entry";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import { equalsAny } from "../../db/columns";
 import { definePreparedQuery } from "../../db/database";
-import { selectJsonRows } from "../../db/json-rows";
+import { selectJsonRows, serializeJsonRows } from "../../db/json-rows";
 import type { Write } from "../../sync/write";
 import { contactAliasesTable, contactsTable } from "../contacts/tables";
 import { usersTable } from "../profile/tables";
@@ -73,7 +73,9 @@ export async function logReceivedMessages(
     );
   if (entries.length === 0) return;
 
-  const insertedRows = await getInsertEntriesQuery(db).execute({ rows: JSON.stringify(entries) });
+  const insertedRows = await getInsertEntriesQuery(db).execute({
+    rows: serializeJsonRows(timelineEntriesTable, entries),
+  });
   for (const { id, ownerId } of insertedRows)
     write.markChanged([ownerId], timelineCollection, [id]);
 }

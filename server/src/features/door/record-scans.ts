@@ -5,7 +5,7 @@ import { deduplicateBy } from "@kithline/domain/objects";
 import { and, eq } from "drizzle-orm";
 import { equalsAny } from "../../db/columns";
 import { definePreparedQuery } from "../../db/database";
-import { selectJsonRows } from "../../db/json-rows";
+import { selectJsonRows, serializeJsonRows } from "../../db/json-rows";
 import type { Write } from "../../sync/write";
 import { type EventRow, type TicketRow, ticketsTable } from "../events/tables";
 import { saveCheckInTimes } from "./check-in-times";
@@ -77,7 +77,7 @@ async function saveNewScans(
       undoneAt: null,
     });
   }
-  await getInsertScansQuery(write.db).execute({ rows: JSON.stringify(rows) });
+  await getInsertScansQuery(write.db).execute({ rows: serializeJsonRows(ticketScansTable, rows) });
   await saveCheckInTimes(write, event.organizerId, changedTickets);
   return rows;
 }

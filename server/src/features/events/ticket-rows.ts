@@ -5,7 +5,7 @@ import { eventCollection } from "@kithline/domain/events/event";
 import { ticketCollection } from "@kithline/domain/events/ticket";
 import { and, eq, type SQL } from "drizzle-orm";
 import { definePreparedQuery } from "../../db/database";
-import { selectJsonRows } from "../../db/json-rows";
+import { selectJsonRows, serializeJsonRows } from "../../db/json-rows";
 import type { Write } from "../../sync/write";
 import { type EventRow, type TicketRow, ticketsTable } from "./tables";
 import { markTicketsChanged } from "./ticket-repository";
@@ -52,7 +52,7 @@ export async function insertTicketRows(
   rows: readonly TicketRow[],
 ): Promise<void> {
   const query = getInsertTicketsQuery(write.db);
-  const { rowCount } = await query.execute({ rows: JSON.stringify(rows) });
+  const { rowCount } = await query.execute({ rows: serializeJsonRows(ticketsTable, rows) });
   // A row is skipped only when its id belongs to a ticket of another event.
   if (rowCount !== rows.length) throw createNotFoundError(ticketCollection.label);
   markHoldersChanged(write, event, rows);
