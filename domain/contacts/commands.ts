@@ -7,9 +7,11 @@ import { timelineCollection } from "../timeline/entry";
 import { findContact, getContactOrThrow } from "./aliases";
 import { connectMember } from "./connect-member";
 import { buildContact, type Contact, contactCollection, listEmails, listPhones } from "./contact";
-import { markEditedFields } from "./linking";
+import { addCardValues, markEditedFields } from "./linking";
 import { addMissingDetails, mergeContactRecords } from "./merge";
 import { type ContactPatch, contactRoutes } from "./routes";
+
+const SAME_MEETING_WINDOW_MS = 12 * 60 * 60 * 1000;
 
 /** `context` is the card of `linkedUserId`, when the contact is added from a list of members. */
 export const createContact = defineCommand({
@@ -33,7 +35,7 @@ export const createContact = defineCommand({
 export const updateContact = defineCommand({
   name: "updateContact",
   route: contactRoutes.updateContact,
-  async apply(records, { id, ...patch }) {
+  async apply(records, { id, keepCardValues, ...patch }) {
     const contact = await getContactOrThrow(records, id);
     const fields = await resolvePatch(records, contact.id, patch);
     // The author of a patch under an alias saw only the retired record, not these values.
@@ -41,8 +43,14 @@ export const updateContact = defineCommand({
       records.put(contactCollection, addMissingDetails(contact, fields));
       return contact.id;
     }
-    const updatedContact = applyPatch(contact, fields);
-    records.put(contactCollection, markEditedFields(contact, updatedContact));
+    const patchedContact = applyPatch(contact, fields);
+    const updatedContact = markEditedFields(
+      contact,
+      keepCardValues && contact.linkedUserId
+        ? addCardValues(patchedContact, contact)
+        : patchedContact,
+    );
+    records.put(contactCollection, updatedContact);
     if (patch.connectedAt !== undefined || patch.place !== undefined) {
       await updateOriginEntry(records, updatedContact);
     }
@@ -80,11 +88,16 @@ async function resolvePatch(
   return resolvedPatch;
 }
 
+/** An origin that moves to an earlier day leaves the first scan behind, as an entry of its own. */
 async function updateOriginEntry(records: RecordTransaction, contact: Contact): Promise<void> {
   if (!contact.originEntryId) return;
   const entry = await records.get(timelineCollection, contact.originEntryId);
   if (!entry) return;
-  records.put(timelineCollection, { ...entry, at: contact.connectedAt, place: contact.place });
+  if (Date.parse(entry.at) - Date.parse(contact.connectedAt) > SAME_MEETING_WINDOW_MS) {
+    records.put(contactCollection, { ...contact, originEntryId: null });
+  } else {
+    records.put(timelineCollection, { ...entry, at: contact.connectedAt, place: contact.place });
+  }
 }
 
 function listTypedValues(patch: ContactPatch): (string | null | undefined)[] {

@@ -2,8 +2,7 @@ import type { Card } from "../profile/card";
 import type { RecordTransaction } from "../sync/record-transaction";
 import { addContactAlias, findContact } from "./aliases";
 import { buildContact, type Contact, contactCollection } from "./contact";
-import { combineContactMethods } from "./contact-methods";
-import { createDifferentMembersError, followCard, linkToCard } from "./linking";
+import { addCardValues, createDifferentMembersError, followCard, linkToCard } from "./linking";
 import { mergeContactRecords } from "./merge";
 
 export interface MemberConnection {
@@ -31,9 +30,8 @@ export async function connectMember(
 
 /** Applies a card that was just handed over, which also restores a deleted contact. */
 export function receiveCard(contact: Contact, card: Card): Contact {
-  const followedContact = followCard(contact, card);
-  // A phone or email that the owner typed stays first, and must not hide the card's own.
-  return { ...followedContact, ...combineContactMethods(followedContact, card), deletedAt: null };
+  // A phone, email or link that the owner typed stays first, and must not hide the card's own.
+  return { ...addCardValues(followCard(contact, card), card), deletedAt: null };
 }
 
 async function resolveExistingContact(

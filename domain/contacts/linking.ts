@@ -33,14 +33,23 @@ export function followCard(contact: Contact, card: Card): Contact {
   return applyPatch(contact, { ...cardValues, linkedUserId: card.id, cardRole });
 }
 
-/** Links a contact that the owner made earlier. The owner's values stay, with the card's beside. */
-export function linkToCard(contact: Contact, card: Card): Contact {
+/** Adds the card's phones, emails and links after the contact's own. */
+export function addCardValues(contact: Contact, card: Card): Contact {
   const links = deduplicateLinks([...contact.socialLinks, ...(card.socialLinks ?? [])]);
-  const combinedContact: Contact = {
+  return {
     ...contact,
     ...combineContactMethods(contact, card),
     socialLinks: links.slice(0, LIMITS.valuesPerField),
   };
+}
+
+export function hasAllCardValues(contact: Contact, card: Card): boolean {
+  return dequal(addCardValues(contact, card), contact);
+}
+
+/** Links a contact that the owner made earlier. The owner's values stay, with the card's beside. */
+export function linkToCard(contact: Contact, card: Card): Contact {
+  const combinedContact = addCardValues(contact, card);
   const editedFields = FOLLOWED_FIELDS.filter(
     (field) => hasValue(combinedContact[field]) && !dequal(combinedContact[field], card[field]),
   );

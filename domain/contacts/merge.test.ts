@@ -30,6 +30,17 @@ test("a merge takes its origin from the earlier connection", () => {
   expect(combine({ place: "Office" }, origin)).toMatchObject(origin);
 });
 
+test.each([
+  ["scan", { source: "qr", originEntryId: "scan" }],
+  ["event", { source: "event" }],
+])("a merge does not give the earlier connection the place of a later %s", (_kind, fields) => {
+  const merged = combine(
+    { connectedAt: "2020-01-01T00:00:00.000Z" },
+    { ...fields, place: "Summit" },
+  );
+  expect(merged).toMatchObject({ place: null, notes: "Also met at: Summit" });
+});
+
 test("a merge keeps both notes, followed by the values that it displaced", () => {
   const merged = combine(
     { name: "Ben Adler", title: "Partner", bio: "Invests.", notes: "First" },

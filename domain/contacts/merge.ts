@@ -24,7 +24,9 @@ export function combineContacts(primary: Contact, duplicate: Contact): Contact {
   const [earlier, later] =
     duplicate.connectedAt < primary.connectedAt ? [duplicate, primary] : [primary, duplicate];
   const linked = duplicate.linkedUserId ? duplicate : primary;
-  const placeOwner = earlier.place ? earlier : later;
+  // The place of a later scan or event belongs to that day, not to the earlier connection.
+  const isLaterPlaceDated = later.originEntryId !== null || later.source === "event";
+  const placeOwner = earlier.place || isLaterPlaceDated ? earlier : later;
   const introducerId = [earlier.introducedById, later.introducedById].find(
     (id) => id && id !== primary.id && id !== duplicate.id,
   );

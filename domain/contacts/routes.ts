@@ -66,7 +66,12 @@ export const contactRoutes = {
     ...contactResource,
     method: "PATCH",
     summary: "Change fields of a contact",
-    body: contactPatchSchema,
+    body: contactPatchSchema.extend({
+      keepCardValues: z
+        .boolean()
+        .optional()
+        .describe("Keeps a linked contact's phones, emails and links beside those in this patch"),
+    }),
     response: contactSchema,
   },
   deleteContact: { ...contactResource, method: "DELETE", summary: "Soft-delete a contact" },

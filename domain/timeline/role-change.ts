@@ -21,13 +21,21 @@ function isValueReplaced(before: Contact["cardRole"], after: Contact["cardRole"]
   );
 }
 
-/** Updates a linked contact from the member's changed card, and logs a new title or company. */
-export async function applyCardUpdate(
+/** Updates a linked contact from the member's changed card. */
+export function applyCardUpdate(
   records: RecordTransaction,
   contact: Contact,
   card: Card,
 ): Promise<void> {
-  const updatedContact = followCard(contact, card);
+  return saveCardUpdate(records, contact, followCard(contact, card));
+}
+
+/** Replaces `contact` with `updatedContact`, and logs a new title or company on its card. */
+export async function saveCardUpdate(
+  records: RecordTransaction,
+  contact: Contact,
+  updatedContact: Contact,
+): Promise<void> {
   records.put(contactCollection, updatedContact);
 
   const newRole = formatRole(updatedContact.cardRole);

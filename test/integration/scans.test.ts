@@ -106,6 +106,39 @@ test("a waiting scan survives a restart and is dated when it was scanned", async
   ]);
 });
 
+test("an email typed on a waiting scan does not replace the card's", async () => {
+  const { device, scan } = await scanOffline();
+  const patch = { id: scan.contactId, email: "ben@home.example", keepCardValues: true };
+  await device.submit(updateContact, patch);
+
+  device.setNetworkMode("online");
+  await device.waitUntilSynced();
+
+  expect(await listContacts(ana)).toMatchObject([
+    { email: "ben@home.example", otherEmails: ["ben@adler.example"] },
+  ]);
+});
+
+test("backdating the connection leaves the scan on its own day and place", async () => {
+  const { contact } = await scanMember(ana, ben, { at: SCANNED_AT, place: "Hall 2" });
+  const origin = { connectedAt: "2015-09-01T09:00:00.000Z", place: "University" };
+
+  await ana.api.call(contactRoutes.updateContact, { id: contact!.id, ...origin });
+
+  expect(await listInteractions(ana)).toMatchObject([{ at: SCANNED_AT, place: "Hall 2" }]);
+  expect(await listContacts(ana)).toMatchObject([
+    { ...origin, originEntryId: null, lastSpokeAt: SCANNED_AT },
+  ]);
+});
+
+test("correcting where we met corrects the first scan too", async () => {
+  const { contact } = await scanMember(ana, ben, { at: SCANNED_AT, place: "Hall 2" });
+
+  await ana.api.call(contactRoutes.updateContact, { id: contact!.id, place: "Hall 3" });
+
+  expect(await listInteractions(ana)).toMatchObject([{ at: SCANNED_AT, place: "Hall 3" }]);
+});
+
 test("finishing an expired scan keeps its id, date, note and the writes queued behind it", async () => {
   const { device, scan, replacedEntryId } = await expireWaitingScan();
 

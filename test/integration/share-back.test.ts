@@ -107,6 +107,17 @@ test("a share-back completes a contact from Discover without a suggestion", asyn
   expect(await listContacts(ben)).toMatchObject([{ email: ANA_EMAIL, phone: null }]);
 });
 
+test("a share-back adds the card's email after one that I typed", async () => {
+  const { id } = await addAnaFromDiscover();
+  await ben.api.call(contactRoutes.updateContact, { id, email: "guess@fieldnote.example" });
+
+  await shareBack();
+
+  expect(await listContacts(ben)).toMatchObject([
+    { email: "guess@fieldnote.example", otherEmails: [ANA_EMAIL] },
+  ]);
+});
+
 test("members who scan each other at once are left with no suggestions", async () => {
   await Promise.all([
     scanMember(ana, ben, { shareBack: true }),

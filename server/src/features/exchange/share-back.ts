@@ -1,6 +1,7 @@
+import { receiveCard } from "@kithline/domain/contacts/connect-member";
 import { contactCollection } from "@kithline/domain/contacts/contact";
 import { suggestionCollection } from "@kithline/domain/exchange/suggestion";
-import { applyCardUpdate } from "@kithline/domain/timeline/role-change";
+import { saveCardUpdate } from "@kithline/domain/timeline/role-change";
 import type { Write } from "../../sync/write";
 import { grantCardAccess, loadCards } from "../profile/cards";
 import { suggestionsTable } from "./tables";
@@ -17,7 +18,7 @@ export async function shareCardBack(
   if (contact && !contact.deletedAt) {
     const cards = await loadCards({ ...write, userId: recipientId }, [senderId], "granted");
     const card = cards.get(senderId);
-    if (card) await applyCardUpdate(records, contact, card);
+    if (card) await saveCardUpdate(records, contact, receiveCard(contact, card));
     return;
   }
   const [suggestion] = await write.db

@@ -30,7 +30,9 @@ function EditContactForm({ contact }: { contact: Contact }): ReactNode {
     async onSubmit(fields) {
       const patch = pickChangedFields(original, fields);
       if (Object.keys(patch).length > 0) {
-        await dispatch(submitCommand(updateContact, { ...patch, id: original.id }));
+        // A waiting scan may link this contact before the patch arrives, to a card not yet seen.
+        const keepCardValues = original.linkedUserId === null;
+        await dispatch(submitCommand(updateContact, { ...patch, id: original.id, keepCardValues }));
       }
       goBack();
     },
