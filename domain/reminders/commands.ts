@@ -11,7 +11,10 @@ import { reminderRoutes } from "./routes";
 
 const GOAL_DERIVED_FIELDS = ["title", "dueAt", "contactId"] as const;
 
-/** A finished reminder about a person is in their timeline for as long as it stays finished. */
+/**
+ * A finished reminder about a person is in their timeline for as long as it stays finished. An
+ * entry that the owner has typed in is theirs, and is left as it is.
+ */
 async function saveReminder(
   records: RecordTransaction,
   before: Reminder,
@@ -22,6 +25,7 @@ async function saveReminder(
 
   const entryId = deriveId(after.id, "done");
   const entry = await records.get(timelineCollection, entryId);
+  if (entry && (entry.summary !== before.title || entry.place !== null)) return;
   if (after.status === "done" && after.contactId) {
     records.put(timelineCollection, {
       id: entryId,

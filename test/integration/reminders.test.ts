@@ -1,10 +1,11 @@
 import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import { saveScan } from "@kithline/domain/exchange/commands";
-import { createId } from "@kithline/domain/ids";
+import { createId, deriveId } from "@kithline/domain/ids";
 import { createReminder, updateReminder } from "@kithline/domain/reminders/commands";
 import { reminderRoutes } from "@kithline/domain/reminders/routes";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
+import { timelineRoutes } from "@kithline/domain/timeline/routes";
 import { expect, test } from "vitest";
 import { getInstantDaysAgo, putContact } from "../support/contact-records";
 import { buildScan, scanMember } from "../support/exchange-actions";
@@ -65,6 +66,21 @@ test("a finished reminder is in the contact's timeline until it is reopened", as
   await device.waitUntilSynced();
   expect(device.listRecords(timelineCollection)).toEqual([]);
 });
+
+test.each([[["pending"]], [["pending", "done"]]])(
+  "text typed in a finished reminder's entry survives the statuses %j",
+  async (statuses) => {
+    const { owner, id, patchReminder } = await createOwnerWithReminder();
+    await patchReminder({ status: "done" });
+    const entryPatch = { id: deriveId(id, "done"), summary: "They signed" };
+    await owner.api.call(timelineRoutes.updateEntry, entryPatch);
+
+    for (const status of statuses) await patchReminder({ status });
+
+    const device = await startScopedDevice(server, owner);
+    expect(device.listRecords(timelineCollection)).toMatchObject([entryPatch]);
+  },
+);
 
 test("an offline snooze does not reopen a reminder that another device finished", async () => {
   const { owner, id, patchReminder } = await createOwnerWithReminder();
