@@ -1,4 +1,5 @@
 import type { Contact } from "@kithline/domain/contacts/contact";
+import { getLastSpokeAt } from "@kithline/domain/timeline/origin";
 import type { DateTime } from "luxon";
 import { formatDay, formatTime, formatTimeAgo } from "shared/utils/dates";
 
@@ -8,6 +9,7 @@ export function formatDayAndTime(time: string | number, now: DateTime): string {
   return `${formatDay(instant, now)} at ${formatTime(instant)}`;
 }
 
-export function formatLastSpoke({ lastSpokeAt }: Contact, now: DateTime): string {
+export function formatLastSpoke(contact: Contact, now: DateTime): string {
+  const lastSpokeAt = getLastSpokeAt(contact);
   return lastSpokeAt ? `Last spoke ${formatTimeAgo(lastSpokeAt, now)}` : "No conversation yet";
 }

@@ -1,4 +1,5 @@
 import { buildContact } from "@kithline/domain/contacts/contact";
+import { getLastSpokeAt } from "@kithline/domain/timeline/origin";
 import { expect, test } from "vitest";
 import { getDayNumber } from "shared/utils/day-numbers";
 import {
@@ -85,4 +86,19 @@ test.each(["import", "event"])("a contact with source %s has not been spoken to"
     [],
   );
   expect(summarizeConversations(originItems).lastSpokeAt).toBeNull();
+});
+
+test.each([
+  ["a typed contact with a place", { source: "manual", place: "Summit", originEntryId: null }, []],
+  [
+    "a scanned contact whose source was changed",
+    { source: "event", lastSpokeAt: contact.connectedAt },
+    [entries[0]],
+  ],
+])("the timeline and the lists agree on when I last spoke to %s", (_name, fields, ownEntries) => {
+  const editedContact = { ...contact, ...fields };
+  const { lastSpokeAt } = summarizeConversations(listTimelineItems(editedContact, ownEntries));
+
+  expect(lastSpokeAt).toBe(contact.connectedAt);
+  expect(getLastSpokeAt(editedContact)).toBe(lastSpokeAt);
 });

@@ -40,8 +40,9 @@ export function listTimelineItems(
   return [...entryItems, buildConnectionItem(contact, originEntry)].sort(compareItems);
 }
 
-function isConversation({ kind, contact }: TimelineItem): boolean {
-  return kind === "connection" ? isMeetingOrigin(contact) : isConversationKind(kind);
+function isConversation({ kind, entryKind, contact }: TimelineItem): boolean {
+  if (kind === "connection" && isMeetingOrigin(contact)) return true;
+  return entryKind !== null && isConversationKind(entryKind);
 }
 
 export function buildTimelineRows(

@@ -1,5 +1,6 @@
 import type { Contact } from "@kithline/domain/contacts/contact";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
+import { getLastSpokeAt } from "@kithline/domain/timeline/origin";
 import type { DateTime } from "luxon";
 import { memo, type ReactNode } from "react";
 import { Badge } from "shared/components/Badge";
@@ -18,7 +19,7 @@ import { MatchReasonText } from "./MatchReasonText";
 const NEW_CONTACT_DAYS = 2;
 
 function ContactRecency({ contact, now }: { contact: Contact; now: DateTime }): ReactNode {
-  const { source, connectedAt, lastSpokeAt } = contact;
+  const { source, connectedAt } = contact;
   const goal = useAppSelector((state) => selectGoalForTarget(state, contact.id));
   if (goal && isGoalDue(goal, getDayNumber(now.toMillis()))) {
     return <Badge tone="amber" label="Due" />;
@@ -26,6 +27,7 @@ function ContactRecency({ contact, now }: { contact: Contact; now: DateTime }): 
   if (source !== "import" && countDaysSince(connectedAt, now) < NEW_CONTACT_DAYS) {
     return <Badge tone="accent" label="New" />;
   }
+  const lastSpokeAt = getLastSpokeAt(contact);
   if (!lastSpokeAt) return null;
   const dayCount = countDaysSince(lastSpokeAt, now);
   return (

@@ -3,6 +3,7 @@ import type { Contact } from "@kithline/domain/contacts/contact";
 import { formatGoalReminderTitle, goalCollection } from "@kithline/domain/goals/goal";
 import type { Reminder } from "@kithline/domain/reminders/reminder";
 import { joinNonEmpty } from "@kithline/domain/text";
+import { getLastSpokeAt } from "@kithline/domain/timeline/origin";
 import { createSelector } from "@reduxjs/toolkit";
 import type { DateTime } from "luxon";
 import { formatTimeAgo } from "shared/utils/dates";
@@ -28,8 +29,10 @@ const selectSuggestedContact = createSelector(
   (contacts, circle) => {
     let suggested: Contact | undefined;
     for (const contact of contacts) {
-      const isEarlier = !suggested || (contact.lastSpokeAt ?? "") < (suggested.lastSpokeAt ?? "");
-      if (isEarlier && isContactInCircle(contact, circle)) suggested = contact;
+      if (!isContactInCircle(contact, circle)) continue;
+      const isEarlier =
+        !suggested || (getLastSpokeAt(contact) ?? "") < (getLastSpokeAt(suggested) ?? "");
+      if (isEarlier) suggested = contact;
     }
     return suggested;
   },
