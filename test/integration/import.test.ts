@@ -1,4 +1,4 @@
-import { createContact, updateContact } from "@kithline/domain/contacts/commands";
+import { createContact, mergeContacts, updateContact } from "@kithline/domain/contacts/commands";
 import { contactCollection } from "@kithline/domain/contacts/contact";
 import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { buildContactDraft } from "@kithline/domain/formats/contact-draft";
@@ -72,6 +72,23 @@ test("a later Undo keeps what was added since in Recently deleted", async () => 
   expect(await listServerContacts()).toMatchObject([
     { notes: "Added later", deletedAt: expect.any(String) },
   ]);
+});
+
+test("Undo keeps an imported contact that an earlier one was merged into", async () => {
+  const { device, listServerContacts } = await startMemberDevice();
+  const duplicateId = await device.submit(createContact, {
+    id: createId(),
+    name: "Person 0",
+    notes: "Typed",
+  });
+  const { id } = await device.store.dispatch(saveImport(buildDrafts(1), "people.csv"));
+  const imported = device.listRecords(contactCollection).find(({ notes }) => notes === "")!;
+  await device.submit(mergeContacts, { id: imported.id, duplicateId });
+
+  await device.store.dispatch(undoImport(id, { isPermanent: false }));
+  await device.waitUntilSynced();
+
+  expect(await listServerContacts()).toMatchObject([{ notes: "Typed", deletedAt: null }]);
 });
 
 test("a replayed chunk does not overwrite a later edit", async () => {

@@ -1,5 +1,6 @@
 import { contactCollection } from "@kithline/domain/contacts/contact";
 import type { FieldValue } from "@kithline/domain/formats/field-value";
+import { screen } from "@testing-library/react-native";
 import { createMemoryServer } from "../stand-ins/memory-server";
 import { press, renderApp } from "./render-app";
 
@@ -25,6 +26,16 @@ test("only the people picked from the phone's contacts are imported", async () =
   await press("Import 1 contact");
 
   expect(listContacts()).toMatchObject([{ name: "Ivy Chen", source: "import" }]);
+});
+
+test("going back from the preview asks before it drops the choices", async () => {
+  await openAddressBook([[{ field: "name", text: "Ivy Chen" }]]);
+  await press(/Ivy Chen/, "checkbox");
+
+  await press("Back");
+  await press("Keep editing");
+
+  expect(await screen.findByRole("checkbox", { name: /Ivy Chen/ })).toBeChecked();
 });
 
 test("denied access to the phone's contacts offers the system settings", async () => {

@@ -1,3 +1,4 @@
+import { contactAliasCollection } from "@kithline/domain/contacts/aliases";
 import type { Contact } from "@kithline/domain/contacts/contact";
 import { deleteContacts, purgeContacts } from "@kithline/domain/contacts/deletion-commands";
 import type { ContactDraft } from "@kithline/domain/formats/contact-draft";
@@ -9,7 +10,7 @@ import { buildImportChunks, isFromImport } from "@kithline/domain/transfer/impor
 import { createSelector } from "@reduxjs/toolkit";
 import { createTimeSlicer } from "shared/utils/event-loop";
 import { type Preference, preferenceChanged } from "store/preferences/slice";
-import { selectActiveContacts } from "store/records/selectors";
+import { selectActiveContacts, selectTable } from "store/records/selectors";
 import {
   buildCommandCall,
   buildParsedCommandCall,
@@ -30,10 +31,20 @@ export const LAST_IMPORT: Preference<SavedImport | null> = {
   defaultValue: null,
 };
 
+/** Leaves out a contact that has since been linked to a member, or merged with one from elsewhere. */
 export const selectImportedContacts = createSelector(
   selectActiveContacts,
+  (state: RootState) => selectTable(state, contactAliasCollection),
   (_state: RootState, importId: string) => importId,
-  (contacts, importId): Contact[] => contacts.filter(({ id }) => isFromImport(id, importId)),
+  (contacts, aliases, importId): Contact[] => {
+    const isImported = ({ id }: { id: string }): boolean => isFromImport(id, importId);
+    return contacts.filter(
+      (contact) =>
+        isImported(contact) &&
+        !contact.linkedUserId &&
+        aliases.findBy("contactId", contact.id).every(isImported),
+    );
+  },
 );
 
 /** Saves all of `drafts` or none. Resolves when they are on the device's disk. */

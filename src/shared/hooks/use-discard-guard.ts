@@ -12,24 +12,28 @@ const DISCARD_PROMPT = {
   cancelLabel: "Keep editing",
 };
 
+/** Returns a function that asks before it calls `onDiscard`. */
+export function useDiscardPrompt(): (onDiscard: () => void) => void {
+  const confirm = useConfirm();
+  return (onDiscard) => confirm({ ...DISCARD_PROMPT, onConfirm: onDiscard });
+}
+
 /**
  * Asks before a page with unsaved changes is left, by any means. On a later step of a form, pass
  * `onBack`, which the back button and the back gesture then call instead.
  */
 export function usePageDiscardGuard(hasUnsavedChanges: boolean, onBack?: () => void): void {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useDiscardPrompt();
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
     if (onBack && BACK_ACTION_TYPES.includes(action.type)) onBack();
-    else confirm({ ...DISCARD_PROMPT, onConfirm: () => navigation.dispatch(action) });
+    else confirmDiscard(() => navigation.dispatch(action));
   });
 }
 
 /** Asks before drawer content with unsaved changes is dismissed. `closeDrawer` does not ask. */
 export function useSheetDiscardGuard(hasUnsavedChanges: boolean): void {
   const { closeDrawer } = useDrawer();
-  const confirm = useConfirm();
-  usePreventDrawerDismiss(hasUnsavedChanges, () =>
-    confirm({ ...DISCARD_PROMPT, onConfirm: closeDrawer }),
-  );
+  const confirmDiscard = useDiscardPrompt();
+  usePreventDrawerDismiss(hasUnsavedChanges, () => confirmDiscard(closeDrawer));
 }

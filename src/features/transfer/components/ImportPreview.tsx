@@ -8,6 +8,7 @@ import { Notice } from "shared/components/Notice";
 import { Page } from "shared/components/Page";
 import { SkeletonList } from "shared/components/Skeleton";
 import { useAsyncAction } from "shared/hooks/use-async-action";
+import { useDiscardPrompt, usePageDiscardGuard } from "shared/hooks/use-discard-guard";
 import { formatCount } from "shared/utils/format";
 import { useAppDispatch } from "store/use-store";
 import { useImportPlan } from "../hooks/use-import-plan";
@@ -31,6 +32,11 @@ export function ImportPreview({ chosen, onCancel, onSaved }: ImportPreviewProps)
   const [dateOrder, setDateOrder] = useState<DateOrder>();
   const { plan, ambiguousDate, isPending } = useImportPlan(source, dateOrder);
   const selection = useImportSelection(plan, chosen.selectsNewPeople);
+
+  const confirmDiscard = useDiscardPrompt();
+  const hasChoices = selection.hasChoices || source !== chosen.source || dateOrder !== undefined;
+  const cancel = (): void => (hasChoices ? confirmDiscard(onCancel) : onCancel());
+  usePageDiscardGuard(hasChoices, cancel);
 
   const saving = useAsyncAction(async () => {
     onSaved(await dispatch(saveImport(selection.listDrafts(), chosen.name)));
@@ -61,7 +67,7 @@ export function ImportPreview({ chosen, onCancel, onSaved }: ImportPreviewProps)
   return (
     <Page
       title="Preview"
-      left={<IconButton icon={ChevronLeftIcon} label="Back" onPress={onCancel} />}
+      left={<IconButton icon={ChevronLeftIcon} label="Back" onPress={cancel} />}
       footer={footer}
     >
       {plan ? (

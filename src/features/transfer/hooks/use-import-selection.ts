@@ -4,6 +4,7 @@ import { useMemo, useState } from "react";
 
 export interface ImportSelection {
   selectedPeople: ReadonlySet<ImportCandidate>;
+  hasChoices: boolean;
   setSelected: (people: readonly ImportCandidate[], isSelected: boolean) => void;
   listDrafts: () => ContactDraft[];
 }
@@ -24,6 +25,7 @@ export function useImportSelection(
 
   return {
     selectedPeople,
+    hasChoices: choices.size > 0,
     setSelected(people, isSelected) {
       const newChoices = people.map(({ location }) => [location, isSelected] as const);
       setChoices((previousChoices) => new Map([...previousChoices, ...newChoices]));
