@@ -5,9 +5,11 @@ import { createId } from "@kithline/domain/ids";
 import { profileRoutes } from "@kithline/domain/profile/routes";
 import { signInWithVerifiedEmail } from "@kithline/server/features/accounts/sign-in";
 import { afterAll, expect, test, vi } from "vitest";
+import { getDraftPreference } from "store/chat/drafts";
+import { preferenceChanged, selectPreference } from "store/preferences/slice";
 import { signOut, startSession } from "store/session/thunks";
 import { startScopedDevice } from "../support/scoped-device";
-import { startTestServer } from "../support/test-server";
+import { createUniqueEmail, startTestServer } from "../support/test-server";
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -57,6 +59,26 @@ test("another account on the device neither sees nor sends those writes", async 
 
   expect(listContactNames(device)).toEqual([]);
 });
+
+test.each([
+  ["the same account", (member) => member.email, "Half a thought"],
+  ["another account", createUniqueEmail, ""],
+])(
+  "after a 401, a chat draft is kept only for its author: %s",
+  async (_name, getEmail, expectedText) => {
+    const { member, device } = await startDeviceWithUnsentWrite();
+    const draft = getDraftPreference(createId());
+    device.store.dispatch(preferenceChanged({ key: draft.key, value: "Half a thought" }));
+    await expireSession(member, device);
+    await device.restart();
+
+    await device.store.dispatch(
+      startSession(await signInWithVerifiedEmail(server.context, getEmail(member))),
+    );
+
+    expect(selectPreference(device.store.getState(), draft)).toBe(expectedText);
+  },
+);
 
 test("sign-out leaves nothing of the account on the device", async () => {
   const { member, device } = await startDeviceWithUnsentWrite();

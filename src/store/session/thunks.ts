@@ -1,6 +1,7 @@
 import { accountRoutes, type Session } from "@kithline/domain/accounts/routes";
 import { isUploadedMediaUrl } from "@kithline/domain/media/media";
 import type { User } from "@kithline/domain/profile/user";
+import { backUpDrafts, deleteDraftBackup, restoreDrafts } from "store/chat/drafts";
 import { reachabilityChanged, uploadProgressed } from "store/network/slice";
 import { snapshotPublished } from "store/sync/slice";
 import { SyncEngine } from "store/sync/sync-engine";
@@ -36,6 +37,7 @@ export function startSession(session: Session): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     await services.tokenVault.saveToken(session.token);
     dispatch(activateSession(session));
+    await dispatch(restoreDrafts(session.user.id));
   };
 }
 
@@ -53,9 +55,12 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Handles a 401. Unsent writes stay on the device for this account's next sign-in. */
+/** Handles a 401. Unsent writes and drafts stay on the device for this account's next sign-in. */
 export function expireSession(): AppThunk<Promise<void>> {
-  return endSession("replica");
+  return async (dispatch, getState) => {
+    const user = selectUser(getState());
+    await Promise.all([user && dispatch(backUpDrafts(user.id)), dispatch(endSession("replica"))]);
+  };
 }
 
 export function signOut(): AppThunk<Promise<void>> {
@@ -67,9 +72,11 @@ export function signOut(): AppThunk<Promise<void>> {
 }
 
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api, engine }) => {
+  return async (dispatch, getState, { api, engine }) => {
+    const user = selectUser(getState());
     await api.call(accountRoutes.deleteAccount, {});
-    // The closed socket may already have expired the session, which leaves the outbox behind.
+    // The closed socket may already have expired the session, which leaves unsent text behind.
     await Promise.all([dispatch(endSession("all")), engine?.stop("all")]);
+    if (user) await dispatch(deleteDraftBackup(user.id));
   };
 }

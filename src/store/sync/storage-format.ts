@@ -2,8 +2,8 @@ import type { KeyValueStorage } from "core/services/data-services";
 
 const STORAGE_FORMAT_VERSION = 1;
 
-/** The `replica` area can be rebuilt from the server. The `outbox` area cannot. */
-export function buildKeyPrefix(userId: string, area: "replica" | "outbox"): string {
+/** The `replica` area can be rebuilt from the server. The others cannot. */
+export function buildKeyPrefix(userId: string, area: "replica" | "outbox" | "drafts"): string {
   return `kithline/v${STORAGE_FORMAT_VERSION}/${userId}/${area}/`;
 }
 

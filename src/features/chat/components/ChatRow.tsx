@@ -12,9 +12,9 @@ import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
 import { Touchable } from "shared/components/Touchable";
 import { countDaysSince, formatDay, formatTime } from "shared/utils/dates";
+import { getDraftPreference } from "store/chat/drafts";
 import type { ChatSummary } from "store/chat/selectors";
 import { usePreference } from "store/preferences/use-preference";
-import { getDraftPreference } from "../drafts";
 
 const MAX_PREVIEW_LENGTH = 120;
 

@@ -15,10 +15,11 @@ import { Column, Row } from "shared/components/Stack";
 import { TextField } from "shared/components/TextField";
 import { showErrorToast } from "shared/components/Toast";
 import { getFirstName } from "shared/utils/format";
+import { getDraftPreference } from "store/chat/drafts";
 import { usePreference } from "store/preferences/use-preference";
 import { useUser } from "store/session/use-user";
 import { useAppDispatch } from "store/use-store";
-import { getDraftPreference, sendDraft } from "../drafts";
+import { sendDraft } from "../send-draft";
 import { SendMediaSheet } from "./SendMediaSheet";
 
 export function Composer({ member, onSend }: { member: Card; onSend: () => void }): ReactNode {

@@ -1,12 +1,9 @@
 import type { Card } from "@kithline/domain/profile/card";
+import { getDraftPreference } from "store/chat/drafts";
 import { buildSendCall } from "store/chat/send-call";
-import { type Preference, preferenceChanged, selectPreference } from "store/preferences/slice";
+import { preferenceChanged, selectPreference } from "store/preferences/slice";
 import { submitCommands } from "store/sync/thunks";
 import type { AppThunk } from "store/types";
-
-export function getDraftPreference(memberId: string): Preference<string> {
-  return { key: `chatDraft/${memberId}`, defaultValue: "" };
-}
 
 /** Clears the draft first, so that a double tap sends once and typing can go on meanwhile. */
 export function sendDraft(senderId: string, recipient: Card): AppThunk<Promise<void>> {
