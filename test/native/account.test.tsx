@@ -40,6 +40,17 @@ test("a wrong code shows the server's message", async () => {
   expect(await screen.findByText("That code isn't right.")).toBeOnTheScreen();
 });
 
+test("a code that is pasted after a wrong one replaces it", async () => {
+  const server = createMemoryServer();
+  await renderApp(server);
+  await requestCode();
+  await typeInto("Six-digit code", "000000");
+
+  await typeInto("Six-digit code", `000000${server.signInCodes.get(EMAIL)}`);
+
+  expect(await screen.findByLabelText("Name")).toBeOnTheScreen();
+});
+
 testOnIos(
   "Apple's name reaches Profile setup even when the first attempt gets no response",
   async () => {

@@ -16,7 +16,10 @@ export function CodeInput({ value, onChange, onComplete }: CodeInputProps): Reac
   const styles = useStyles();
 
   function handleChangeText(text: string): void {
-    const code = text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
+    const digits = text.replace(/\D/g, "");
+    // Digits that overflow the field start a new code, as when the right one is pasted after a typo.
+    const startIndex = digits.length > SIGN_IN_CODE_LENGTH ? value.length : 0;
+    const code = digits.slice(startIndex, startIndex + SIGN_IN_CODE_LENGTH);
     onChange(code);
     if (code.length === SIGN_IN_CODE_LENGTH && code !== value) onComplete(code);
   }
@@ -29,8 +32,8 @@ export function CodeInput({ value, onChange, onComplete }: CodeInputProps): Reac
       textContentType="oneTimeCode"
       keyboardType="number-pad"
       cellCount={SIGN_IN_CODE_LENGTH}
-      // A pasted code can carry spaces, which the default length limit would count.
-      maxLength={SIGN_IN_CODE_LENGTH * 2}
+      // The default limit would cut a pasted code that has spaces or follows an earlier one.
+      maxLength={SIGN_IN_CODE_LENGTH * 3}
       value={value}
       onChangeText={handleChangeText}
       rootStyle={styles.cells}
