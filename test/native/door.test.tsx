@@ -1,6 +1,7 @@
 import { buildAppLink } from "@kithline/domain/codes/codes";
 import { ticketCollection } from "@kithline/domain/events/ticket";
 import { act, screen } from "@testing-library/react-native";
+import * as eventLoop from "shared/utils/event-loop";
 import { createMemoryServer } from "../stand-ins/memory-server";
 import { createListenerSet } from "../stand-ins/memory-services";
 import { putDoorRecords } from "../support/door-records";
@@ -68,6 +69,20 @@ test("the guest list undoes a check-in", async () => {
   await press("Undo check-in of Sofia Marin");
 
   expect(getSofiaStatus()).toBe("issued");
+});
+
+test("a double tap in the guest list leaves the guest checked in", async () => {
+  const { getSofiaStatus } = await scanFirstTicket();
+  await press("Undo");
+  await press("Scan tickets");
+  await press("Guest list");
+  // The double-tap interval never ends, however slowly this test runs.
+  jest.spyOn(eventLoop, "sleep").mockReturnValueOnce(new Promise(() => undefined));
+
+  await press("Check in Sofia Marin");
+  await press("Undo check-in of Sofia Marin");
+
+  expect(getSofiaStatus()).toBe("checked_in");
 });
 
 test("the event's page charts the arrivals", async () => {

@@ -6,6 +6,8 @@ import { PersonRow } from "shared/components/PersonRow";
 import { Text } from "shared/components/Text";
 import { showErrorToast, showToast } from "shared/components/Toast";
 import { formatTime } from "shared/utils/dates";
+import { useAsyncAction } from "shared/hooks/use-async-action";
+import { sleep } from "shared/utils/event-loop";
 import { useRecord } from "store/records/use-records";
 import { useAppDispatch } from "store/use-store";
 import { scanTicket } from "../door-thunks";
@@ -14,6 +16,7 @@ import { useUndoCheckIn } from "../hooks/use-undo-check-in";
 import { describeCheckInResult, formatConflict } from "../verdict-display";
 
 const CODE_SUFFIX_LENGTH = 4;
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 function GuestStatus({ ticket }: { ticket: Ticket }): ReactNode {
   const conflict = useRecord(conflictCollection, ticket.id);
@@ -38,19 +41,22 @@ export function GuestRow({ ticket }: { ticket: Ticket }): ReactNode {
   const undoCheckIn = useUndoCheckIn(ticket.id);
   const name = ticket.holderName;
 
-  async function checkIn(): Promise<void> {
+  const checkIn = useAsyncAction(async () => {
     const display = describeCheckInResult(await dispatch(scanTicket(ticket.eventId, ticket.code)));
     announceVerdict(display);
     if (display.isAdmission)
       showToast(`${name} checked in.`, { label: "Undo", onPress: undoCheckIn });
     else showToast(display.headline);
-  }
+    // Undo replaces this button, and stays disabled until a second tap can no longer reach it.
+    await sleep(DOUBLE_TAP_INTERVAL_MS);
+  }, showErrorToast);
 
   const action = ticket.checkedInAt ? (
     <Button
       variant="link"
       label="Undo"
       aria-label={`Undo check-in of ${name}`}
+      disabled={checkIn.isPending}
       onPress={undoCheckIn}
     />
   ) : (
@@ -59,7 +65,7 @@ export function GuestRow({ ticket }: { ticket: Ticket }): ReactNode {
       size="small"
       label="Check in"
       aria-label={`Check in ${name}`}
-      onPress={() => checkIn().catch(showErrorToast)}
+      onPress={() => checkIn.run()}
     />
   );
   return (
