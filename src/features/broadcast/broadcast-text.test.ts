@@ -3,6 +3,8 @@ import { buildBccUrl, personalizeText } from "./broadcast-text";
 
 test.each([
   ["Hi {first name}!", "Dr. Ivy Chen", "Hi Ivy!"],
+  ["Hi {first name}!", "Dr Ivy Chen", "Hi Ivy!"],
+  ["Hi {first name}!", "Chen, Ivy", "Hi Ivy!"],
   ["{First Name}, {firstname}, {first_name}", "Ivy Chen", "Ivy, Ivy, Ivy"],
   ["Hi {first name}", "$& Co", "Hi $&"],
   ["Keep {company}", "Ivy Chen", "Keep {company}"],

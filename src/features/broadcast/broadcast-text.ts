@@ -3,6 +3,10 @@ import { getFirstName } from "shared/utils/format";
 export const FIRST_NAME_PLACEHOLDER = "{first name}";
 const PLACEHOLDER_PATTERN = /\{ ?first[ _]?name ?\}/gi;
 
+export function hasNamePlaceholder(text: string): boolean {
+  return text.search(PLACEHOLDER_PATTERN) >= 0;
+}
+
 export function personalizeText(text: string, recipientName: string): string {
   // A replacement string would give "$&" in a name a special meaning.
   return text.replace(PLACEHOLDER_PATTERN, () => getFirstName(recipientName));

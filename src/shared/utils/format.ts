@@ -16,10 +16,12 @@ export function formatHeadline(person: { title?: string | null; company?: string
   return joinNonEmpty([person.title, person.company], " · ");
 }
 
+// A title or initial such as "Dr" or "J.", or the surname of "Smith, Jane".
+const NAME_PREFIX_PATTERN = /[.,]$|^(dr|mr|mrs|ms|miss|mx|prof)$/i;
+
 export function getFirstName(name: string): string {
   const words = name.trim().split(/\s+/);
-  // An honorific such as "Dr." is not what someone is called.
-  return words.find((word) => !word.endsWith(".")) ?? name;
+  return words.find((word) => !NAME_PREFIX_PATTERN.test(word)) ?? name;
 }
 
 export function getInitials(name: string): string {

@@ -13,7 +13,7 @@ import { selectIsOnline } from "store/network/slice";
 import { useUser } from "store/session/use-user";
 import { useAppDispatch, useAppSelector } from "store/use-store";
 import type { Audience } from "../audience";
-import { personalizeText } from "../broadcast-text";
+import { hasNamePlaceholder, personalizeText } from "../broadcast-text";
 import { type Delivery, getRecipientLimitMessage, sendBroadcast } from "../deliveries";
 import type { CircleMembers } from "../hooks/use-circle-members";
 import { useUnreachableSection } from "../hooks/use-unreachable-section";
@@ -54,8 +54,11 @@ export function ReviewStep({
   const userId = useUser().id;
   const isOnline = useAppSelector(selectIsOnline);
   const unreachableSection = useUnreachableSection(audience.unreachable, text);
+  const isPersonalized = hasNamePlaceholder(text);
   const recipientRows = audience.recipients.map((person) => ({
     person,
+    // The name may be the sender's private label, so each greeting is shown before it is sent.
+    ...(isPersonalized && { subtitle: `Greeted as “${getFirstName(person.name)}”` }),
     isSelected: !excludedIds.includes(person.id),
     onPress: () => onToggleRecipient(person.id),
   }));
