@@ -5,6 +5,7 @@ import { Button } from "shared/components/Button";
 import { ProgressBar } from "shared/components/ProgressBar";
 import { Column, Row } from "shared/components/Stack";
 import { Text } from "shared/components/Text";
+import { useConfirm } from "shared/hooks/use-confirm";
 import { selectIsOnline } from "store/network/slice";
 import { selectOutboxEntries } from "store/sync/selectors";
 import { discardOutboxEntries } from "store/sync/thunks";
@@ -14,12 +15,23 @@ import { useAppDispatch, useAppSelector } from "store/use-store";
 export function UploadStatus({ entryId }: { entryId: string }): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const isOnline = useAppSelector(selectIsOnline);
   const fraction = useAppSelector((state) => state.network.uploadProgress[entryId] ?? 0);
   const isWaiting = useAppSelector((state) =>
     selectOutboxEntries(state).some((entry) => entry.id === entryId && !entry.refusal),
   );
   if (!isWaiting) return null;
+
+  function confirmCancellation(): void {
+    confirm({
+      title: "Cancel this upload?",
+      message: "It won't be sent, and any caption is lost.",
+      confirmLabel: "Don't send",
+      cancelLabel: "Keep uploading",
+      onConfirm: () => dispatch(discardOutboxEntries([entryId])),
+    });
+  }
 
   return (
     <Row gap="md" style={styles.panel}>
@@ -33,7 +45,7 @@ export function UploadStatus({ entryId }: { entryId: string }): ReactNode {
         variant="link"
         label="Cancel"
         aria-label="Cancel upload"
-        onPress={() => void dispatch(discardOutboxEntries([entryId]))}
+        onPress={confirmCancellation}
       />
     </Row>
   );
