@@ -1,3 +1,5 @@
+import { circleCollection } from "@kithline/domain/circles/circle";
+import { buildAppLink } from "@kithline/domain/codes/codes";
 import { contactCollection } from "@kithline/domain/contacts/contact";
 import { createCodeExpiredError } from "@kithline/domain/errors";
 import { createEvent } from "@kithline/domain/events/commands";
@@ -9,9 +11,11 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createMemoryServer } from "../stand-ins/memory-server";
 import { buildTestContact } from "../support/contact-records";
 import { buildPeriod } from "../support/event-actions";
-import { press, renderApp, restartOffline, typeInto } from "./render-app";
+import { press, renderApp, restartOffline, showToCamera, typeInto } from "./render-app";
 
-async function openTodaysTicket() {
+const IVY_CARD = { id: createId(), name: "Ivy Chen", email: "ivy@loomwork.example" };
+
+async function issueTodaysTicket() {
   const server = createMemoryServer();
   const organizerId = server.saveMember({ name: "Tomas Lindqvist" }).user.id;
   const session = server.saveMember({ name: "Ana Reyes" });
@@ -30,10 +34,15 @@ async function openTodaysTicket() {
     { ...ticket, status: "issued", checkedInAt: null, voidedAt: null },
   ]);
   server.setHandler(eventRoutes.listAttendees, () => ({
-    items: [{ id: createId(), name: "Ivy Chen" }],
+    items: [IVY_CARD],
     next: null,
     totalCount: 1,
   }));
+  return { server, session };
+}
+
+async function openTodaysTicket() {
+  const { server, session } = await issueTodaysTicket();
   const app = await renderApp(server, session);
   await press(/Your ticket/);
   return { ...app, server };
@@ -59,6 +68,47 @@ test("today's ticket opens from Home at full brightness", async () => {
   const { services } = await openTodaysTicket();
   expect(await screen.findByText("T-7HK4-PX2M-9QWD-5RTB")).toBeTruthy();
   expect(services.display.setFullBrightness).toHaveBeenLastCalledWith(true);
+});
+
+async function scanNewMember(server) {
+  await press("Scan");
+  await showToCamera(buildAppLink(server.saveMember({ name: "Ben Adler" }).user.shareToken));
+}
+
+test("a scan proposes the running event whose ticket I opened", async () => {
+  const { server } = await openTodaysTicket();
+  await press("Back");
+  await scanNewMember(server);
+
+  expect(await screen.findByText("Met at Dinner")).toBeTruthy();
+});
+
+test("a scan does not propose an event whose ticket I ignored", async () => {
+  const { server, session } = await issueTodaysTicket();
+  await renderApp(server, session);
+  await scanNewMember(server);
+
+  expect(await screen.findByText("Where did you meet?")).toBeTruthy();
+});
+
+test("a contact that lacks an attendee's email is updated from their card", async () => {
+  const { server, session } = await issueTodaysTicket();
+  const ownerId = session.user.id;
+  const [event] = server.listRecords(ownerId, eventCollection);
+  const circle = { id: event.circleId, eventId: event.id, name: event.title, sharesCard: true };
+  server.putRecords(ownerId, circleCollection, [circle]);
+  server.putRecords(ownerId, contactCollection, [
+    buildTestContact({ ownerId, linkedUserId: IVY_CARD.id }),
+  ]);
+  const exportAttendees = jest.fn(() => ({ addedCount: 0, skippedCount: 1 }));
+  server.setHandler(eventRoutes.exportAttendees, exportAttendees);
+  await renderApp(server, session);
+  await press(/Your ticket/);
+  await press("Attendees", "tab");
+
+  await press("Update Ivy Chen from their card");
+
+  expect(exportAttendees.mock.lastCall[0]).toEqual({ id: event.id, userIds: [IVY_CARD.id] });
 });
 
 test("attendees cannot be added before joining the circle", async () => {

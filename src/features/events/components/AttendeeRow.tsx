@@ -1,3 +1,4 @@
+import { hasAllCardValues } from "@kithline/domain/contacts/linking";
 import type { EventRecord } from "@kithline/domain/events/event";
 import { eventRoutes } from "@kithline/domain/events/routes";
 import type { Card } from "@kithline/domain/profile/card";
@@ -7,6 +8,7 @@ import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { useJoinedCircle } from "features/circles";
 import { Badge } from "shared/components/Badge";
+import { Button } from "shared/components/Button";
 import { IconButton } from "shared/components/IconButton";
 import { PersonRow } from "shared/components/PersonRow";
 import { showErrorToast } from "shared/components/Toast";
@@ -35,12 +37,24 @@ export function AttendeeRow({ event, card }: AttendeeRowProps): ReactNode {
 
   if (card.id === userId) return <PersonRow person={card} trailing={<Badge label="You" />} />;
   if (contact) {
-    const openContact = (): void => openPage("Contact", { contactId: contact.id });
+    const canUpdate = circle && !hasAllCardValues(contact, card);
     return (
       <PersonRow
         person={card}
-        onPress={openContact}
-        trailing={<Badge tone="accent" label="In contacts" />}
+        onPress={() => openPage("Contact", { contactId: contact.id })}
+        trailing={!canUpdate && <Badge tone="accent" label="In contacts" />}
+        actions={
+          canUpdate && (
+            <Button
+              variant="secondary"
+              size="small"
+              label="Update"
+              aria-label={`Update ${card.name} from their card`}
+              isLoading={addition.isPending}
+              onPress={() => addition.run()}
+            />
+          )
+        }
       />
     );
   }

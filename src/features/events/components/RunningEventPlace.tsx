@@ -9,6 +9,7 @@ import { usePreference } from "store/preferences/use-preference";
 import { selectIsLoading } from "store/records/selectors";
 import { useAppSelector } from "store/use-store";
 import { selectAttendedEvents } from "../event-selectors";
+import { selectHasNewTicket } from "../new-tickets";
 
 // Each event is proposed once a day, so that a place typed over it survives a restart.
 const LAST_PROPOSAL: Preference<string | null> = { key: "lastEventProposal", defaultValue: null };
@@ -21,7 +22,10 @@ export function RunningEventPlace(): null {
     (state) => selectIsLoading(state, eventCollection) || selectIsLoading(state, ticketCollection),
   );
   const event = useAppSelector((state) =>
-    selectAttendedEvents(state, nowInstant, nowInstant).at(-1),
+    selectAttendedEvents(state, nowInstant, nowInstant)
+      // Anyone can issue me a ticket, so one that I have neither opened nor used does not count.
+      .filter((attendedEvent) => !selectHasNewTicket(state, attendedEvent))
+      .at(-1),
   );
   const { eventId, isoDate, rememberPlace } = useCurrentPlace();
   const [lastProposal, setLastProposal] = usePreference(LAST_PROPOSAL);
