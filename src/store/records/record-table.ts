@@ -45,6 +45,11 @@ export class RecordTable<Item extends SyncedRecord = SyncedRecord, Index extends
     return this.cachedList;
   }
 
+  /** Stops at the first match, without building the list. */
+  some(predicate: (record: Item) => boolean): boolean {
+    return this.buckets.some((bucket) => Array.from(bucket.values()).some(predicate));
+  }
+
   /** Lets derived data follow this table at the cost of the changed buckets alone. */
   listChangesSince(previous: RecordTable<Item, Index>): RecordChange<Item>[] {
     const changes: RecordChange<Item>[] = [];

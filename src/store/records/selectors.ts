@@ -45,3 +45,8 @@ export const selectActiveContacts = createSelector(
   (state: RootState) => selectTable(state, contactCollection),
   (table): readonly Contact[] => table.list().filter((contact) => !contact.deletedAt),
 );
+
+export const selectHasActiveContacts = createSelector(
+  (state: RootState) => selectTable(state, contactCollection),
+  (table): boolean => table.some((contact) => !contact.deletedAt),
+);

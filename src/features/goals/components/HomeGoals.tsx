@@ -10,7 +10,7 @@ import { Panel } from "shared/components/Panel";
 import { SectionHeading } from "shared/components/SectionHeading";
 import { Column } from "shared/components/Stack";
 import { Touchable } from "shared/components/Touchable";
-import { selectActiveContacts } from "store/records/selectors";
+import { selectHasActiveContacts } from "store/records/selectors";
 import { selectGoals } from "store/reminders/goal-selectors";
 import { selectAreRemindersLoading } from "store/reminders/selectors";
 import { useAppSelector } from "store/use-store";
@@ -21,7 +21,7 @@ import { GoalTargetSheet } from "./GoalTargetSheet";
 function FirstGoalPrompt(): ReactNode {
   const { openDrawer } = useDrawer();
   const isVisible = useAppSelector(
-    (state) => !selectAreRemindersLoading(state) && selectActiveContacts(state).length > 0,
+    (state) => !selectAreRemindersLoading(state) && selectHasActiveContacts(state),
   );
   if (!isVisible) return null;
   return (

@@ -18,7 +18,7 @@ import { SearchableList } from "shared/components/SearchableList";
 import { SkeletonList } from "shared/components/Skeleton";
 import { Column } from "shared/components/Stack";
 import { useNow } from "shared/hooks/use-now";
-import { selectActiveContacts } from "store/records/selectors";
+import { selectHasActiveContacts } from "store/records/selectors";
 import { useAppSelector } from "store/use-store";
 import { HistoryChart } from "../components/HistoryChart";
 import { HistoryChips } from "../components/HistoryChips";
@@ -36,7 +36,7 @@ export function HistoryPage(): ReactNode {
   const { openPage } = useAppNavigation();
   const now = useNow();
   const index = useHistoryIndex();
-  const hasContacts = useAppSelector((state) => selectActiveContacts(state).length > 0);
+  const hasContacts = useAppSelector((state) => selectHasActiveContacts(state));
   const { rows, filter, selectedMonth, updateFilter, selectMonth, toggleGroup, loadMore } =
     useHistoryList(index);
   const [isSearching, setIsSearching] = useState(false);
