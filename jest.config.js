@@ -19,6 +19,7 @@ const COMPILED_PACKAGES = [
 ];
 
 function createProject(platform) {
+  const transformer = ["<rootDir>/test/native/transformer.cjs", { platform }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -26,14 +27,8 @@ function createProject(platform) {
     testMatch: ["**/*.test.ts?(x)"],
     modulePaths: ["<rootDir>/src"],
     setupFilesAfterEnv: ["<rootDir>/test/native/setup.ts"],
-    transform: {
-      // With Metro's `engine`, Babel skips the transforms that Hermes does not need.
-      "\\.[jt]sx?$": [
-        "babel-jest",
-        { caller: { name: "metro", bundler: "jest", platform, engine: "hermes" } },
-      ],
-      "\\.mjs$": "babel-jest",
-    },
+    // The first pattern replaces the preset's own entry.
+    transform: { "\\.[jt]sx?$": transformer, "\\.mjs$": transformer },
     transformIgnorePatterns: [`node_modules/(?!${COMPILED_PACKAGES.join("|")})`],
   };
 }

@@ -1,11 +1,16 @@
 import { buildAppLink } from "@kithline/domain/codes/codes";
 import { ticketCollection } from "@kithline/domain/events/ticket";
-import { act, screen } from "@testing-library/react-native";
-import * as eventLoop from "shared/utils/event-loop";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { createMemoryServer } from "../stand-ins/memory-server";
 import { createListenerSet } from "../stand-ins/memory-services";
 import { putDoorRecords } from "../support/door-records";
 import { flushUpdates, press, renderApp, showToCamera, typeInto } from "./render-app";
+
+// The guest list's double-tap interval never ends, however slowly a test runs.
+jest.mock("shared/utils/event-loop", () => ({
+  ...jest.requireActual("shared/utils/event-loop"),
+  sleep: () => new Promise(() => undefined),
+}));
 
 /** Renders the organizer's app, and scans Sofia's ticket with the ordinary Scanner. */
 async function scanFirstTicket() {
@@ -60,6 +65,31 @@ test.each([
   expect(setup.services.playHaptic).toHaveBeenLastCalledWith(haptic);
 });
 
+test("a valid ticket scans straight after a rejected one", async () => {
+  const { sofia, chidi } = await scanFirstTicket();
+  await press("Undo");
+  await press("Scan tickets");
+  await showToCamera(buildAppLink(chidi.code));
+  await screen.findByText("Rejected: void ticket");
+
+  // A camera reports the code in every frame.
+  await waitFor(async () => {
+    await showToCamera(buildAppLink(sofia.code));
+    expect(screen.getByText("Checked in")).toBeOnTheScreen();
+  });
+});
+
+test("Checked in clears once the ticket has left the camera's view", async () => {
+  const { sofia } = await scanFirstTicket();
+  await press("Undo");
+  await press("Scan tickets");
+
+  await showToCamera(buildAppLink(sofia.code));
+  expect(screen.queryByText("Ready to scan")).not.toBeOnTheScreen();
+
+  expect(await screen.findByText("Ready to scan")).toBeOnTheScreen();
+});
+
 test("the guest list undoes a check-in", async () => {
   const { getSofiaStatus } = await scanFirstTicket();
   await press("Scan tickets");
@@ -76,8 +106,6 @@ test("a double tap in the guest list leaves the guest checked in", async () => {
   await press("Undo");
   await press("Scan tickets");
   await press("Guest list");
-  // The double-tap interval never ends, however slowly this test runs.
-  jest.spyOn(eventLoop, "sleep").mockReturnValueOnce(new Promise(() => undefined));
 
   await press("Check in Sofia Marin");
   await press("Undo check-in of Sofia Marin");

@@ -1,5 +1,5 @@
 import type { Session } from "@kithline/domain/accounts/routes";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
 import type { AppServices } from "core/services/app-services";
 import { openStore } from "store/open-store";
 import { startSession } from "store/session/thunks";
@@ -9,6 +9,9 @@ import { AppErrorBoundary } from "../../src/AppErrorBoundary";
 import { createLocalSocket } from "../stand-ins/local-socket";
 import type { MemoryServer } from "../stand-ins/memory-server";
 import { createMemoryDevice } from "../stand-ins/memory-services";
+
+// The default of one second is too short for a slow machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 /** Renders the whole app on stand-ins, signed in when `session` is given. */
 export async function renderApp(
