@@ -24,7 +24,7 @@ export default defineConfig({
           include: TEST_FILES,
           exclude: ISOLATED_FILES,
           isolate: false,
-          globalSetup: "test/support/build-server.ts",
+          globalSetup: "test/support/global-setup.ts",
         },
       },
       { extends: true, test: { name: "isolated", include: ISOLATED_FILES } },

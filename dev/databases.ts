@@ -19,11 +19,17 @@ async function runAdminQuery(text: string, values?: string[]): Promise<pg.QueryR
 }
 
 /** Creates the database unless it exists, and returns its address. */
-export async function ensureDatabase(databaseName: string): Promise<string> {
+export async function ensureDatabase(
+  databaseName: string,
+  templateName = "template1",
+): Promise<string> {
   const { rowCount } = await runAdminQuery("SELECT FROM pg_database WHERE datname = $1", [
     databaseName,
   ]);
-  if (rowCount === 0) await runAdminQuery(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)}`);
+  if (rowCount === 0) {
+    const [database, template] = [databaseName, templateName].map(pg.escapeIdentifier);
+    await runAdminQuery(`CREATE DATABASE ${database} TEMPLATE ${template}`);
+  }
   return buildDatabaseUrl(databaseName);
 }
 

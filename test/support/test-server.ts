@@ -32,9 +32,12 @@ interface TestServerOptions {
 }
 
 /** Creates a throwaway database, media directory and SMTP inbox, and the settings that name them. */
-export async function createTestEnvironment(overrides: Record<string, string> = {}) {
+export async function createTestEnvironment(
+  overrides: Record<string, string> = {},
+  templateName?: string,
+) {
   const databaseName = `kithline_test_${randomBytes(6).toString("hex")}`;
-  const databaseUrl = overrides.DATABASE_URL ?? (await ensureDatabase(databaseName));
+  const databaseUrl = overrides.DATABASE_URL ?? (await ensureDatabase(databaseName, templateName));
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), "kithline-media-"));
   const inbox = await startSmtpInbox();
   const port = await findFreePort();
@@ -63,7 +66,10 @@ export async function createTestEnvironment(overrides: Record<string, string> = 
 
 /** Starts the real server in this process, on loopback, in an environment of its own. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const { environment, inbox, dispose } = await createTestEnvironment(options.environment);
+  const { environment, inbox, dispose } = await createTestEnvironment(
+    options.environment,
+    process.env.TEST_DATABASE_TEMPLATE,
+  );
   const url = environment.PUBLIC_URL;
   const config = parseConfig(environment);
   const server = await startServer(config, {
