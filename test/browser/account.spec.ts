@@ -66,7 +66,9 @@ test("acceptance 12: dark theme", async ({ openApp, server }) => {
   expect(await measureBrightness(await page.screenshot())).toBeGreaterThan(MAX_DARK_BRIGHTNESS);
   await tap(page, "Profile and settings");
   await tap(page, "Dark", "radio");
+  await expect(getControl(page, "Dark", "radio")).toBeChecked();
   await tap(page, "Back");
+  await getControl(page, "Home", "tab").waitFor();
   const tabs = await page
     .getByRole("tablist")
     .filter({ has: getControl(page, "Home", "tab") })

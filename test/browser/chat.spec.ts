@@ -3,7 +3,7 @@ import { createId } from "@kithline/domain/ids";
 import { safetyRoutes } from "@kithline/domain/safety/routes";
 import { sendText } from "../../dev/chat-messages";
 import { putCircle } from "../../dev/circle-actions";
-import { getControl, getField, getText, tap } from "../support/app-actions";
+import { getControl, getField, getText, goBack, tap } from "../support/app-actions";
 import { expect, test } from "../support/browser-fixtures";
 import { setNetworkMode } from "../support/browser-network";
 import {
@@ -122,7 +122,7 @@ test("an offline message and a draft survive a restart, and the message sends on
   await sendTypedMessage(page, "Does Tuesday work?");
   await getField(page, "Message").fill("Or else");
   await expect(getText(page, "Offline. Messages send when you reconnect.")).toBeVisible();
-  await tap(page, "Back");
+  await goBack(page);
   await tap(page, /^Ivy Chen, Draft, Or else/);
 
   await page.reload();

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { buildAppLink } from "@kithline/domain/codes/codes";
 import { toBuffer as renderQrCode } from "qrcode";
 import { TEST_ACCOUNTS } from "../../dev/test-accounts";
-import { getControl, getField, getText, signIn, tap } from "../support/app-actions";
+import { getControl, getField, getText, goBack, signIn, tap } from "../support/app-actions";
 import { expect, test } from "../support/browser-fixtures";
 import { setNetworkMode } from "../support/browser-network";
 import { listContacts, listInteractions, listSuggestions } from "../support/exchange-actions";
@@ -76,7 +76,7 @@ for (const mode of ["offline", "unresponsive"] as const) {
     await tap(page, "Scan");
     await getField(page, "Note").fill("Wants a pilot");
     await tap(page, "Add");
-    await tap(page, "Close scanner");
+    await goBack(page, "Close scanner");
     await page.reload();
     await expect(getText(page, "Waiting for their card")).toBeVisible();
     await setNetworkMode(page, "online");

@@ -1,7 +1,7 @@
-import { contactRoutes } from "@kithline/domain/contacts/routes";
 import type { Page } from "@playwright/test";
 import { enterCode, getControl, getText, tap } from "../support/app-actions";
 import { expect, test } from "../support/browser-fixtures";
+import { listContacts, listInteractions } from "../support/exchange-actions";
 
 async function photographMyQr(page: Page) {
   await tap(page, "My QR");
@@ -19,6 +19,7 @@ for (const colorScheme of ["light", "dark"] as const) {
     const ben = await server.createMember({ name: "Ben Adler" });
     await camera.show(await photographMyQr(await openApp(ben, { colorScheme })));
 
+    const startTime = Date.now();
     const page = await openApp(ana);
     await tap(page, "Scan");
     await expect(getText(page, "Ben Adler")).toBeVisible();
@@ -27,12 +28,12 @@ for (const colorScheme of ["light", "dark"] as const) {
     await tap(page, "Contacts", "tab");
 
     await expect(getControl(page, /^Ben Adler/)).toBeVisible();
-    const today = new Date().toISOString().slice(0, 10);
     await expect
-      .poll(async () => (await ana.api.call(contactRoutes.listContacts, {})).items)
-      .toMatchObject([
-        { linkedUserId: ben.id, source: "qr", connectedAt: expect.stringContaining(today) },
-      ]);
+      .poll(() => listContacts(ana))
+      .toMatchObject([{ linkedUserId: ben.id, source: "qr" }]);
+    const [{ connectedAt }] = await listContacts(ana);
+    expect(Date.parse(connectedAt)).toBeGreaterThan(startTime);
+    expect(Date.parse(connectedAt)).toBeLessThan(Date.now());
   });
 }
 
@@ -50,7 +51,10 @@ test("acceptance 3: duplicate scan", async ({ openApp, server, camera }) => {
   await tap(page, "Scan");
 
   await expect(getText(page, "You scanned their code.")).toHaveCount(2);
-  expect((await ana.api.call(contactRoutes.listContacts, {})).items).toHaveLength(1);
+  await expect
+    .poll(() => listInteractions(ana))
+    .toMatchObject([{ kind: "scan" }, { kind: "scan" }]);
+  expect(await listContacts(ana)).toHaveLength(1);
 });
 
 test("acceptance 4: refreshed token", async ({ openApp, server, camera }) => {

@@ -1,4 +1,4 @@
-import { getControl, tap } from "../support/app-actions";
+import { getControl, getText, tap } from "../support/app-actions";
 import { expect, test } from "../support/browser-fixtures";
 import { recordOpenedUrls } from "../support/external-apps";
 
@@ -23,6 +23,18 @@ test("a sheet that focuses its input as it opens rests on the bottom edge", asyn
 
   const { y, height } = (await saveButton.boundingBox())!;
   expect(page.viewportSize()!.height - y - height).toBeCloseTo(16, -1);
+});
+
+test("a sheet that is taller than the screen keeps its button in view", async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp(await server.createMember());
+  await tap(page, "Add reminder");
+  await page.setViewportSize({ width: 320, height: 320 });
+
+  await expect(getText(page, "Who is it about?")).not.toBeInViewport();
+  await expect(getControl(page, "Save")).toBeInViewport({ ratio: 1 });
 });
 
 test("Settings opens the server's privacy page", async ({ openApp, server }) => {

@@ -51,9 +51,10 @@ test("acceptance 5: goal reminder", async ({ openApp, server }) => {
 
 test("acceptance 6: snooze", async ({ openApp, server }) => {
   const ana = await server.createMember();
-  await putReminder(ana, { dueAt: `${getDateDaysAgo(0)}T16:00:00Z` });
+  const [today, tomorrow] = [0, -1].map(getDateDaysAgo);
+  await putReminder(ana, { dueAt: `${today}T16:00:00Z` });
   const page = await openApp(ana, { permissions: ["notifications"] });
-  const listShownTitles = await restartWithClock(page, `${getDateDaysAgo(0)}T10:00:00Z`);
+  const listShownTitles = await restartWithClock(page, `${today}T10:00:00Z`);
   await swipeRow(page, /^Send the proposal/);
   await tap(page, "Snooze");
   await tap(page, /^1 day/);
@@ -62,7 +63,7 @@ test("acceptance 6: snooze", async ({ openApp, server }) => {
   await expect(getText(page, "Next: Tomorrow at 16:00 · Send the proposal")).toBeVisible();
   await expect
     .poll(() => fetchReminders(ana))
-    .toMatchObject([{ status: "snoozed", snoozedUntil: `${getDateDaysAgo(-1)}T16:00:00.000Z` }]);
+    .toMatchObject([{ status: "snoozed", snoozedUntil: `${tomorrow}T16:00:00.000Z` }]);
 
   // The rescheduling waits on a timer, which a jump would fire after the old notification's.
   await page.clock.runFor(1_000);

@@ -12,6 +12,13 @@ export function tap(page: Page, name: string | RegExp, role: Role = "button") {
   return getControl(page, name, role).click();
 }
 
+/** The browser's history goes back asynchronously, and a step taken meanwhile would race it. */
+export async function goBack(page: Page, label = "Back") {
+  const startUrl = page.url();
+  await tap(page, label);
+  await expect(page).not.toHaveURL(startUrl);
+}
+
 /** Pages under the current one stay in the document, hidden from assistive technology. */
 function locateActiveElements(page: Page) {
   return page.locator(":visible:not([aria-hidden=true] *)");

@@ -1,58 +1,30 @@
-import {
-  test as base,
-  type BrowserContext,
-  type BrowserContextOptions,
-  expect,
-  type Page,
-} from "@playwright/test";
+import { test as base, type BrowserContextOptions, expect, type Page } from "@playwright/test";
 import { getControl } from "./app-actions";
+import { type BrowserDevice, openBrowserDevice } from "./browser-device";
 import { installNetworkSwitch } from "./browser-network";
-import { buildSignedInStorage } from "./browser-session";
+import { installSession } from "./browser-session";
 import { launchChromium } from "./chromium";
 import { createFakeCamera, type FakeCamera } from "./fake-camera";
 import { startTestServer, type TestServer } from "./test-server";
 
-const PHONE_OPTIONS: BrowserContextOptions = {
-  viewport: { width: 390, height: 844 },
-  locale: "en-GB",
-  timezoneId: "UTC",
-  reducedMotion: "reduce",
-  // Each test downloads the whole app, and compressing it on loopback only costs time.
-  extraHTTPHeaders: { "accept-encoding": "identity" },
-  permissions: ["camera", "clipboard-read", "clipboard-write"],
-};
-
-// Chromium itself logs each 4xx response, and each request that the network switch fails.
-const EXPECTED_NETWORK_LOG =
-  /^Failed to load resource: .*(status of (4\d\d|503)|ERR_INTERNET_DISCONNECTED|ERR_FAILED)/;
-
-// Chromium logs this when the network switch's proxy forwards a frame to a socket that has closed.
-const CLOSED_SOCKET_LOG = "WebSocket is already in CLOSING or CLOSED state.";
-
-function recordProblems(context: BrowserContext, serverUrl: string, problems: string[]) {
-  context.on("weberror", (error) => problems.push(`Uncaught: ${error.error().stack}`));
-  context.on("console", (message) => {
-    if (message.text() === CLOSED_SOCKET_LOG) return;
-    const isExpected =
-      EXPECTED_NETWORK_LOG.test(message.text()) && !message.location().url.includes("/app/");
-    if (message.type() === "error" && !isExpected)
-      problems.push(`Console error: ${message.text()}`);
-  });
-  context.on("request", (request) => {
-    const url = request.url();
-    if (url.startsWith("http") && !url.startsWith(`${serverUrl}/`))
-      problems.push(`Request to another host: ${url}`);
-  });
-}
+// A test's page lives for seconds, so most of its time would go to compiling the app's bundle.
+const SHORT_LIVED_PAGE_ARGUMENTS = [
+  "--process-per-site",
+  "--js-flags=--no-maglev --no-turbofan --no-enable-lazy-source-positions",
+];
 
 interface TestFixtures {
-  /** Opens the app on a fresh phone-sized device, signed in when `member` is given. */
+  /**
+   * Opens the app on a device with empty storage, signed in when `member` is given. Without
+   * `options` its context is reused by later tests, so pass some before changing `page.clock`.
+   */
   openApp: (member?: { email: string }, options?: BrowserContextOptions) => Promise<Page>;
 }
 
 interface WorkerFixtures {
   server: TestServer;
   camera: FakeCamera;
+  idleDevices: BrowserDevice[];
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -73,37 +45,38 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: "worker" },
   ],
   browser: async ({ camera }, provide) => {
-    const browser = await launchChromium(camera.videoPath);
+    const browser = await launchChromium(camera.videoPath, SHORT_LIVED_PAGE_ARGUMENTS);
     await provide(browser);
     await browser.close();
   },
-  openApp: async ({ browser, server, camera }, provide, testInfo) => {
-    const contexts: BrowserContext[] = [];
-    const problems: string[] = [];
+  idleDevices: [({}, provide) => provide([]), { scope: "worker" }],
+  openApp: async ({ browser, server, camera, idleDevices }, provide) => {
+    const usedDevices: { device: BrowserDevice; isReusable: boolean }[] = [];
     await camera.show(null);
 
     await provide(async (member, options) => {
-      const context = await browser.newContext({
-        ...PHONE_OPTIONS,
-        baseURL: server.url,
-        storageState: member && (await buildSignedInStorage(server, member.email)),
-        ...options,
-      });
-      contexts.push(context);
-      recordProblems(context, server.url, problems);
-      await installNetworkSwitch(context);
-      const page = await context.newPage();
+      const isReusable = !options;
+      const device =
+        (isReusable && idleDevices.pop()) ||
+        (await openBrowserDevice(browser, server.url, options));
+      usedDevices.push({ device, isReusable });
+      const page = await device.context.newPage();
+      await installNetworkSwitch(page);
+      if (member) await installSession(page, server, member.email);
       await page.goto("/app");
       if (member) await getControl(page, "Home", "tab").waitFor();
       return page;
     });
 
-    for (const [index, context] of contexts.entries()) {
-      if (testInfo.errors.length > 0)
-        await context.pages()[0]?.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
-      await context.close();
+    for (const { device, isReusable } of usedDevices) {
+      if (isReusable) {
+        await device.reset();
+        idleDevices.push(device);
+      } else {
+        await device.context.close();
+      }
     }
-    expect(problems).toEqual([]);
+    expect(usedDevices.flatMap(({ device }) => device.problems.splice(0))).toEqual([]);
   },
 });
 

@@ -1,4 +1,4 @@
-import type { BrowserContext, Page, Route, WebSocketRoute } from "@playwright/test";
+import type { Page, Route, WebSocketRoute } from "@playwright/test";
 
 /** `unresponsive` accepts requests and never answers. `failing` answers them all with a 503. */
 type BrowserNetworkMode = "online" | "offline" | "unresponsive" | "failing";
@@ -7,16 +7,23 @@ interface BrowserNetwork {
   mode: BrowserNetworkMode;
   sockets: WebSocketRoute[];
   heldRoutes: Route[];
+  interception?: Promise<unknown>;
 }
 
-const networksByContext = new WeakMap<BrowserContext, BrowserNetwork>();
+const networksByPage = new WeakMap<Page, BrowserNetwork>();
 
 /** Puts the API and the socket behind a switch. `/app` stays served, so an offline page can reload. */
-export async function installNetworkSwitch(context: BrowserContext) {
+export async function installNetworkSwitch(page: Page) {
   const network: BrowserNetwork = { mode: "online", sockets: [], heldRoutes: [] };
-  networksByContext.set(context, network);
+  networksByPage.set(page, network);
+  await page.routeWebSocket(/socket\.io/, async (socket) => {
+    if (network.mode === "online") network.sockets.push(socket, socket.connectToServer());
+    else await socket.close();
+  });
+}
 
-  await context.route(
+function interceptApiRequests(page: Page, network: BrowserNetwork) {
+  return page.route(
     (url) => !url.pathname.startsWith("/app"),
     async (route) => {
       if (network.mode === "online") await route.fallback();
@@ -25,16 +32,15 @@ export async function installNetworkSwitch(context: BrowserContext) {
       else network.heldRoutes.push(route);
     },
   );
-  await context.routeWebSocket(/socket\.io/, async (socket) => {
-    if (network.mode === "online") network.sockets.push(socket, socket.connectToServer());
-    else await socket.close();
-  });
 }
 
 export async function setNetworkMode(page: Page, mode: BrowserNetworkMode) {
-  const network = networksByContext.get(page.context());
-  if (!network) throw new Error("installNetworkSwitch was not called for this page's context");
+  const network = networksByPage.get(page);
+  if (!network) throw new Error("installNetworkSwitch was not called for this page");
   network.mode = mode;
+  // Interception turns off the browser's cache, so it starts only when a test needs it.
+  network.interception ??= interceptApiRequests(page, network);
+  await network.interception;
   await Promise.all(network.sockets.splice(0).map((socket) => socket.close()));
   await Promise.allSettled(network.heldRoutes.splice(0).map((route) => route.abort()));
   if (mode === "online") await page.evaluate(() => window.dispatchEvent(new Event("online")));

@@ -1,19 +1,19 @@
-import { accountRoutes } from "@kithline/domain/accounts/routes";
+import type { Session } from "@kithline/domain/accounts/routes";
+import { signInWithVerifiedEmail } from "@kithline/server/features/accounts/sign-in";
+import type { Page } from "@playwright/test";
 import type { TestServer } from "./test-server";
 
-/** Builds a browser's storage after a sign-in, which spares a test the two sign-in screens. */
-export async function buildSignedInStorage(server: TestServer, email: string) {
-  const { anonymousApi, inbox, url: origin } = server;
-  await anonymousApi.call(accountRoutes.requestSignInCode, { email });
-  const code = inbox.getLatestCode(email);
-  const { token, user } = await anonymousApi.call(accountRoutes.signInWithEmail, { email, code });
-
-  const persistedState = JSON.stringify({ session: JSON.stringify({ user }) });
-  const records = [{ key: "persist:kithline", value: persistedState }];
-  const stores = [{ name: "values", autoIncrement: false, indexes: [], records }];
-  const localStorage = [{ name: "kithline.sessionToken", value: token }];
-  return {
-    cookies: [],
-    origins: [{ origin, localStorage, indexedDB: [{ name: "kithline", version: 1, stores }] }],
+/** Runs in the page. It writes only as the database is created, so a reload changes nothing. */
+function storeSession({ token, user }: Session) {
+  const request = indexedDB.open("kithline");
+  request.onupgradeneeded = () => {
+    const persistedState = JSON.stringify({ session: JSON.stringify({ user }) });
+    request.result.createObjectStore("values").put(persistedState, "persist:kithline");
+    localStorage.setItem("kithline.sessionToken", token);
   };
+}
+
+/** Gives `page` the storage that a sign-in leaves, which spares a test the two sign-in screens. */
+export async function installSession(page: Page, server: TestServer, email: string) {
+  await page.addInitScript(storeSession, await signInWithVerifiedEmail(server.context, email));
 }

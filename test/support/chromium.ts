@@ -27,7 +27,7 @@ function findChromium() {
 }
 
 /** Launches Chromium with a fake camera that plays the Y4M file at `videoPath`. */
-export function launchChromium(videoPath: string) {
+export function launchChromium(videoPath: string, extraArguments: string[] = []) {
   return chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -38,6 +38,7 @@ export function launchChromium(videoPath: string) {
       "--deny-permission-prompts",
       "--use-fake-device-for-media-stream",
       `--use-file-for-fake-video-capture=${videoPath}`,
+      ...extraArguments,
     ],
   });
 }

@@ -32,20 +32,15 @@ export async function createFakeCamera({ framesPerSecond = 5 } = {}) {
   const videoPath = path.join(directory, "video.y4m");
   const header = `YUV4MPEG2 W${FRAME.width} H${FRAME.height} F${framesPerSecond}:1 Ip A1:1 C420jpeg\n`;
 
-  /** Loops through `subjects`. Chromium reads the file when a camera opens, so call this first. */
-  async function showSequence(subjects: CameraSubject[], secondsEach: number) {
-    const frames = await Promise.all(subjects.map(renderFrame));
-    const video = frames.flatMap((frame) =>
-      new Array<Buffer>(Math.ceil(secondsEach * framesPerSecond)).fill(frame),
-    );
+  /** Chromium reads the file when a camera opens, so call this first. It loops the one frame. */
+  async function show(subject: CameraSubject) {
     // An open camera maps the old file into memory, so it is replaced rather than overwritten.
-    await writeFile(`${videoPath}.next`, [header, ...video]);
+    await writeFile(`${videoPath}.next`, [header, await renderFrame(subject)]);
     await rename(`${videoPath}.next`, videoPath);
   }
 
-  const show = (subject: CameraSubject) => showSequence([subject], 0.1);
   await show(null);
-  return { videoPath, show, showSequence, close: () => rm(directory, { recursive: true }) };
+  return { videoPath, show, close: () => rm(directory, { recursive: true }) };
 }
 
 export type FakeCamera = Awaited<ReturnType<typeof createFakeCamera>>;
