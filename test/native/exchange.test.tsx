@@ -1,5 +1,8 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type { Session } from "@kithline/domain/accounts/routes";
 import { buildAppLink } from "@kithline/domain/codes/codes";
 import { buildContact, type Contact, contactCollection } from "@kithline/domain/contacts/contact";
+import { createCodeExpiredError } from "@kithline/domain/errors";
 import { createId } from "@kithline/domain/ids";
 import { profileRoutes } from "@kithline/domain/profile/routes";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
@@ -84,17 +87,50 @@ test("with no signal, someone without Kithline is shown the offline card", async
   expect(screen.getByRole("tab", { name: "Offline card" })).toBeSelected();
 });
 
-test("the link that launches the app opens its preview", async () => {
-  const { server, ana, tomasLink } = createMembers();
-
-  await renderApp(server, ana, {
+function launchWithLink(server: MemoryServer, session: Session, link: string) {
+  return renderApp(server, session, {
     subscribeToLinks(listener) {
-      listener(tomasLink);
+      listener(link);
       return () => undefined;
     },
   });
+}
+
+test("the link that launches the app opens its preview", async () => {
+  const { server, ana, tomasLink } = createMembers();
+
+  await launchWithLink(server, ana, tomasLink);
 
   expect(await screen.findByText("Tomas Lindqvist")).toBeOnTheScreen();
+});
+
+test("opening a contact's link logs no scan", async () => {
+  const { server, ana, tomas, tomasLink, saveContact } = createMembers();
+  saveContact({ linkedUserId: tomas.user.id });
+
+  await launchWithLink(server, ana, tomasLink);
+  await press("Open");
+
+  expect(screen.getByRole("tab", { name: "Timeline" })).toBeOnTheScreen();
+  expect(server.listRecords(ana.user.id, timelineCollection)).toEqual([]);
+});
+
+test("a look-up that finishes before the sheet mounts is not repeated", async () => {
+  const { server, ana } = createMembers();
+  const getCard = jest.fn(() => Promise.reject(createCodeExpiredError()));
+  server.setHandler(profileRoutes.getCard, getCard);
+  await renderApp(server, ana);
+  await press("Scan");
+  const camera = await screen.findByTestId("camera", { includeHiddenElements: true });
+
+  // React defers rendering until `act` returns.
+  await act(async () => {
+    camera.props.onBarcodeScanned({ data: buildAppLink("PQM3V8ZKT1XWC7PYD") });
+    await sleep(10);
+  });
+
+  expect(await screen.findByText("Code expired")).toBeOnTheScreen();
+  expect(getCard).toHaveBeenCalledTimes(1);
 });
 
 test("a rescan keeps a note that was typed before the card arrived", async () => {

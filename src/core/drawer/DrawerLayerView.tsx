@@ -34,10 +34,14 @@ export function DrawerLayerView({ layer, isVisible, dispatch }: DrawerLayerViewP
       dispatch({ type: "setDismissHandler", layerId, dismissHandler }),
     [dispatch, layerId],
   );
+  const layerControls = useMemo(
+    () => ({ isVisible, setDismissHandler }),
+    [isVisible, setDismissHandler],
+  );
 
   return (
     <DrawerContext value={controls}>
-      <DrawerLayerContext value={setDismissHandler}>
+      <DrawerLayerContext value={layerControls}>
         <View style={!isVisible && styles.hidden}>{content}</View>
       </DrawerLayerContext>
     </DrawerContext>

@@ -14,8 +14,14 @@ export interface DrawerControls {
 
 export const DrawerContext = createContext<DrawerControls | null>(null);
 
-/** Registers the dismiss handler of the surrounding content. `null` outside the drawer. */
-export const DrawerLayerContext = createContext<((handler?: () => void) => void) | null>(null);
+interface DrawerLayerControls {
+  /** False while other content is open over this one. */
+  isVisible: boolean;
+  setDismissHandler: (handler?: () => void) => void;
+}
+
+/** The layer of the surrounding content. `null` outside the drawer. */
+export const DrawerLayerContext = createContext<DrawerLayerControls | null>(null);
 
 export function useDrawer(): DrawerControls {
   const controls = use(DrawerContext);
@@ -35,7 +41,7 @@ export function useIsInDrawer(): boolean {
 
 /** While enabled, the backdrop and the back button call `onDismiss`, and swiping down is off. */
 export function usePreventDrawerDismiss(isEnabled: boolean, onDismiss: () => void): void {
-  const setDismissHandler = use(DrawerLayerContext);
+  const setDismissHandler = use(DrawerLayerContext)?.setDismissHandler;
   const handleDismiss = useEffectEvent(onDismiss);
   useEffect(() => {
     if (!isEnabled) return;

@@ -7,7 +7,6 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import type { AppDispatch } from "store/types";
@@ -16,7 +15,7 @@ import { callRoute } from "./thunks";
 
 type PageItem<R> = RouteResponse<R> extends Page<infer Item> ? Item : never;
 
-function buildRouteQuery<R extends Route>(
+export function buildRouteQuery<R extends Route>(
   dispatch: AppDispatch,
   route: R,
   input: RouteInput<R> | null,
@@ -33,13 +32,6 @@ export function useRouteQuery<R extends Route>(
   input: RouteInput<R> | null,
 ): UseQueryResult<RouteResponse<R>> {
   return useQuery(buildRouteQuery(useAppDispatch(), route, input));
-}
-
-/** Returns a function that starts a `useRouteQuery` request before its component has rendered. */
-export function useRoutePrefetch<R extends Route>(route: R): (input: RouteInput<R>) => void {
-  const dispatch = useAppDispatch();
-  const queryClient = useQueryClient();
-  return (input) => void queryClient.prefetchQuery(buildRouteQuery(dispatch, route, input));
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {

@@ -5,6 +5,7 @@ import RepeatIcon from "lucide-react-native/icons/repeat-2";
 import UserCheckIcon from "lucide-react-native/icons/user-check";
 import UserPlusIcon from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useEffect } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
@@ -34,6 +35,7 @@ interface MemberPreviewProps {
   scan: ScanIdentity;
   meeting: MeetingForm;
   shareToken: string;
+  isScanned: boolean;
   /** `undefined` until the server sends it. */
   card: Card | undefined;
   offlineCard: ContactDraft | undefined;
@@ -46,6 +48,7 @@ export function MemberPreview({
   scan,
   meeting,
   shareToken,
+  isScanned,
   card,
   offlineCard,
   name,
@@ -56,10 +59,11 @@ export function MemberPreview({
   const showSavedToast = useSavedToast();
   const [isSharingBack, setIsSharingBack] = usePreference(SHARE_BACK_PREFERENCE);
   const waitingScan = useWaitingScans().find((entry) => entry.input.shareToken === shareToken);
-  const isRescan = useAppSelector((state) => {
+  const savedContactId = useAppSelector((state) => {
     const contact = card && selectContactForMember(state, card.id);
-    return contact !== undefined && contact.originEntryId !== scan.id;
+    return contact?.originEntryId === scan.id ? undefined : contact?.id;
   });
+  const isRescan = savedContactId !== undefined;
   const candidate = card && !isRescan ? { ...card, linkedUserId: card.id } : null;
   const samePerson = useSamePerson(candidate, scan.id);
 
@@ -78,8 +82,8 @@ export function MemberPreview({
   useSheetDiscardGuard(meeting.hasChanges || (!card && !offlineCard && name !== ""));
 
   // A rescan skips the preview unless the member has started on it. Nobody confirms the switch
-  // in that case, so it shares nothing.
-  const isPreviewSkipped = isRescan && !meeting.isTouched;
+  // in that case, so it shares nothing. Opening a link is no meeting, so it never skips.
+  const isPreviewSkipped = isScanned && isRescan && !meeting.isTouched;
   const { run: runSave, hasStarted } = save;
   useEffect(() => {
     if (isPreviewSkipped && !hasStarted) runSave(false);
@@ -90,10 +94,26 @@ export function MemberPreview({
     setIsSharingBack(isEnabled);
   }
 
+  function openContact(contactId: string): void {
+    closeDrawer();
+    openPage("Contact", { contactId });
+  }
+
   const shownCard = card ?? offlineCard;
   return (
     <Column gutter gap="sm">
-      {isRescan && <Notice tone="accent" icon={UserCheckIcon} message="Already in your contacts" />}
+      {isRescan && (
+        <Notice
+          tone="accent"
+          icon={UserCheckIcon}
+          message="Already in your contacts"
+          action={
+            meeting.hasChanges
+              ? undefined
+              : { label: "Open", onPress: () => openContact(savedContactId) }
+          }
+        />
+      )}
       <Column>
         {shownCard ? (
           <CardSummary card={shownCard} />
@@ -103,19 +123,22 @@ export function MemberPreview({
         <SamePersonQuestion choice={samePerson} />
         <MeetingFields form={meeting} />
       </Column>
-      <Toggle
-        icon={RepeatIcon}
-        label="Share my card back"
-        value={isSharingBack}
-        onChange={changeShareBack}
-      />
-      <Notice message={save.errorMessage} />
-      <Button
-        icon={isRescan ? UserCheckIcon : UserPlusIcon}
-        label={isRescan ? "Save to timeline" : "Add"}
-        isLoading={save.isPending}
-        onPress={() => runSave(isSharingBack)}
-      />
+      {/* The switch is remembered between scans, so it must be in view whenever Add is. */}
+      <DrawerFooter>
+        <Toggle
+          icon={RepeatIcon}
+          label="Share my card back"
+          value={isSharingBack}
+          onChange={changeShareBack}
+        />
+        <Notice message={save.errorMessage} />
+        <Button
+          icon={isRescan ? UserCheckIcon : UserPlusIcon}
+          label={isRescan ? "Save to timeline" : "Add"}
+          isLoading={save.isPending}
+          onPress={() => runSave(isSharingBack)}
+        />
+      </DrawerFooter>
     </Column>
   );
 }

@@ -1,25 +1,25 @@
 import type { ContactDraft } from "@kithline/domain/formats/contact-draft";
-import { profileRoutes } from "@kithline/domain/profile/routes";
 import TimerOffIcon from "lucide-react-native/icons/timer-off";
 import UserIcon from "lucide-react-native/icons/user";
 import { type ReactNode, useState } from "react";
+import type { CodeSheetProps } from "core/features/feature";
 import { isRefusal } from "shared/api/api-errors";
 import { useUser } from "store/session/use-user";
-import { useRouteQuery } from "store/sync/use-route-query";
+import { useCardQuery } from "../hooks/use-card-query";
 import { useMeetingForm } from "../hooks/use-meeting-form";
 import { useNewScan } from "../hooks/use-new-scan";
 import { DetailsPreview } from "./DetailsPreview";
 import { MemberPreview } from "./MemberPreview";
 import { ScanMessage } from "./ScanMessage";
 
-interface ProfileCodeSheetProps {
-  code: string;
+interface ProfileCodeSheetProps extends CodeSheetProps {
   /** The details that an offline card carries beside its link. */
   offlineCard?: ContactDraft;
 }
 
 export function ProfileCodeSheet({
   code: shareToken,
+  isScanned,
   offlineCard,
 }: ProfileCodeSheetProps): ReactNode {
   const user = useUser();
@@ -27,9 +27,8 @@ export function ProfileCodeSheet({
   const meeting = useMeetingForm(scan.at);
   const [name, setName] = useState(offlineCard?.name ?? "");
 
-  const cardQuery = useRouteQuery(profileRoutes.getCard, { shareToken });
-  // A cached card could belong to a code that has expired since.
-  const card = cardQuery.isFetchedAfterMount && cardQuery.isSuccess ? cardQuery.data : undefined;
+  const cardQuery = useCardQuery(shareToken);
+  const card = cardQuery.isSuccess ? cardQuery.data : undefined;
   // Latched, because a refetch clears the error and would unmount the form below.
   const [isExpired, setIsExpired] = useState(false);
   if (!isExpired && !cardQuery.isFetching && isRefusal(cardQuery.error)) setIsExpired(true);
@@ -47,7 +46,7 @@ export function ProfileCodeSheet({
   if (!isExpired) {
     return (
       <MemberPreview
-        {...{ scan, meeting, shareToken, card, offlineCard, name }}
+        {...{ scan, meeting, shareToken, isScanned, card, offlineCard, name }}
         onChangeName={setName}
       />
     );

@@ -26,7 +26,13 @@ export function ScannedCodeSheet({ text, isScanned }: ScannedCodeSheetProps): Re
       return <UnsupportedCode message="Ask them to open My QR in Kithline." />;
     }
     case "offlineCard":
-      return <ProfileCodeSheet code={scanned.shareToken} offlineCard={scanned.draft} />;
+      return (
+        <ProfileCodeSheet
+          code={scanned.shareToken}
+          isScanned={isScanned}
+          offlineCard={scanned.draft}
+        />
+      );
     case "foreignCard":
       return <ForeignCodeSheet draft={scanned.draft} />;
     case "unsupported":
