@@ -1,6 +1,7 @@
 import { buildCircle, circleCollection } from "@kithline/domain/circles/circle";
 import { contactCollection } from "@kithline/domain/contacts/contact";
 import { createGoal } from "@kithline/domain/goals/commands";
+import { goalCollection } from "@kithline/domain/goals/goal";
 import { createId } from "@kithline/domain/ids";
 import { createReminder } from "@kithline/domain/reminders/commands";
 import { timelineCollection } from "@kithline/domain/timeline/entry";
@@ -104,11 +105,29 @@ test("the next reminder on Home names its contact", async () => {
   ).toBeTruthy();
 });
 
-test("a first goal is set from Home", async () => {
+function createMemberWithContact() {
   const server = createMemoryServer();
   const session = server.saveMember({ name: "Ana Reyes" });
   const ivy = buildTestContact({ ownerId: session.user.id, name: "Ivy Chen" });
   server.putRecords(ivy.ownerId, contactCollection, [ivy]);
+  return { server, session, ivy };
+}
+
+test("a new goal for someone whose goal is paused resumes it", async () => {
+  const { server, session, ivy } = createMemberWithContact();
+  const goal = { id: createId(), targetType: "contact", targetId: ivy.id, everyDays: 7 };
+  await server.applyCommand(createGoal, { ...goal, active: false }, ivy.ownerId);
+  await renderApp(server, session);
+  await press("New");
+  await press(/^New goal/);
+  await press(/Ivy Chen/);
+  await press("Save");
+
+  expect(server.listRecords(ivy.ownerId, goalCollection)).toMatchObject([{ active: true }]);
+});
+
+test("a first goal is set from Home", async () => {
+  const { server, session } = createMemberWithContact();
   await renderApp(server, session);
   await press(/Set your first goal/);
   await press(/Ivy Chen/);

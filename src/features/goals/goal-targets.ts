@@ -33,10 +33,10 @@ export function selectLastInteractionAt(state: RootState, target: GoalTarget): s
   return (contactId && selectContact(state, contactId)?.lastInteractionAt) ?? undefined;
 }
 
-/** Creates a goal for each target, or updates the one that it already has. */
+/** Creates a goal for each target, or updates and resumes the one that it already has. */
 export function saveGoals(
   targets: readonly GoalTarget[],
-  fields: { everyDays: number; lastMetAt?: string; active?: boolean },
+  fields: { everyDays: number; lastMetAt?: string },
 ): AppThunk<Promise<unknown>> {
   return (dispatch, getState) => {
     const state = getState();
@@ -45,7 +45,7 @@ export function saveGoals(
       const goal = selectGoalForTarget(state, targetId);
       if (goal) {
         return buildCommandCall(updateGoal, {
-          ...pickChangedFields(goal, fields),
+          ...pickChangedFields(goal, { ...fields, active: true }),
           id: goal.id,
           at,
         });

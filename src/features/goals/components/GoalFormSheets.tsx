@@ -2,6 +2,7 @@ import { getRoundStart } from "@kithline/domain/goals/goal";
 import { everyDaysSchema } from "@kithline/domain/goals/routes";
 import type { DateTime } from "luxon";
 import { type ReactNode, useState } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { Button } from "shared/components/Button";
 import { ChipSelect } from "shared/components/ChipSelect";
 import { DateTimeField } from "shared/components/DateTimeField";
@@ -34,8 +35,10 @@ function GoalFields({ form, children }: { form: GoalForm; children?: ReactNode }
         {...form.getTextFieldProps("everyDays")}
       />
       {children}
-      <Notice message={form.submitError} />
-      <Button label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
+      <DrawerFooter>
+        <Notice message={form.submitError} />
+        <Button label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
+      </DrawerFooter>
     </>
   );
 }
@@ -48,7 +51,7 @@ function describeNextDate(startAt: string, everyDays: number, now: DateTime): st
     : `Next: ${formatDayHeading(formatInstant(due), now)}`;
 }
 
-/** Sets the goal of one contact or circle, or edits the one that it has. */
+/** Sets the goal of one contact or circle, or edits and resumes the one that it has. */
 export function GoalFormSheet({ target }: { target: GoalTarget }): ReactNode {
   const dispatch = useAppDispatch();
   const now = useNow();
@@ -68,7 +71,11 @@ export function GoalFormSheet({ target }: { target: GoalTarget }): ReactNode {
   return (
     <Sheet
       title={goal ? "Edit goal" : "Set goal"}
-      description={`Keep in touch with ${target.name}`}
+      description={
+        goal?.active === false
+          ? `Your goal for ${target.name} is paused. Saving resumes it.`
+          : `Keep in touch with ${target.name}`
+      }
     >
       <GoalFields form={form}>
         <DateTimeField
@@ -88,7 +95,7 @@ export function GoalFormSheet({ target }: { target: GoalTarget }): ReactNode {
 export function GroupGoalFormSheet({ targets }: { targets: readonly GoalTarget[] }): ReactNode {
   const dispatch = useAppDispatch();
   const form = useGoalForm(async (fields) => {
-    await dispatch(saveGoals(targets, { ...fields, active: true }));
+    await dispatch(saveGoals(targets, fields));
     showToast(`${formatCount(targets.length, "goal")} saved.`);
   });
   const people = formatCount(targets.length, "person", "people");
