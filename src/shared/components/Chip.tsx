@@ -14,6 +14,8 @@ interface ChipProps {
   isSelected?: boolean;
   role?: "radio" | "checkbox" | "button";
   icon?: LucideIcon;
+  /** Takes a share of its row's spare width, and needs less padding to fit. */
+  fill?: boolean;
   onPress: () => void;
 }
 
@@ -22,6 +24,7 @@ export function Chip({
   isSelected,
   role = isSelected === undefined ? "button" : "radio",
   icon,
+  fill,
   onPress,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -30,10 +33,14 @@ export function Chip({
     <Touchable
       role={role}
       aria-checked={role === "button" ? undefined : isSelected}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, fill && styles.fill]}
       onPress={onPress}
     >
-      <Row gap="xs" justify="center" style={[styles.chip, isSelected && styles.selected]}>
+      <Row
+        gap="xs"
+        justify="center"
+        style={[styles.chip, fill && styles.narrowPadding, isSelected && styles.selected]}
+      >
         {icon && <Icon icon={icon} size={16} color={color} />}
         <Text variant="small" weight="medium" color={color} numberOfLines={1}>
           {label}
@@ -74,6 +81,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.edge,
   },
+  fill: { flexGrow: 1 },
+  narrowPadding: { paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.main, borderColor: colors.main },
   scroller: { flexGrow: 0, flexShrink: 0 },
 }));

@@ -19,13 +19,19 @@ export interface SelectProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface ChipGroupProps<Value> extends SelectProps<Value> {
+  /** Stretches the chips across the row. */
+  fill?: boolean;
+}
+
 /** A single choice, as chips that wrap. `label` is for screen readers. */
 export function ChipGroup<Value>({
   label,
   options,
   value,
+  fill,
   onChange,
-}: SelectProps<Value>): ReactNode {
+}: ChipGroupProps<Value>): ReactNode {
   return (
     <Row wrap role="radiogroup" aria-label={label} style={styles.options}>
       {options.map((option) => (
@@ -33,6 +39,7 @@ export function ChipGroup<Value>({
           key={option.label}
           label={option.label}
           icon={option.icon}
+          fill={fill}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -42,7 +49,7 @@ export function ChipGroup<Value>({
 }
 
 /** A `ChipGroup` under its visible label. */
-export function ChipSelect<Value>(props: SelectProps<Value>): ReactNode {
+export function ChipSelect<Value>(props: ChipGroupProps<Value>): ReactNode {
   return (
     <View>
       <FieldLabel label={props.label} />

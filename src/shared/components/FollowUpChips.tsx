@@ -13,5 +13,5 @@ const OPTIONS = [{ value: null, label: "None" }, ...FOLLOW_UP_DAY_OPTIONS];
 export function FollowUpChips(
   props: Pick<SelectProps<number | null>, "value" | "onChange">,
 ): ReactNode {
-  return <ChipSelect label="Follow up" options={OPTIONS} {...props} />;
+  return <ChipSelect fill label="Follow up" options={OPTIONS} {...props} />;
 }

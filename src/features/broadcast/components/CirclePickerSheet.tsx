@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { CircleRow, useCircles } from "features/circles";
 import { Button } from "shared/components/Button";
 import { buildCheckboxRowProps } from "shared/components/PersonRow";
 import { Sheet } from "shared/components/Sheet";
-import { Column } from "shared/components/Stack";
 import { toggleId } from "../toggle-id";
 
 interface CirclePickerSheetProps {
@@ -27,21 +27,19 @@ export function CirclePickerSheet({ initialIds, onPick }: CirclePickerSheetProps
   }
 
   return (
-    <Column gap="md">
-      <Sheet isList title="Choose circles" description={description}>
-        {circles.map((circle) => (
-          <CircleRow
-            key={circle.id}
-            circle={circle}
-            hasDivider={false}
-            {...buildCheckboxRowProps(selectedIds.includes(circle.id))}
-            onPress={() => setSelectedIds(toggleId(selectedIds, circle.id))}
-          />
-        ))}
-      </Sheet>
-      <Column gutter>
+    <Sheet isList title="Choose circles" description={description}>
+      {circles.map((circle) => (
+        <CircleRow
+          key={circle.id}
+          circle={circle}
+          hasDivider={false}
+          {...buildCheckboxRowProps(selectedIds.includes(circle.id))}
+          onPress={() => setSelectedIds(toggleId(selectedIds, circle.id))}
+        />
+      ))}
+      <DrawerFooter>
         <Button label="Done" onPress={confirmSelection} />
-      </Column>
-    </Column>
+      </DrawerFooter>
+    </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { MESSAGE_KIND_LABELS } from "@kithline/domain/chat/commands";
 import type { Card } from "@kithline/domain/profile/card";
 import type { ReactNode } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import type { PickedMedia } from "core/services/data-services";
 import { MediaTile } from "features/media";
@@ -32,12 +33,14 @@ export function SendMediaSheet({ recipient, media, onSend }: SendMediaSheetProps
   return (
     <Sheet title={`Send to ${getFirstName(recipient.name)}`}>
       <MediaTile media={{ mediaUrl: media.uri, mediaType: media.mediaType }} />
-      <Notice message={sending.errorMessage} />
-      <Button
-        label={`Send ${MESSAGE_KIND_LABELS[media.mediaType].toLowerCase()}`}
-        isLoading={sending.isPending}
-        onPress={() => sending.run()}
-      />
+      <DrawerFooter>
+        <Notice message={sending.errorMessage} />
+        <Button
+          label={`Send ${MESSAGE_KIND_LABELS[media.mediaType].toLowerCase()}`}
+          isLoading={sending.isPending}
+          onPress={() => sending.run()}
+        />
+      </DrawerFooter>
     </Sheet>
   );
 }

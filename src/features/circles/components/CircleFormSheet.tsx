@@ -4,6 +4,7 @@ import { circleFieldsSchema } from "@kithline/domain/circles/routes";
 import { createId } from "@kithline/domain/ids";
 import { pickChangedFields } from "@kithline/domain/objects";
 import type { ReactNode } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Button } from "shared/components/Button";
 import { ChipSelect } from "shared/components/ChipSelect";
@@ -84,12 +85,14 @@ export function CircleFormSheet({ circle, onSaved }: CircleFormSheetProps): Reac
           </Text>
         </Column>
       )}
-      <Notice message={form.submitError} />
-      <Button
-        label={circle ? "Save" : "Create circle"}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <DrawerFooter>
+        <Notice message={form.submitError} />
+        <Button
+          label={circle ? "Save" : "Create circle"}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      </DrawerFooter>
     </Sheet>
   );
 }

@@ -2,16 +2,14 @@ import type { Circle } from "@kithline/domain/circles/circle";
 import type { Contact } from "@kithline/domain/contacts/contact";
 import PlusIcon from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
-import { spacing } from "core/theme/theme";
 import { Button } from "shared/components/Button";
 import { IconBadge } from "shared/components/IconBadge";
 import { ListRow } from "shared/components/ListRow";
 import { Notice } from "shared/components/Notice";
 import { buildCheckboxRowProps } from "shared/components/PersonRow";
 import { Sheet } from "shared/components/Sheet";
-import { Column } from "shared/components/Stack";
 import { showToast } from "shared/components/Toast";
 import { useAsyncAction } from "shared/hooks/use-async-action";
 import { useSheetDiscardGuard } from "shared/hooks/use-discard-guard";
@@ -78,12 +76,10 @@ export function FilingSheet({ contacts }: { contacts: readonly Contact[] }): Rea
         onPress={() => openDrawer(<CircleFormSheet onSaved={(id) => setChoice(id, true)} />)}
       />
       {circles.map(renderCircle)}
-      <Column gutter gap="md" style={styles.footer}>
+      <DrawerFooter>
         <Notice message={save.errorMessage} />
         <Button label="Save" isLoading={save.isPending} onPress={() => save.run()} />
-      </Column>
+      </DrawerFooter>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingTop: spacing.md } });

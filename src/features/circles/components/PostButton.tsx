@@ -3,6 +3,7 @@ import { createPost } from "@kithline/domain/circles/commands";
 import { createId } from "@kithline/domain/ids";
 import ImagePlusIcon from "lucide-react-native/icons/image-plus";
 import type { ReactNode } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import type { PickedMedia } from "core/services/data-services";
 import { useServices } from "core/services/use-services";
@@ -46,8 +47,10 @@ function PostSheet({ circle, media }: { circle: Circle; media: PickedMedia }): R
         placeholder="Say something about it"
         {...form.getTextFieldProps("caption")}
       />
-      <Notice message={form.submitError} />
-      <Button label="Share post" isLoading={form.isSubmitting} onPress={form.submit} />
+      <DrawerFooter>
+        <Notice message={form.submitError} />
+        <Button label="Share post" isLoading={form.isSubmitting} onPress={form.submit} />
+      </DrawerFooter>
     </Sheet>
   );
 }

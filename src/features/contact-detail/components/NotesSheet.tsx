@@ -2,6 +2,7 @@ import { updateContact } from "@kithline/domain/contacts/commands";
 import type { Contact } from "@kithline/domain/contacts/contact";
 import { contactPatchSchema } from "@kithline/domain/contacts/routes";
 import type { ReactNode } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
@@ -37,8 +38,10 @@ export function NotesSheet({ contact }: { contact: Contact }): ReactNode {
         placeholder="What do you want to remember?"
         {...form.getTextFieldProps("notes")}
       />
-      <Notice message={form.submitError} />
-      <Button label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
+      <DrawerFooter>
+        <Notice message={form.submitError} />
+        <Button label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
+      </DrawerFooter>
     </Sheet>
   );
 }

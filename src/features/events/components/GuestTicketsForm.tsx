@@ -3,6 +3,7 @@ import { LIMITS } from "@kithline/domain/limits";
 import { createTextSchema } from "@kithline/domain/validation";
 import type { ReactNode } from "react";
 import * as z from "zod";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
 import { Sheet } from "shared/components/Sheet";
@@ -49,8 +50,10 @@ export function GuestTicketsForm({ eventId }: { eventId: string }): ReactNode {
         {...KEYBOARDS.name}
         {...form.getTextFieldProps("name")}
       />
-      <Notice message={form.submitError} />
-      <Button label="Issue" isLoading={form.isSubmitting} onPress={form.submit} />
+      <DrawerFooter>
+        <Notice message={form.submitError} />
+        <Button label="Issue" isLoading={form.isSubmitting} onPress={form.submit} />
+      </DrawerFooter>
     </Sheet>
   );
 }

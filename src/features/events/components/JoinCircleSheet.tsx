@@ -42,7 +42,7 @@ interface JoinCircleSheetProps {
   onJoined?: () => void;
 }
 
-/** Shows exactly what joining shares, before it does. */
+/** Shows exactly what joining shares. The button is not pinned, so every field comes before it. */
 export function JoinCircleSheet({ code, onJoined }: JoinCircleSheetProps): ReactNode {
   const dispatch = useAppDispatch();
   const { closeDrawer } = useDrawer();

@@ -2,6 +2,7 @@ import { saveScannedDetails } from "@kithline/domain/exchange/commands";
 import { type ScannedDetails, scannedDetailsSchema } from "@kithline/domain/exchange/routes";
 import UserPlusIcon from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
@@ -71,18 +72,20 @@ export function DetailsPreview({
 
   return (
     <Sheet title={title} description={description}>
+      <SamePersonQuestion choice={{ ...samePerson, setIsSamePerson }} />
       <Column>
         <DetailsFields form={form} />
-        <SamePersonQuestion choice={{ ...samePerson, setIsSamePerson }} />
         <MeetingFields form={meeting} />
       </Column>
-      <Notice message={form.submitError ?? form.fieldErrorSummary} />
-      <Button
-        icon={UserPlusIcon}
-        label={samePerson.isSamePerson ? "Update contact" : "Add"}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <DrawerFooter>
+        <Notice message={form.submitError ?? form.fieldErrorSummary} />
+        <Button
+          icon={UserPlusIcon}
+          label={samePerson.isSamePerson ? "Update contact" : "Add"}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      </DrawerFooter>
     </Sheet>
   );
 }

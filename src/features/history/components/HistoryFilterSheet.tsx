@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { PlaceField } from "features/places";
 import { SOURCE_OPTIONS } from "features/timeline";
@@ -74,15 +75,17 @@ export function HistoryFilterSheet({ initialFilter, onApply }: HistoryFilterShee
           />
         </>
       )}
-      <Row gap="sm">
-        <Button
-          fill
-          variant="secondary"
-          label="Reset"
-          onPress={() => applyFilter({ ...EMPTY_HISTORY_FILTER, query: draft.query })}
-        />
-        <Button fill label="Apply" onPress={() => applyFilter(draft)} />
-      </Row>
+      <DrawerFooter>
+        <Row gap="sm">
+          <Button
+            fill
+            variant="secondary"
+            label="Reset"
+            onPress={() => applyFilter({ ...EMPTY_HISTORY_FILTER, query: draft.query })}
+          />
+          <Button fill label="Apply" onPress={() => applyFilter(draft)} />
+        </Row>
+      </DrawerFooter>
     </Sheet>
   );
 }

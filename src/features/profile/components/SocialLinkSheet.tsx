@@ -7,6 +7,7 @@ import {
   socialLinkInputSchema,
 } from "@kithline/domain/profile/social-links";
 import type { ReactNode } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Button } from "shared/components/Button";
 import { ChipSelect } from "shared/components/ChipSelect";
@@ -55,7 +56,9 @@ export function SocialLinkSheet({ link, onSave }: SocialLinkSheetProps): ReactNo
         value={form.values.type ?? detectLinkType(completeUrl(form.values.url.trim()))}
         onChange={(type) => form.setValue("type", type)}
       />
-      <Button label="Done" onPress={form.submit} />
+      <DrawerFooter>
+        <Button label="Done" onPress={form.submit} />
+      </DrawerFooter>
     </Sheet>
   );
 }

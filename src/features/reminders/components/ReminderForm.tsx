@@ -2,6 +2,7 @@ import { reminderFieldsSchema } from "@kithline/domain/reminders/routes";
 import { DateTime } from "luxon";
 import type { ReactNode } from "react";
 import type * as z from "zod";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { ContactChoiceLine } from "features/contacts";
 import { Button } from "shared/components/Button";
@@ -79,8 +80,10 @@ export function ReminderForm({
           onChange={(id) => form.setValue("contactId", id)}
         />
       )}
-      <Notice message={form.submitError} />
-      <Button label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
+      <DrawerFooter>
+        <Notice message={form.submitError} />
+        <Button label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
+      </DrawerFooter>
     </>
   );
 }

@@ -8,6 +8,7 @@ import {
   type ReportTarget,
 } from "@kithline/domain/safety/report";
 import type { ReactNode } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Button } from "shared/components/Button";
 import { ChipSelect } from "shared/components/ChipSelect";
@@ -58,8 +59,10 @@ export function ReportSheet({ target }: { target: ReportTarget }): ReactNode {
       />
       <Notice message={form.getError("reason")} />
       <TextField multiline label="Details (optional)" {...form.getTextFieldProps("details")} />
-      <Notice message={form.submitError} />
-      <Button label="Send report" isLoading={form.isSubmitting} onPress={form.submit} />
+      <DrawerFooter>
+        <Notice message={form.submitError} />
+        <Button label="Send report" isLoading={form.isSubmitting} onPress={form.submit} />
+      </DrawerFooter>
     </Sheet>
   );
 }

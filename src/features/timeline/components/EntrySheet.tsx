@@ -3,6 +3,7 @@ import { createEntry, deleteEntry, updateEntry } from "@kithline/domain/timeline
 import type { TimelineEntry } from "@kithline/domain/timeline/entry";
 import { entryPatchSchema } from "@kithline/domain/timeline/routes";
 import type { ReactNode } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Slot } from "core/features/Slot";
 import { PlaceField } from "features/places";
@@ -70,17 +71,19 @@ export function EntrySheet({ entry }: { entry: Omit<TimelineEntry, "ownerId"> })
       />
       <PlaceField label="Where" {...form.getTextFieldProps("place")} />
       <Slot name="entryActions" entry={entry} />
-      <Notice message={form.submitError ?? deletion.errorMessage} />
-      <Row gap="sm">
-        <Button
-          fill
-          variant="danger"
-          label="Delete"
-          isLoading={deletion.isPending}
-          onPress={() => deletion.run()}
-        />
-        <Button fill label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
-      </Row>
+      <DrawerFooter>
+        <Notice message={form.submitError ?? deletion.errorMessage} />
+        <Row gap="sm">
+          <Button
+            fill
+            variant="danger"
+            label="Delete"
+            isLoading={deletion.isPending}
+            onPress={() => deletion.run()}
+          />
+          <Button fill label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
+        </Row>
+      </DrawerFooter>
     </Sheet>
   );
 }

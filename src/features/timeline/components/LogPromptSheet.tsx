@@ -2,6 +2,7 @@ import type { Contact } from "@kithline/domain/contacts/contact";
 import type { InteractionKind } from "@kithline/domain/timeline/entry";
 import { entryPatchSchema } from "@kithline/domain/timeline/routes";
 import type { ReactNode } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Button } from "shared/components/Button";
 import { Notice } from "shared/components/Notice";
@@ -37,16 +38,18 @@ export function LogPromptSheet({ contact, kind, at }: LogPromptSheetProps): Reac
   return (
     <Sheet title="Log this?" description={`${label} with ${contact.name} at ${formatTime(at)}`}>
       <SummaryField {...form.getTextFieldProps("summary")} />
-      <Notice message={form.submitError} />
-      <Row gap="sm">
-        <Button fill variant="secondary" label="Don't log" onPress={closeDrawer} />
-        <Button
-          fill
-          label={`Log ${label.toLowerCase()}`}
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      </Row>
+      <DrawerFooter>
+        <Notice message={form.submitError} />
+        <Row gap="sm">
+          <Button fill variant="secondary" label="Don't log" onPress={closeDrawer} />
+          <Button
+            fill
+            label={`Log ${label.toLowerCase()}`}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </Row>
+      </DrawerFooter>
     </Sheet>
   );
 }

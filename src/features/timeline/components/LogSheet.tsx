@@ -4,6 +4,7 @@ import { summarySchema } from "@kithline/domain/timeline/routes";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import UsersIcon from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { ContactPickerSheet } from "features/contacts";
 import { DateTimeField } from "shared/components/DateTimeField";
@@ -91,14 +92,16 @@ export function LogSheet({ initialContacts }: { initialContacts: readonly Contac
         )}
       </Column>
       <FollowUpChips value={followUpDays} onChange={setFollowUpDays} />
-      <Notice message={save.errorMessage} />
-      <FieldLabel label="Tap to save as" />
-      <IconChoiceRow
-        values={MANUAL_KINDS}
-        displays={KIND_DISPLAYS}
-        disabled={save.isPending || contacts.length === 0 || Boolean(summaryError)}
-        onChoose={save.run}
-      />
+      <DrawerFooter>
+        <Notice message={save.errorMessage} />
+        <FieldLabel label="Tap to save as" />
+        <IconChoiceRow
+          values={MANUAL_KINDS}
+          displays={KIND_DISPLAYS}
+          disabled={save.isPending || contacts.length === 0 || Boolean(summaryError)}
+          onChoose={save.run}
+        />
+      </DrawerFooter>
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { Contact } from "@kithline/domain/contacts/contact";
 import type { ReactNode } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { ContactChoiceLine } from "features/contacts";
 import { PlaceField } from "features/places";
@@ -45,8 +46,10 @@ export function OriginSheet({ contact }: { contact: Contact }): ReactNode {
         onChange={(id) => form.setValue("introducedById", id)}
       />
       {form.values.summary !== undefined && <SummaryField {...form.getTextFieldProps("summary")} />}
-      <Notice message={form.submitError} />
-      <Button label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
+      <DrawerFooter>
+        <Notice message={form.submitError} />
+        <Button label="Save" isLoading={form.isSubmitting} onPress={form.submit} />
+      </DrawerFooter>
     </Sheet>
   );
 }
