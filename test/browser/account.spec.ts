@@ -144,7 +144,7 @@ test("a revoked session returns to Sign-in and keeps its unsent writes", async (
   server,
 }) => {
   const member = await server.createMember();
-  const page = await openApp(member);
+  const page = await openApp(member, {});
   await setNetworkMode(page, "offline");
   await saveBio(page, BIO);
   const token = await page.evaluate(() => localStorage.getItem("kithline.sessionToken"));

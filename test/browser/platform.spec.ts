@@ -39,11 +39,11 @@ test("a sheet that is taller than the screen keeps its button in view", async ({
 
 test("Settings opens the server's privacy page", async ({ openApp, server }) => {
   const page = await openApp(await server.createMember({ name: "Ana Reyes" }));
-  const openedUrls = await recordOpenedUrls(page);
+  const listOpenedUrls = await recordOpenedUrls(page);
   await tap(page, "Profile and settings");
   await tap(page, /^Privacy/);
-  await expect.poll(() => openedUrls).toHaveLength(1);
-  await page.goto(openedUrls[0]);
+  await expect.poll(listOpenedUrls).toHaveLength(1);
+  await page.goto((await listOpenedUrls())[0]);
 
   await expect(page.getByRole("heading", { name: "Privacy" })).toBeVisible();
   await expect(page.getByRole("link")).toHaveAttribute("href", "mailto:support@kithline.example");

@@ -1,7 +1,6 @@
 import { test as base, type BrowserContextOptions, expect, type Page } from "@playwright/test";
 import { getControl } from "./app-actions";
 import { type BrowserDevice, openBrowserDevice } from "./browser-device";
-import { installNetworkSwitch } from "./browser-network";
 import { installSession } from "./browser-session";
 import { launchChromium } from "./chromium";
 import { createFakeCamera, type FakeCamera } from "./fake-camera";
@@ -9,14 +8,13 @@ import { startTestServer, type TestServer } from "./test-server";
 
 // A test's page lives for seconds, so most of its time would go to compiling the app's bundle.
 const SHORT_LIVED_PAGE_ARGUMENTS = [
-  "--process-per-site",
   "--js-flags=--no-maglev --no-turbofan --no-enable-lazy-source-positions",
 ];
 
 interface TestFixtures {
   /**
    * Opens the app on a device with empty storage, signed in when `member` is given. Without
-   * `options` its context is reused by later tests, so pass some before changing `page.clock`.
+   * `options` later tests reuse the page, so pass `{}` to add a clock, init script or socket route.
    */
   openApp: (member?: { email: string }, options?: BrowserContextOptions) => Promise<Page>;
 }
@@ -60,8 +58,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         (isReusable && idleDevices.pop()) ||
         (await openBrowserDevice(browser, server.url, options));
       usedDevices.push({ device, isReusable });
-      const page = await device.context.newPage();
-      await installNetworkSwitch(page);
+      const { page } = device;
       if (member) await installSession(page, server, member.email);
       await page.goto("/app");
       if (member) await getControl(page, "Home", "tab").waitFor();
@@ -73,7 +70,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         await device.reset();
         idleDevices.push(device);
       } else {
-        await device.context.close();
+        await device.page.context().close();
       }
     }
     expect(usedDevices.flatMap(({ device }) => device.problems.splice(0))).toEqual([]);

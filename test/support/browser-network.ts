@@ -7,19 +7,28 @@ interface BrowserNetwork {
   mode: BrowserNetworkMode;
   sockets: WebSocketRoute[];
   heldRoutes: Route[];
-  interception?: Promise<unknown>;
+  interception: Promise<unknown> | null;
 }
 
 const networksByPage = new WeakMap<Page, BrowserNetwork>();
 
+function createOnlineNetwork(): BrowserNetwork {
+  return { mode: "online", sockets: [], heldRoutes: [], interception: null };
+}
+
 /** Puts the API and the socket behind a switch. `/app` stays served, so an offline page can reload. */
 export async function installNetworkSwitch(page: Page) {
-  const network: BrowserNetwork = { mode: "online", sockets: [], heldRoutes: [] };
+  const network = createOnlineNetwork();
   networksByPage.set(page, network);
   await page.routeWebSocket(/socket\.io/, async (socket) => {
     if (network.mode === "online") network.sockets.push(socket, socket.connectToServer());
     else await socket.close();
   });
+
+  return async function resetNetwork() {
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+    Object.assign(network, createOnlineNetwork());
+  };
 }
 
 function interceptApiRequests(page: Page, network: BrowserNetwork) {
