@@ -1,5 +1,8 @@
 import { contactRoutes } from "@kithline/domain/contacts/routes";
+import { createId } from "@kithline/domain/ids";
+import { createEntry } from "@kithline/domain/timeline/commands";
 import { timelineRoutes } from "@kithline/domain/timeline/routes";
+import { runWrite } from "@kithline/server/sync/write";
 import { sendText } from "../../dev/chat-messages";
 import { getInstantDaysAgo } from "../../dev/seed/seed-step";
 import { getControl, getField, getText, tap } from "../support/app-actions";
@@ -64,7 +67,13 @@ test("last spoke ignores a backdated entry and follows a deletion and its Undo",
 test("the 500th-oldest entry can be found and edited", async ({ openApp, server }) => {
   const ana = await server.createMember();
   const ben = await saveContact(ana, { connectedAt: getInstantDaysAgo(600) });
-  for (let age = 1; age < 500; age += 1) await saveEntry(ana, ben, { at: getInstantDaysAgo(age) });
+  await runWrite(server.context, [ana.id], async (write) => {
+    const records = await write.lockRecords(ana.id);
+    for (let age = 1; age < 500; age += 1) {
+      const at = getInstantDaysAgo(age);
+      await createEntry.apply(records, { id: createId(), contactId: ben.id, kind: "call", at });
+    }
+  });
   const { id } = await saveEntry(ana, ben, { at: getInstantDaysAgo(500), summary: "Café visit" });
   const page = await openApp(ana);
   await tap(page, "Open Ben Adler");
@@ -130,12 +139,12 @@ test("coming back from WhatsApp offers to log the message", async ({ openApp, se
   const ana = await server.createMember();
   await saveContact(ana, { phone: "+44 7700 900142" });
   const page = await openApp(ana);
-  const openedUrls = await recordOpenedUrls(page);
+  const listOpenedUrls = await recordOpenedUrls(page);
   await tap(page, "Open Ben Adler");
 
   await tap(page, "Message");
   await tap(page, /^WhatsApp/);
-  await expect.poll(() => openedUrls).toEqual(["whatsapp://send?phone=447700900142"]);
+  await expect.poll(listOpenedUrls).toEqual(["whatsapp://send?phone=447700900142"]);
   await returnToApp(page);
   await tap(page, "Log message");
 

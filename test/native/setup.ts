@@ -1,7 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 
 // React captures a stack trace for each element in development, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 15;
+Error.stackTraceLimit = 6;
 
 // Each library's own Jest mock, where it ships one.
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));

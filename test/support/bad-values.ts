@@ -52,6 +52,15 @@ function listMutations(schema: JsonSchema, value, badValues: unknown[]): unknown
   );
 }
 
+/**
+ * Keeps the inputs that `body` accepts, and the first that it rejects. The other rejected ones
+ * would never reach the handler, and parsing them here shows that the schema does not throw.
+ */
+function omitRepeatedRejections(body: Route["body"], inputs: unknown[]) {
+  const rejectedInputs = inputs.filter((input) => !body?.safeParse(input).success);
+  return inputs.filter((input) => !rejectedInputs.includes(input, 1));
+}
+
 /** Walks the route's schemas, and lists copies of `validInput` that each have one bad value. */
 export function listBadInputs({ params, query, body }: Route, validInput: object) {
   const listForPart = (schema: Route["body"], badValues: unknown[]) =>
@@ -65,6 +74,6 @@ export function listBadInputs({ params, query, body }: Route, validInput: object
   return [
     ...listForPart(params, BAD_URL_VALUES),
     ...listForPart(query, BAD_URL_VALUES),
-    ...listForPart(body, BAD_BODY_VALUES),
+    ...omitRepeatedRejections(body, listForPart(body, BAD_BODY_VALUES)),
   ] as object[];
 }
