@@ -1,6 +1,13 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
-import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from "react-native";
+import {
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fixedColors, radius, spacing } from "core/theme/theme";
@@ -31,6 +38,7 @@ export function DrawerSheet({
 }: DrawerSheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -71,7 +79,9 @@ export function DrawerSheet({
         accessibilityLabel={null}
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION}
-        topInset={insets.top + spacing.xxxl}
+        topInset={insets.top}
+        // A gap in `topInset` would put a tall sheet at position 0, which the library can skip.
+        maxDynamicContentSize={windowHeight - insets.top - spacing.xxxl}
         enablePanDownToClose={canSwipeDown}
         keyboardBlurBehavior="restore"
         backgroundComponent={SheetBackground}
