@@ -100,6 +100,9 @@ test("a circle without a connection", async ({ openApp, server }) => {
   await captureScreen(page, "circle-new-post");
   await tap(page, "Share post");
   await captureWhenShown(page, "Waiting for a connection", "circle-feed-offline");
+  await tap(page, "Cancel upload");
+  await captureScreen(page, "circle-cancel-upload");
+  await tap(page, "Keep uploading");
   await setNetworkMode(page, "failing");
   await tap(page, "Members", "tab");
   await captureWhenShown(page, "That didn't load", "circle-members-failed");

@@ -9,7 +9,13 @@ import { TEST_ACCOUNTS } from "../../dev/test-accounts";
 import { getControl, getField, getText, tap } from "../support/app-actions";
 import { test } from "../support/browser-fixtures";
 import { setNetworkMode } from "../support/browser-network";
-import { createTestEvent, issueTicket, issueToNewContact } from "../support/event-actions";
+import { putContact } from "../support/contact-records";
+import {
+  createTestEvent,
+  issueTicket,
+  issueToNewContact,
+  joinByCode,
+} from "../support/event-actions";
 import { scanMember } from "../support/exchange-actions";
 import type { TestServer } from "../support/test-server";
 import { captureScreen } from "./capture-screen";
@@ -47,6 +53,19 @@ test("a guest's events", async ({ openApp, server }) => {
   await tap(page, "Add to contacts");
   await tap(page, "People I met");
   await captureScreen(page, "event-people");
+});
+
+test("an attendee whose card adds to my contact", async ({ openApp, server }) => {
+  const ana = await server.createMember(TEST_ACCOUNTS.ana);
+  const ivy = await server.createMember(TEST_ACCOUNTS.ivy);
+  await putContact(ana, { linkedUserId: ivy.id });
+  await joinByCode(ivy, await createTestEvent(ana));
+  const page = await openApp(ana);
+  await tap(page, "Events", "tab");
+  await tap(page, /^Product Leaders Dinner/);
+  await tap(page, "Attendees", "tab");
+  await getControl(page, "Update Ivy Chen from their card").scrollIntoViewIfNeeded();
+  await captureScreen(page, "event-attendee-update");
 });
 
 test("an organizer's event", async ({ openApp, server }) => {

@@ -1,4 +1,4 @@
-import { buildAppLink } from "@kithline/domain/codes/codes";
+import { buildAppLink, buildWebLink } from "@kithline/domain/codes/codes";
 import { contactRoutes } from "@kithline/domain/contacts/routes";
 import { createId } from "@kithline/domain/ids";
 import { profileRoutes } from "@kithline/domain/profile/routes";
@@ -7,6 +7,7 @@ import { TEST_ACCOUNTS } from "../../dev/test-accounts";
 import { enterCode, getControl, getField, getText, tap } from "../support/app-actions";
 import { test } from "../support/browser-fixtures";
 import { setNetworkMode } from "../support/browser-network";
+import { putContact } from "../support/contact-records";
 import { scanMember } from "../support/exchange-actions";
 import { captureScreen } from "./capture-screen";
 
@@ -44,8 +45,20 @@ test("the scanner and a member's preview", async ({ openApp, server, camera }) =
   await captureScreen(page, "scan-preview");
 });
 
+test("a contact's link", async ({ openApp, server }) => {
+  const ana = await server.createMember(TEST_ACCOUNTS.ana);
+  const ivy = await server.createMember(TEST_ACCOUNTS.ivy);
+  await scanMember(ana, ivy);
+  const page = await openApp(ana);
+  await page.goto(buildWebLink("/app", ivy.user.shareToken));
+  await getText(page, "Already in your contacts").waitFor();
+  await captureScreen(page, "link-known-contact");
+});
+
 test("other apps' codes", async ({ openApp, server, camera }) => {
-  const page = await openApp(await server.createMember());
+  const ana = await server.createMember();
+  await putContact(ana, { name: "Inés N.", phone: "+447700900555" });
+  const page = await openApp(ana);
   await camera.show("WIFI:T:nopass;S:Hall 2;;");
   await tap(page, "Scan");
   await getControl(page, "OK").waitFor();

@@ -4,6 +4,7 @@ import MessageIcon from "lucide-react-native/icons/message-square";
 import RepeatIcon from "lucide-react-native/icons/repeat-2";
 import UserPlusIcon from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
+import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { Button } from "shared/components/Button";
 import { DetailLine } from "shared/components/DetailLine";
@@ -40,8 +41,15 @@ export function SuggestionSheet({ suggestion }: { suggestion: Suggestion }): Rea
         <SamePersonQuestion choice={samePerson} />
         <MeetingFields form={meeting} />
       </Column>
-      <Notice message={add.errorMessage} />
-      <Button icon={UserPlusIcon} label="Add" isLoading={add.isPending} onPress={() => add.run()} />
+      <DrawerFooter>
+        <Notice message={add.errorMessage} />
+        <Button
+          icon={UserPlusIcon}
+          label="Add"
+          isLoading={add.isPending}
+          onPress={() => add.run()}
+        />
+      </DrawerFooter>
     </Column>
   );
 }

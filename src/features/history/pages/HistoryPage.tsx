@@ -36,7 +36,7 @@ export function HistoryPage(): ReactNode {
   const { openPage } = useAppNavigation();
   const now = useNow();
   const index = useHistoryIndex();
-  const hasContacts = useAppSelector((state) => selectHasActiveContacts(state));
+  const hasContacts = useAppSelector(selectHasActiveContacts);
   const { rows, filter, selectedMonth, updateFilter, selectMonth, toggleGroup, loadMore } =
     useHistoryList(index);
   const [isSearching, setIsSearching] = useState(false);

@@ -64,7 +64,13 @@ export function ReminderForm({
         returnKeyType="done"
         {...form.getTextFieldProps("title")}
       />
-      <ChipSelect label="When" options={listTimeOptions(now)} value={dueAt} onChange={setDueAt} />
+      <ChipSelect
+        fill
+        label="When"
+        options={listTimeOptions(now)}
+        value={dueAt}
+        onChange={setDueAt}
+      />
       <DateTimeField
         label="Date and time"
         mode="datetime"
