@@ -17,7 +17,7 @@ test("a handshake that the server failed is tried again", async () => {
 
 test("an ack timeout replaces the connection", async () => {
   const { ana, ivy } = await createPair(server);
-  const socket = await openChatSocket(server.url, ana);
+  const socket = await openChatSocket(server.url, ana, 2_000);
   onTestFinished(() => socket.close());
   const reconnection = new Promise((resolve) => socket.subscribe("connect", resolve));
 

@@ -95,6 +95,7 @@ test("the guest list undoes a check-in", async () => {
   await press("Scan tickets");
   await press("Guest list");
   await typeInto("Search guests", "sofia");
+  await waitFor(() => expect(screen.queryByText("Ben Adler")).not.toBeOnTheScreen());
 
   await press("Undo check-in of Sofia Marin");
 

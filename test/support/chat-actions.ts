@@ -17,8 +17,12 @@ export async function createPair(server: TestServer) {
 }
 
 /** Resolves once connected. `listPayloads` returns what a chat event has delivered so far. */
-export async function openChatSocket(serverUrl: string, { token }: ApiMember) {
-  const socket = connectSocket(serverUrl, token);
+export async function openChatSocket(
+  serverUrl: string,
+  { token }: ApiMember,
+  ackTimeoutMs?: number,
+) {
+  const socket = connectSocket(serverUrl, token, ackTimeoutMs);
   const received: { event: string; payload: unknown }[] = [];
   for (const event of Object.values(CHAT_EVENTS)) {
     socket.subscribe(event, (payload) => received.push({ event, payload }));

@@ -4,8 +4,11 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { type AddressInfo, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { generateCode } from "@kithline/domain/codes/codes";
+import { foldText } from "@kithline/domain/text";
 import { parseConfig } from "@kithline/server/config";
 import { createAppleClient } from "@kithline/server/features/accounts/apple-client";
+import { usersTable } from "@kithline/server/features/profile/tables";
 import { createSmtpMailer } from "@kithline/server/mail/mailer";
 import { startServer } from "@kithline/server/server";
 import { createApiClient, createApiMember } from "../../dev/api-member";
@@ -78,6 +81,15 @@ export async function startTestServer(options: TestServerOptions = {}) {
     appleClient: createAppleClient(config, options.appleOrigin ?? url),
   });
 
+  async function createMember({ name = "Test Member", ...profile }: ProfileInput = {}) {
+    const signInEmail = createUniqueEmail();
+    const shareToken = generateCode("profile", randomBytes);
+    const row = { signInEmail, shareToken, name, searchText: foldText(name) };
+    // A name that was set through the API would queue two jobs to copy the changed card.
+    await server.context.db.insert(usersTable).values(row);
+    return createApiMember(server, signInEmail, profile);
+  }
+
   return {
     url,
     environment,
@@ -85,8 +97,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     app: server.app,
     context: server.context,
     anonymousApi: createApiClient(url),
-    createMember: (profile: ProfileInput = {}) =>
-      createApiMember(server, createUniqueEmail(), { name: "Test Member", ...profile }),
+    createMember,
     async close() {
       await server.close();
       await dispose();

@@ -5,7 +5,11 @@ import { io } from "socket.io-client";
 const ACK_TIMEOUT_MS = 10_000;
 const HANDSHAKE_RETRY_DELAY_MS = 3_000;
 
-export function connectSocket(serverUrl: string, token: string): SocketConnection {
+export function connectSocket(
+  serverUrl: string,
+  token: string,
+  ackTimeoutMs = ACK_TIMEOUT_MS,
+): SocketConnection {
   // Long polling would need sticky sessions once there are several server processes.
   const socket = io(serverUrl, { auth: { token }, transports: ["websocket"], forceNew: true });
   let handshakeRetryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -26,7 +30,7 @@ export function connectSocket(serverUrl: string, token: string): SocketConnectio
       // The outbox owns retries and their order, so Socket.IO must not buffer its own copy.
       if (!socket.connected) throw new Error(`Cannot emit "${event}" while disconnected`);
       try {
-        return (await socket.timeout(ACK_TIMEOUT_MS).emitWithAck(event, payload)) as unknown;
+        return (await socket.timeout(ackTimeoutMs).emitWithAck(event, payload)) as unknown;
       } catch (error) {
         // After a change of network, a dead connection looks open until the next heartbeat.
         if (socket.connected) socket.disconnect().connect();
