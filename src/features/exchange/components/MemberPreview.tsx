@@ -5,7 +5,6 @@ import RepeatIcon from "lucide-react-native/icons/repeat-2";
 import UserCheckIcon from "lucide-react-native/icons/user-check";
 import UserPlusIcon from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useEffect } from "react";
-import { DrawerFooter } from "core/drawer/DrawerFooter";
 import { useDrawer } from "core/drawer/use-drawer";
 import { useAppNavigation } from "core/navigation/use-app-navigation";
 import { Button } from "shared/components/Button";
@@ -123,22 +122,20 @@ export function MemberPreview({
         <SamePersonQuestion choice={samePerson} />
         <MeetingFields form={meeting} />
       </Column>
-      {/* The switch is remembered between scans, so it must be in view whenever Add is. */}
-      <DrawerFooter>
-        <Toggle
-          icon={RepeatIcon}
-          label="Share my card back"
-          value={isSharingBack}
-          onChange={changeShareBack}
-        />
-        <Notice message={save.errorMessage} />
-        <Button
-          icon={isRescan ? UserCheckIcon : UserPlusIcon}
-          label={isRescan ? "Save to timeline" : "Add"}
-          isLoading={save.isPending}
-          onPress={() => runSave(isSharingBack)}
-        />
-      </DrawerFooter>
+      {/* A `DrawerFooter` needs a second layout pass, which would delay every scan. */}
+      <Toggle
+        icon={RepeatIcon}
+        label="Share my card back"
+        value={isSharingBack}
+        onChange={changeShareBack}
+      />
+      <Notice message={save.errorMessage} />
+      <Button
+        icon={isRescan ? UserCheckIcon : UserPlusIcon}
+        label={isRescan ? "Save to timeline" : "Add"}
+        isLoading={save.isPending}
+        onPress={() => runSave(isSharingBack)}
+      />
     </Column>
   );
 }
