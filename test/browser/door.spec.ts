@@ -93,6 +93,22 @@ test("a profile code at the door asks for the ticket, which can be typed", async
   await expect(getVerdict(page, /^Checked in/)).toContainText("Sofia Marin");
 });
 
+test("a guest is checked in by name, and that is undone", async ({ openApp, server }) => {
+  const { organizer, event, fetchTicket } = await setUpDoor(server);
+  const page = await openApp(organizer);
+  await openDoor(page, event);
+  await tap(page, "Guest list");
+  await getField(page, "Search guests").fill("marin");
+  await expect(getText(page, "Ben Adler")).toBeHidden();
+
+  await tap(page, "Check in Sofia Marin");
+  await expect.poll(fetchTicket).toMatchObject({ status: "checked_in" });
+
+  await tap(page, "Undo check-in of Sofia Marin");
+  await expect.poll(fetchTicket).toMatchObject({ status: "issued" });
+  await expect(getControl(page, "Check in Sofia Marin")).toBeVisible();
+});
+
 test("check-in stats follow other doors live", async ({ openApp, server }) => {
   const { organizer, event, ticket } = await setUpDoor(server);
   const page = await openApp(organizer);
